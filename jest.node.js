@@ -1,0 +1,10 @@
+/** Dependencies that ship only ES modules, which Jest must transform. */
+const ES_MODULES = ['jose', 'file-type', 'strtok3', 'token-types', '@tokenizer', '@borewit', 'uint8array-extras', 'mime', '@noble']
+
+/** What every Jest project that runs on plain Node shares. */
+module.exports = {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],
+}
