@@ -1,0 +1,24 @@
+/** Dependencies that ship source or ES modules, which Jest must transform. Each is the start of a name. */
+const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+  // The contract suite needs no phone, and runs on plain Node.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/__tests__/contract/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+})
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+}
