@@ -1,0 +1,46 @@
+import { createTheme } from '@mui/material/styles'
+
+/** The product's own colours, which a new company starts from. */
+export const DEFAULT_BRAND = { primaryColor: '#1f3a5f', secondaryColor: '#2f6690' }
+
+export const TONES = {
+  neutral: { color: '#44505a', bgcolor: '#e4e6e8' },
+  info: { color: '#0d4f8f', bgcolor: '#d9e7f4' },
+  warning: { color: '#7a3e00', bgcolor: '#fbdcc2' },
+  success: { color: '#1b5e20', bgcolor: '#cdecda' },
+  danger: { color: '#a11a1a', bgcolor: '#fbdfde' },
+}
+export type Tone = keyof typeof TONES
+
+export const HEADER_HEIGHT = 52
+
+const heading = (fontSize: string) => ({ fontSize, fontWeight: 600, lineHeight: 1.3 })
+
+export const theme = createTheme({
+  palette: {
+    primary: { main: DEFAULT_BRAND.primaryColor },
+    secondary: { main: DEFAULT_BRAND.secondaryColor },
+    error: { main: '#c62828' },
+    background: { default: '#f5f5f5' },
+    text: { primary: '#212121', secondary: '#5f6368' },
+    divider: '#d9d8d9',
+  },
+  shape: { borderRadius: 5 },
+  typography: {
+    fontFamily: 'Inter, system-ui, sans-serif',
+    h1: heading('1.5rem'),
+    h2: heading('1.125rem'),
+    h3: heading('1rem'),
+    body1: { fontSize: '0.9375rem' },
+    button: { fontWeight: 600 },
+  },
+  components: {
+    MuiCssBaseline: { styleOverrides: { body: { fontVariantNumeric: 'tabular-nums' } } },
+    MuiButton: { defaultProps: { disableElevation: true }, styleOverrides: { root: { minHeight: 44, borderRadius: 10, paddingInline: 16 } } },
+    MuiIconButton: { styleOverrides: { root: { minWidth: 44, minHeight: 44 } } },
+    MuiCard: { defaultProps: { variant: 'outlined' } },
+    MuiTextField: { defaultProps: { fullWidth: true, autoComplete: 'off' } },
+    MuiOutlinedInput: { styleOverrides: { root: { borderRadius: 10, backgroundColor: '#fff' }, notchedOutline: { borderColor: '#8a8a8e' } } },
+    MuiTableCell: { styleOverrides: { head: { fontWeight: 600 } } },
+  },
+})
