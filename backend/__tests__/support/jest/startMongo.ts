@@ -1,0 +1,5 @@
+import { shareMongo } from '../testDatabase'
+
+export default async () => {
+  globalThis.stopSharedMongo = await shareMongo()
+}
