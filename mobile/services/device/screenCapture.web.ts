@@ -1,0 +1,4 @@
+// A page can do neither.
+export const blockScreenCapture = () => () => {}
+
+export const hideFromAppSwitcher = blockScreenCapture
