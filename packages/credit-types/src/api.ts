@@ -70,7 +70,7 @@ export interface Api {
   getSimulation: (id: string) => Promise<Simulation>
   /** `PUT /simulations/{id}` */
   updateSimulation: (id: string, change: SimulationChange) => Promise<Simulation>
-  /** `DELETE /simulations/{id}`. Its proposals stay. */
+  /** `DELETE /simulations/{id}`. Its proposals stay. Like every delete here, it resolves if the record is already gone. */
   deleteSimulation: (id: string) => Promise<void>
 
   /** `GET /proposals?companyId=&simulationId=&cursor=` */
