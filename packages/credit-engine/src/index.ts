@@ -1,0 +1,12 @@
+export {
+  allowsBalloon, checkDeal, MAX_PRICE, MAX_TERM_MONTHS, MIN_CREDIT, MIN_PRICE, MIN_TERM_MONTHS, TERM_STEP_MONTHS, TERMS,
+  type DealField, type DealProblem, type DealProblems,
+} from './dealLimits'
+export { compareOffers } from './offers/compareOffers'
+export { diffOffer, diffOffers, type OfferChange, type OfferDifference } from './offers/differences'
+export { isOfferCurrent, quoteDeal, requoteDeal, type Quote, type QuoteOptions } from './offers/quote'
+export { isEligible, rankOffers, type OfferOrder, type RankedOffer } from './offers/ranking'
+export type { CompareOptions } from './offers/shelves'
+export { priceOffer, type OfferFigures } from './pricing/priceOffer'
+export { solveTaeg, type CreditFlows } from './pricing/taeg'
+export type { Deal, RateBook } from '@credit/types'

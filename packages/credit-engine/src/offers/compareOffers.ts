@@ -1,0 +1,53 @@
+import type { Deal, Offer, RateBook } from '@credit/types'
+import { percentOf, toCents, toEuros } from '../pricing/money'
+import { addOnPrice, priceOffer } from '../pricing/priceOffer'
+import { bandsFor, chooseTable } from './chooseTable'
+import { explainRefusal } from './refusal'
+import { type CompareOptions, type Shelf, stockShelves } from './shelves'
+
+const makeOffer = (deal: Deal, { financier, bands, addOns, chosenAddOns }: Shelf): Offer => {
+  const months = deal.termMonths
+  const credit = toCents(deal.price) - toCents(deal.downPayment)
+  const balloon = toCents(deal.balloon)
+  const choice = chooseTable(bandsFor(bands, months, balloon), credit, balloon, months, chosenAddOns)
+  if (!choice) {
+    return {
+      financierId: financier.id,
+      financierName: financier.name,
+      eligible: false,
+      ...explainRefusal(bands, credit, balloon, months),
+      financedAmount: 0,
+      monthlyPayment: 0,
+      tanPercent: 0,
+      taegPercent: 0,
+      totalDue: 0,
+      addOnIds: [],
+    }
+  }
+  const { table, cost } = choice
+  return {
+    financierId: financier.id,
+    financierName: financier.name,
+    eligible: true,
+    reason: null,
+    reasonLimit: null,
+    tableId: table.id,
+    tableVersion: table.version,
+    ...priceOffer(deal, table, chosenAddOns),
+    instalment: toEuros(cost.instalment),
+    tanPercent: table.tanPercent,
+    openingFee: table.openingFee,
+    monthlyFee: table.monthlyFee,
+    interestDutyPercent: table.interestDutyPercent ?? 0,
+    commission: table.commissionPercent ? toEuros(percentOf(cost.financed, table.commissionPercent)) : null,
+    addOns: addOns.map((addOn) => ({ id: addOn.id, name: addOn.name, monthlyPrice: toEuros(addOnPrice(addOn, cost.financed)) })),
+    addOnIds: chosenAddOns.map((addOn) => addOn.id),
+  }
+}
+
+/**
+ * One offer for each active financier, in the book's order.
+ * @throws RangeError when the deal is outside the limits: ask `checkDeal` first.
+ */
+export const compareOffers = (deal: Deal, book: RateBook, options: CompareOptions): Offer[] =>
+  stockShelves(deal, book, options).map((shelf) => makeOffer(deal, shelf))
