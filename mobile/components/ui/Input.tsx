@@ -1,0 +1,61 @@
+import type { ComponentProps, Ref } from 'react'
+import { StyleSheet, View, type StyleProp, type TextInput as NativeInput, type ViewStyle } from 'react-native'
+import { TextInput } from 'react-native-paper'
+import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/config/theme'
+import { useTheme } from '@/hooks/useTheme'
+import FieldMessage from './FieldMessage'
+import IconButton, { type IconButtonProps } from './IconButton'
+import Text from './Text'
+
+export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'style' | 'ref'> {
+  label: string
+  error?: string
+  hint?: string
+  /** A unit at the end of the field. */
+  suffix?: string
+  /** A button at the end of the field. */
+  action?: IconButtonProps
+  style?: StyleProp<ViewStyle>
+  ref?: Ref<NativeInput>
+}
+
+const Input = ({ label, error, hint, suffix, action, style, ...props }: InputProps) => {
+  const { colors, dark } = useTheme()
+  const hasEnd = Boolean(suffix ?? action)
+
+  return (
+    <View style={style}>
+      <View>
+        <TextInput
+          mode="outlined"
+          label={label}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          error={Boolean(error)}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          {...props}
+          outlineStyle={styles.outline}
+          contentStyle={[hasEnd && styles.beforeEnd, props.contentStyle]}
+          style={[props.multiline && styles.multiline, { backgroundColor: colors.card }]}
+        />
+        {hasEnd && (
+          <View style={[styles.end, !action && styles.untouchable]}>
+            {action ? <IconButton {...action} /> : <Text color="muted" aria-hidden>{suffix}</Text>}
+          </View>
+        )}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.control },
+  multiline: { minHeight: CONTROL_HEIGHT * 1.6 },
+  beforeEnd: { paddingRight: TOUCH_TARGET },
+  end: { position: 'absolute', right: SPACE.xs, bottom: 0, height: CONTROL_HEIGHT, minWidth: 36, alignItems: 'center', justifyContent: 'center' },
+  untouchable: { pointerEvents: 'none' },
+})
+
+export default Input

@@ -1,0 +1,5 @@
+export default {
+  HOME_GREETING: 'Hello, %{name}',
+  HOME_HISTORY: 'History',
+  HOME_PROFILE: 'Profile',
+}

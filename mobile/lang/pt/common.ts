@@ -1,0 +1,25 @@
+import type en from '../en/common'
+
+export default {
+  APP_NAME: 'Crédito Automóvel',
+  NEW_SIMULATION: 'Nova simulação',
+  BACK: 'Voltar',
+  CANCEL: 'Cancelar',
+  CLOSE: 'Fechar',
+  SAVE: 'Guardar',
+  DELETE: 'Eliminar',
+  RETRY: 'Tentar de novo',
+  CONTINUE: 'Continuar',
+  LOADING: 'A carregar',
+  LOAD_FAILED: 'Não foi possível carregar',
+  DISCARD: 'Descartar',
+  KEEP_EDITING: 'Continuar a editar',
+  UNSAVED_TITLE: 'Sair sem guardar?',
+  UNSAVED_MESSAGE: 'O que não foi guardado perde-se.',
+  MONTHS: { one: '1 mês', other: '%{count} meses' },
+  PRODUCT_LOAN: 'Crédito clássico',
+  PRODUCT_BALLOON: 'Crédito com residual',
+  PRODUCT_LEASING: 'Leasing',
+  CUSTOMER_TYPE_PRIVATE: 'Particular',
+  CUSTOMER_TYPE_COMPANY: 'Empresa',
+} satisfies typeof en

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type ParamListBase } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo, type ComponentType } from 'react'
+import { Platform } from 'react-native'
+import OverlayHost from '@/components/ui/OverlayHost'
+import { useLocale } from '@/hooks/useLocale'
+import { useTheme } from '@/hooks/useTheme'
+import { navigationRef } from '@/services/navigationRef'
+import type { Screens } from '@/utils/routes'
+import * as subjects from './screens'
+
+const Stack = createNativeStackNavigator<ParamListBase>()
+
+const SCREENS = Object.values<Screens>(subjects).flatMap((screens) => Object.entries(screens))
+
+/** In a browser each screen is a history entry, so Back works. They share one address, so history keeps no record's id. */
+const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => window.location.pathname,
+  getStateFromPath: () => undefined,
+}
+
+const Navigator = () => {
+  const { t } = useLocale()
+  const { colors, dark } = useTheme()
+  const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }), [dark, colors.page])
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING} documentTitle={{ formatter: () => t('APP_NAME') }}>
+      <OverlayHost>
+        <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+          {SCREENS.map(([name, { component, options }]) => <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />)}
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  )
+}
+
+export default Navigator

@@ -1,0 +1,2 @@
+export { default as home } from './homeScreens'
+export { default as simulation } from './simulationScreens'

@@ -1,0 +1,34 @@
+import type { ProposalStatus } from '@credit/types'
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ComponentType } from 'react'
+
+/** Every route and its params. Params hold ids only: never a name or anything else that was typed. */
+export interface RouteParams {
+  Home: undefined
+  CompanyPicker: undefined
+  Profile: undefined
+  History: { status?: ProposalStatus } | undefined
+  /** `quoteId` names a quote to start from. */
+  SimulationForm: { quoteId: string } | undefined
+  Comparison: { quoteId: string }
+  SimulationDetail: { id: string }
+  ProposalDetail: { id: string }
+}
+
+export type RouteName = keyof RouteParams
+
+/** The navigator asks for a type that it can index, which an interface is not. */
+export type Routes = Pick<RouteParams, RouteName>
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>
+
+/** One subject's screens, as it registers them in `navigation/screens.ts`. */
+export type Screens = { [Name in RouteName]?: { component: ComponentType<ScreenProps<Name>>, options?: NativeStackNavigationOptions } }
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
