@@ -11,6 +11,7 @@ import type {
 import type { CompanyChange, Logo, ManagedCompany, NewCompany } from './company'
 import type { DeskProposal, DeskRow, DeskSearch, StatusMove } from './desk'
 import type { CustomerMatches, CustomerSearch, CustomerSelection, Erasure, GroupSettings, Retention, RetentionPreview } from './privacy'
+import type { SheetExportOptions, SheetImportOptions, SheetPreviewOptions, SheetReport } from './rateSheet'
 import type { Download } from './shared'
 
 /**
@@ -63,7 +64,7 @@ export interface BackOfficeApi {
 
   /** `GET /rate-tables?financierId=&period=`. The latest version of each, unpaged: overlaps and gaps need them all. */
   listRateTables: (query: RateTableQuery) => Promise<RateTable[]>
-  /** `POST /rate-tables`. Ends the tables that it replaces. One with the same identity gives `alreadyExists`. */
+  /** `POST /rate-tables`. Ends the earlier tables whose bands it covers whole. One with the same identity gives `alreadyExists`. */
   createRateTable: (input: RateTableTerms) => Promise<RateTable>
   /** `PUT /rate-tables/{id}`. Writes a new version. */
   updateRateTable: (id: string, change: RateTableChange) => Promise<RateTable>
@@ -71,6 +72,13 @@ export interface BackOfficeApi {
   endRateTable: (id: string, end: RateTableEnd) => Promise<RateTable>
   /** `GET /rate-tables/{id}/versions`. Newest first. */
   listRateTableVersions: (id: string) => Promise<RateTableVersion[]>
+
+  /** `POST /rate-sheets/preview`, multipart with `file`, a CSV or XLSX. Stores nothing; a bad sheet is a report with problems. */
+  previewRateSheet: (file: FileBytes, options: SheetPreviewOptions) => Promise<SheetReport>
+  /** `POST /rate-sheets/import`, the same. All or nothing: a sheet with problems gives `invalidInput`. */
+  importRateSheet: (file: FileBytes, options: SheetImportOptions) => Promise<SheetReport>
+  /** `GET /rate-sheets/export?format=&language=&financierId=&period=`. With no tables, it is an empty template. */
+  exportRateSheet: (options: SheetExportOptions) => Promise<Download>
 
   /** `POST /proposals/search`. The latest submission first. */
   searchProposals: (search: DeskSearch) => Promise<Page<DeskRow>>
