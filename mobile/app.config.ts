@@ -19,11 +19,13 @@ const PERMISSION_TEXTS = {
 // Libraries and the template ask for these. DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture uses it as it loads.
 const UNUSED_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'VIBRATE',
+  'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
 ]
 
