@@ -1,9 +1,12 @@
 import AppProviders from '@/components/AppProviders'
+import SessionGate from '@/navigation/SessionGate'
 import Workspace from '@/navigation/Workspace'
 
 const App = () => (
   <AppProviders>
-    <Workspace />
+    <SessionGate>
+      <Workspace />
+    </SessionGate>
   </AppProviders>
 )
 

@@ -2,8 +2,12 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('expo-secure-store', () => require('./device/secureStore'))
+jest.mock('expo-local-authentication', () => require('./device/localAuthentication'))
+jest.mock('expo-screen-capture', () => require('./device/screenCapture'))
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
   getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }))
 

@@ -1,5 +1,7 @@
 export default {
   SIGN_IN: 'Sign in',
+  SIGN_IN_WELCOME: 'Welcome',
+  SIGN_IN_OTHER_LANGUAGE: 'Português',
   SIGN_IN_INTRO: 'Credit simulations and finance proposals for the group’s sales teams.',
   SIGN_IN_EMAIL: 'Email',
   SIGN_IN_EMAIL_INVALID: 'Type your work email, such as name@company.pt.',
@@ -70,6 +72,7 @@ export default {
   QUICK_ACCESS_TITLE: 'Quick access',
   QUICK_ACCESS_BIOMETRICS: 'Open the app with your fingerprint or face. Anyone whose biometrics are on this device will be able to open it too.',
   QUICK_ACCESS_PIN_INSTEAD: 'Use a PIN instead',
+  QUICK_ACCESS_PIN: 'A PIN opens the app and leaves customer mode without your password, also offline.',
   QUICK_ACCESS_SKIP: 'Not now',
 
   PROFILE_TITLE: 'Profile',

@@ -2,6 +2,8 @@ import type en from '../en/session'
 
 export default {
   SIGN_IN: 'Iniciar sessão',
+  SIGN_IN_WELCOME: 'Bem-vindo',
+  SIGN_IN_OTHER_LANGUAGE: 'English',
   SIGN_IN_INTRO: 'Simulações de crédito e propostas de financiamento para as equipas de vendas do grupo.',
   SIGN_IN_EMAIL: 'Email',
   SIGN_IN_EMAIL_INVALID: 'Escreva o seu email profissional, por exemplo nome@empresa.pt.',
@@ -72,6 +74,7 @@ export default {
   QUICK_ACCESS_TITLE: 'Acesso rápido',
   QUICK_ACCESS_BIOMETRICS: 'Abra a aplicação com a impressão digital ou o rosto. Quem tiver biometria registada neste dispositivo também a poderá abrir.',
   QUICK_ACCESS_PIN_INSTEAD: 'Prefiro um PIN',
+  QUICK_ACCESS_PIN: 'Com um PIN abre a aplicação e sai do modo cliente sem a palavra-passe, mesmo sem rede.',
   QUICK_ACCESS_SKIP: 'Agora não',
 
   PROFILE_TITLE: 'Perfil',

@@ -1,0 +1,28 @@
+import { useState } from 'react'
+import type { FieldValues } from 'react-hook-form'
+import TextField, { type TextFieldProps } from '@/components/ui/TextField'
+import { useLocale } from '@/hooks/useLocale'
+
+/** The server takes no longer password. */
+const MAX_LENGTH = 512
+
+const PasswordField = <Values extends FieldValues>(props: TextFieldProps<Values>) => {
+  const { t } = useLocale()
+  const [shown, setShown] = useState(false)
+
+  return (
+    <TextField
+      autoComplete="current-password"
+      rules={{ required: 'PASSWORD_REQUIRED' }}
+      {...props}
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      maxLength={MAX_LENGTH}
+      action={{ icon: shown ? 'visibility-off' : 'visibility', label: t(shown ? 'PASSWORD_HIDE' : 'PASSWORD_SHOW'), onPress: () => setShown(!shown) }}
+    />
+  )
+}
+
+export default PasswordField
