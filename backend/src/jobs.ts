@@ -1,0 +1,32 @@
+import { logFailure } from './utils/logger'
+
+interface Job {
+  name: string
+  everyMs: number
+  /** Every server process runs it, so two runs at once must do no harm. */
+  run: () => Promise<unknown>
+}
+
+const JOBS: Job[] = [
+]
+
+const repeat = ({ name, everyMs, run }: Job) => {
+  let running: Promise<unknown> | undefined
+  const runUnlessBusy = () => {
+    running ??= run().catch((error: unknown) => logFailure('A job failed', error, { job: name })).finally(() => {
+      running = undefined
+    })
+  }
+  runUnlessBusy()
+  const timer = setInterval(runUnlessBusy, everyMs)
+  return async () => {
+    clearInterval(timer)
+    await running
+  }
+}
+
+/** Runs each job now and then at its interval. Gives the function that stops them and waits for those under way. */
+export const startJobs = () => {
+  const stops = JOBS.map(repeat)
+  return () => Promise.all(stops.map((stop) => stop()))
+}

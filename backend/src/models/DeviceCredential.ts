@@ -1,0 +1,24 @@
+import { model, Schema } from 'mongoose'
+
+export interface StoredDeviceCredential {
+  /** The credential's digest. */
+  _id: string
+  userId: string
+  device: string
+  /** It is kept until it expires, so that a later use can be audited and told why it fails. */
+  revoked: boolean
+  expiresAt: Date
+}
+
+const schema = new Schema<StoredDeviceCredential>({
+  _id: String,
+  userId: { type: String, required: true },
+  device: { type: String, required: true },
+  revoked: Boolean,
+  expiresAt: { type: Date, required: true },
+}, { versionKey: false })
+
+schema.index({ userId: 1 })
+schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0 })
+
+export default model('DeviceCredential', schema, 'deviceCredentials')
