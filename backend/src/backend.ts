@@ -1,14 +1,11 @@
 import mongoose from 'mongoose'
 import { setSettings, type Settings } from './config/settings'
-import Markers from './models/Marker'
 // Loads every model, so that each gets its collection and indexes.
 import './routes'
+import { checkDatabaseFormat } from './setup/databaseFormat'
 import { SetupError } from './setup/SetupError'
-import { connectDatabase, disconnectDatabase } from './utils/database'
+import { connectDatabase, database, disconnectDatabase } from './utils/database'
 import { logger } from './utils/logger'
-
-/** Raised by a release that stores data in a way that earlier ones cannot read. */
-export const FORMAT_VERSION = 1
 
 const reach = async (uri: string) => {
   try {
@@ -16,22 +13,18 @@ const reach = async (uri: string) => {
   } catch (error) {
     throw new SetupError(`Could not open the database in MONGODB_URI: ${(error as Error).message}`)
   }
-  const { setName, msg } = await mongoose.connection.getClient().db().command({ hello: 1 })
+  const { setName, msg } = await database().command({ hello: 1 })
   if (!setName && msg !== 'isdbgrid') {
     throw new SetupError('The database in MONGODB_URI must be a replica set, which transactions need. One node is enough.')
   }
 }
 
 const prepare = async () => {
-  const format = await Markers.findById('format').lean()
-  if (format && format.version > FORMAT_VERSION) {
-    throw new SetupError(`A newer release wrote this database (format ${format.version}; this one reads ${FORMAT_VERSION}). Upgrade the server.`)
-  }
+  await checkDatabaseFormat(database())
   await Promise.all(Object.values(mongoose.models).map(async (model) => {
     await model.createCollection()
     await model.createIndexes()
   }))
-  await Markers.updateOne({ _id: 'format' }, { $max: { version: FORMAT_VERSION } }, { upsert: true })
 }
 
 /** Makes the services usable, with or without a server: applies the settings, connects, and creates what the database lacks. */

@@ -17,6 +17,9 @@ const IDLE_SWEEP_MS = 50
 /** Longer than a proxy's usual 60 s, so that it never sends a request down a connection that is closing. */
 const KEEP_ALIVE_MS = 65_000
 
+/** A slow upload may take as long as it needs, so a connection is cut only when nothing moves on it. */
+const STALL_MS = 120_000
+
 export interface RunningServer {
   /** Without a trailing slash. */
   url: string
@@ -43,6 +46,8 @@ const listen = async (settings: Settings) => {
   }
   const listener = await createListener(settings)
   listener.keepAliveTimeout = KEEP_ALIVE_MS
+  listener.timeout = STALL_MS
+  listener.requestTimeout = 0
   try {
     await once(listener.listen(settings.port, settings.host), 'listening')
   } catch (error) {

@@ -1,6 +1,6 @@
-import { pingDatabase } from '../utils/database'
+import { database } from '../utils/database'
 
 export const check = async () => {
-  await pingDatabase()
+  await database().command({ ping: 1 })
   return { status: 'ok' }
 }

@@ -1,7 +1,7 @@
 import { model, Schema } from 'mongoose'
 
 export interface StoredMarker {
-  _id: 'format' | 'rateBook' | 'demo'
+  _id: 'rateBook' | 'demo'
   version: number
 }
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@credit/types'
-import mongoose, { mongo, type ClientSession } from 'mongoose'
+import mongoose, { mongo, type ClientSession, type Model } from 'mongoose'
 
 /** How long a call waits for a database that is down before it answers 503. */
 const SERVER_SELECTION_MS = 2000
@@ -27,9 +27,10 @@ export const connectDatabase = async (uri: string) => {
 
 export const disconnectDatabase = () => mongoose.disconnect()
 
-export const pingDatabase = async () => {
-  await mongoose.connection.getClient().db().command({ ping: 1 })
-}
+export const database = () => mongoose.connection.getClient().db()
+
+/** A model's collection as the driver gives it: no casting and no defaults, and half the time for each call. */
+export const rawCollection = <Stored extends mongo.Document>(model: Model<Stored>) => model.collection as unknown as mongo.Collection<Stored>
 
 export const isDuplicateKey = (error: unknown) => error instanceof mongo.MongoServerError && error.code === DUPLICATE_KEY
 

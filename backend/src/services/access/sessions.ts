@@ -4,6 +4,7 @@ import type { AccountRole } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import Sessions, { type StoredSession } from '../../models/Session'
 import type { StoredUser } from '../../models/User'
+import { rawCollection } from '../../utils/database'
 import type { SignedIn } from '../actor'
 import { accountDeactivated, notSignedIn, sessionEnded } from './refusals'
 import { digest, newSecret, readAccessToken, signAccessToken } from './tokens'
@@ -73,8 +74,7 @@ export const authenticate = async (token: string | undefined, role: AccountRole,
   if (!sessionId) {
     throw notSignedIn()
   }
-  // Every request comes through here, and the driver alone takes half the time of a Mongoose query.
-  const found = await Sessions.collection.findOne<StoredSession>({ _id: sessionId as never }, { projection: { refreshDigests: 0 } })
+  const found = await rawCollection(Sessions).findOne({ _id: sessionId }, { projection: { refreshDigests: 0 } })
   const { userId, email, name, companyIds, mustChangePassword, device } = requireLive(found)
   return { id: userId, role, email, name, companyIds, mustChangePassword, device, address }
 }
