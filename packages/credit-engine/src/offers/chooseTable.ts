@@ -8,9 +8,11 @@ export interface Choice {
   cost: Cost
 }
 
+export const takesTerm = ({ table }: Band, months: number) => months >= table.minTermMonths && months <= table.maxTermMonths
+
 /** The bands that take this term and balloon, for some amount. */
 export const bandsFor = (bands: Band[], months: number, balloon: Cents) =>
-  bands.filter((band) => months >= band.table.minTermMonths && months <= band.table.maxTermMonths && balloon <= band.maxBalloon)
+  bands.filter((band) => takesTerm(band, months) && balloon <= band.maxBalloon)
 
 export const takesCredit = (band: Band, credit: Cents) => credit >= band.minCredit && credit <= band.maxCredit
 

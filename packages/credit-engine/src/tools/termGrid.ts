@@ -1,0 +1,79 @@
+import type { Deal, RateBook } from '@credit/types'
+import { maxDownPayment, TERMS } from '../dealLimits'
+import { bandsFor, chooseTable } from '../offers/chooseTable'
+import { comparePrices, type OfferOrder } from '../offers/ranking'
+import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
+import { type Cents, toCents, toEuros } from '../pricing/money'
+import type { Cost } from '../pricing/priceOffer'
+
+export interface TermGridOptions extends CompareOptions {
+  /** What makes an offer the best of its cell. The monthly payment by default. */
+  by?: OfferOrder
+}
+
+export interface GridOffer {
+  financierId: string
+  financierName: string
+  monthlyPayment: number
+  totalDue: number
+}
+
+export interface GridCell {
+  downPayment: number
+  /** Null when no financier takes the deal. */
+  best: GridOffer | null
+}
+
+export interface TermGrid {
+  /** The columns, smallest first. The deal's own down payment is one of them. */
+  downPayments: number[]
+  /** One for every term, shortest first. */
+  rows: { termMonths: number, cells: GridCell[] }[]
+}
+
+const DOWN_PAYMENT_SHARES = [0, 0.1, 0.2, 0.3, 0.4]
+const ROUND_SUM: Cents = 10_000
+
+/** Round sums near each share of the price, taken upward so that "20% down" meets a limit of 80% financed. */
+const listDownPayments = (deal: Deal) => {
+  const price = toCents(deal.price)
+  const roundSums = DOWN_PAYMENT_SHARES.map((share) => Math.ceil(Math.round(price * share) / ROUND_SUM) * ROUND_SUM)
+  return [...new Set([...roundSums, toCents(deal.downPayment)])].filter((amount) => amount <= maxDownPayment(deal)).sort((a, b) => a - b)
+}
+
+const findBest = (shelves: Shelf[], bands: Band[][], credit: Cents, balloon: Cents, months: number, by: OfferOrder) => {
+  let best: { shelf: Shelf, cost: Cost } | null = null
+  for (let index = 0; index < shelves.length; index++) {
+    const shelf = shelves[index] as Shelf
+    const choice = chooseTable(bands[index] as Band[], credit, balloon, months, shelf.chosenAddOns)
+    if (choice && (!best || comparePrices(choice.cost, best.cost, by) < 0)) {
+      best = { shelf, cost: choice.cost }
+    }
+  }
+  return best && {
+    financierId: best.shelf.financier.id,
+    financierName: best.shelf.financier.name,
+    monthlyPayment: toEuros(best.cost.monthlyPayment),
+    totalDue: toEuros(best.cost.totalDue),
+  }
+}
+
+/**
+ * Every term against a few down payments, with the best eligible offer in each cell.
+ * @throws RangeError when the deal is outside the limits.
+ */
+export const buildTermGrid = (deal: Deal, book: RateBook, options: TermGridOptions): TermGrid => {
+  const shelves = stockShelves(deal, book, options)
+  const price = toCents(deal.price)
+  const balloon = toCents(deal.balloon)
+  const downPayments = listDownPayments(deal)
+  const rows = TERMS.map((termMonths) => {
+    const bands = shelves.map((shelf) => bandsFor(shelf.bands, termMonths, balloon))
+    const cells = downPayments.map((downPayment) => ({
+      downPayment: toEuros(downPayment),
+      best: findBest(shelves, bands, price - downPayment, balloon, termMonths, options.by ?? 'monthlyPayment'),
+    }))
+    return { termMonths, cells }
+  })
+  return { downPayments: downPayments.map(toEuros), rows }
+}
