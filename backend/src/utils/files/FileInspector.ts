@@ -1,6 +1,6 @@
+import { watchFileEnd, type EndWatcher } from '@credit/rules'
 import { ApiError, DOCUMENT_MIME_TYPES, MAX_DOCUMENT_BYTES, type DocumentMimeType } from '@credit/types'
 import { fileTypeFromBuffer } from 'file-type'
-import { END_WATCHERS, type EndWatcher } from './fileEnd'
 
 const HEAD_BYTES = 4100
 
@@ -57,7 +57,7 @@ export default class FileInspector {
     for await (const bytes of withWholeHead(source)) {
       if (!this.format) {
         const mimeType = await identify(bytes)
-        this.format = { mimeType, end: END_WATCHERS[mimeType]() }
+        this.format = { mimeType, end: watchFileEnd(mimeType) }
       }
       this.sizeBytes += bytes.length
       if (this.sizeBytes > MAX_DOCUMENT_BYTES) {

@@ -2,21 +2,31 @@ import type { DocumentMimeType } from '@credit/types'
 
 /** Reads a file as it streams by, and tells whether it has reached its format's proper end. */
 export interface EndWatcher {
-  read: (bytes: Buffer) => void
+  read: (bytes: Uint8Array) => void
   ended: () => boolean
 }
 
+const join = (first: Uint8Array, second: Uint8Array) => {
+  const joined = new Uint8Array(first.length + second.length)
+  joined.set(first)
+  joined.set(second, first.length)
+  return joined
+}
+
+/** Big-endian. */
+const readNumber = (bytes: Uint8Array, at: number, size: number) => bytes.subarray(at, at + size).reduce((sum, byte) => sum * 256 + byte, 0)
+
 /** From the block at `at`, gives where the next starts. `more` asks for bytes that have not come yet. */
-type Step = (bytes: Buffer, at: number) => number | 'more' | 'end'
+type Step = (bytes: Uint8Array, at: number) => number | 'more' | 'end'
 
 /** Follows block lengths, so that neither a thumbnail inside an image nor a trailer after it is taken for its end. */
 const walkBlocks = (step: Step): EndWatcher => {
-  let unread: Buffer = Buffer.alloc(0)
+  let unread: Uint8Array = new Uint8Array()
   let at = 0
   let ended = false
   return {
     read: (next) => {
-      const bytes = unread.length > 0 ? Buffer.concat([unread, next]) : next
+      const bytes = unread.length > 0 ? join(unread, next) : next
       while (!ended && at < bytes.length) {
         const result = step(bytes, at)
         if (result === 'more') {
@@ -55,7 +65,7 @@ const jpegStep: Step = (bytes, at) => {
   if (marker === JPEG_MARKER || hasNoLength(marker)) {
     return at + 1
   }
-  return at + 4 > bytes.length ? 'more' : at + 2 + bytes.readUInt16BE(at + 2)
+  return at + 4 > bytes.length ? 'more' : at + 2 + readNumber(bytes, at + 2, 2)
 }
 
 const PNG_SIGNATURE_BYTES = 8
@@ -68,38 +78,48 @@ const pngStep: Step = (bytes, at) => {
   if (at + PNG_FRAME_BYTES > bytes.length) {
     return 'more'
   }
-  const length = bytes.readUInt32BE(at)
+  const length = readNumber(bytes, at, 4)
   if (length === PNG_SIGNATURE_START) {
     return at + PNG_SIGNATURE_BYTES
   }
-  return bytes.readUInt32BE(at + 4) === PNG_END ? 'end' : at + PNG_FRAME_BYTES + length
+  return readNumber(bytes, at + 4, 4) === PNG_END ? 'end' : at + PNG_FRAME_BYTES + length
 }
 
-const PDF_END = '%%EOF'
-const PDF_OBJECT = '0 obj'
+/** The last four bytes of `%%EOF`, and of an object's opening, such as `12 0 obj`. */
+const PDF_END = 0x25454f46
+const PDF_OBJECT = 0x206f626a
+const PERCENT = 0x25
+const ZERO = 0x30
 
 /** Each signature appends objects and a new end mark, and some banks pad the file: the mark must follow the last object. */
 const watchPdf = (): EndWatcher => {
-  let tail = Buffer.alloc(0)
+  let lastFour = 0
   let ended = false
-  const scan = (bytes: Buffer) => {
-    const end = bytes.lastIndexOf(PDF_END)
-    const object = bytes.lastIndexOf(PDF_OBJECT)
-    ended = end === object ? ended : end > object
-  }
   return {
     read: (bytes) => {
-      const overlap = PDF_END.length - 1
-      scan(Buffer.concat([tail, bytes.subarray(0, overlap)]))
-      scan(bytes)
-      tail = Buffer.concat([tail, bytes.subarray(-overlap)]).subarray(-overlap)
+      let window = lastFour
+      for (let at = 0; at < bytes.length; at++) {
+        const before = window >>> 24
+        window = (window << 8) | (bytes[at] ?? 0)
+        if (window === PDF_END && before === PERCENT) {
+          ended = true
+        } else if (window === PDF_OBJECT && before === ZERO) {
+          ended = false
+        }
+      }
+      lastFour = window
     },
     ended: () => ended,
   }
 }
 
-export const END_WATCHERS: Record<DocumentMimeType, () => EndWatcher> = {
-  'application/pdf': watchPdf,
-  'image/jpeg': () => walkBlocks(jpegStep),
-  'image/png': () => walkBlocks(pngStep),
+/** For a file that comes in pieces. */
+export const watchFileEnd = (mimeType: DocumentMimeType) =>
+  mimeType === 'application/pdf' ? watchPdf() : walkBlocks(mimeType === 'image/jpeg' ? jpegStep : pngStep)
+
+/** Whether a file of that type stops before its format's end. */
+export const isCutOff = (bytes: Uint8Array, mimeType: DocumentMimeType) => {
+  const watcher = watchFileEnd(mimeType)
+  watcher.read(bytes)
+  return !watcher.ended()
 }
