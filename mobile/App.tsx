@@ -1,12 +1,15 @@
 import AppProviders from '@/components/AppProviders'
+import CrashGuard from '@/components/crash/CrashGuard'
 import SessionGate from '@/navigation/SessionGate'
 import Workspace from '@/navigation/Workspace'
 
 const App = () => (
   <AppProviders>
-    <SessionGate>
-      <Workspace />
-    </SessionGate>
+    <CrashGuard>
+      <SessionGate>
+        <Workspace />
+      </SessionGate>
+    </CrashGuard>
   </AppProviders>
 )
 

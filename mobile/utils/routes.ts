@@ -7,6 +7,7 @@ export interface RouteParams {
   Home: undefined
   CompanyPicker: undefined
   Profile: undefined
+  PasswordChange: undefined
   History: { status?: ProposalStatus } | undefined
   /** `quoteId` names a quote to start from. */
   SimulationForm: { quoteId: string } | undefined

@@ -5,7 +5,6 @@ import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import Screen from '@/components/ui/Screen'
 import useBiometrics from '@/hooks/session/useBiometrics'
-import useBackPress from '@/hooks/useBackPress'
 import { useLocale } from '@/hooks/useLocale'
 import { tryUpdateQuickAccess } from '@/services/session/quickAccess'
 import { useSessionStore } from '@/services/session/sessionStore'
@@ -21,8 +20,6 @@ const QuickAccessScreen = () => {
   const [prefersPin, setPrefersPin] = useState(false)
   const offersBiometrics = support === 'ready' && !prefersPin
   const offersPin = support !== undefined && !offersBiometrics
-
-  useBackPress(skip)
 
   useEffect(() => {
     if (offersPin && hasPin) {
