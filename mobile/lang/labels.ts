@@ -1,3 +1,4 @@
+import type { TypedProblem } from '@credit/rules'
 import type { CustomerType, ErrorCode, ProductType } from '@credit/types'
 import type { TextKey } from './i18n'
 
@@ -10,6 +11,19 @@ export const PRODUCT_KEYS: Record<ProductType, TextKey> = {
 export const CUSTOMER_TYPE_KEYS: Record<CustomerType, TextKey> = {
   private: 'CUSTOMER_TYPE_PRIVATE',
   company: 'CUSTOMER_TYPE_COMPANY',
+}
+
+/** Why a typed amount or date could not be read. */
+export const TYPED_PROBLEM_KEYS: Record<TypedProblem, TextKey> = {
+  empty: 'TYPED_EMPTY',
+  negative: 'TYPED_NEGATIVE',
+  notANumber: 'TYPED_NOT_A_NUMBER',
+  misplacedSeparator: 'TYPED_MISPLACED_SEPARATOR',
+  tooManyDecimals: 'TYPED_TOO_MANY_DECIMALS',
+  tooLarge: 'TYPED_TOO_LARGE',
+  notADate: 'TYPED_NOT_A_DATE',
+  shortYear: 'TYPED_SHORT_YEAR',
+  noSuchDay: 'TYPED_NO_SUCH_DAY',
 }
 
 export const ERROR_KEYS: Record<ErrorCode, TextKey> = {

@@ -1,11 +1,14 @@
 import CompanyGate from './CompanyGate'
 import Navigator from './Navigator'
+import OfflineGate from './OfflineGate'
 
 /** All that a signed-in seller sees. */
 const Workspace = () => (
-  <CompanyGate>
-    <Navigator />
-  </CompanyGate>
+  <OfflineGate>
+    <CompanyGate>
+      <Navigator />
+    </CompanyGate>
+  </OfflineGate>
 )
 
 export default Workspace

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import CompanyLogo from '@/components/company/CompanyLogo'
+import RatesBanner from '@/components/offline/RatesBanner'
 import BrandGradient from '@/components/ui/BrandGradient'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
@@ -35,7 +36,9 @@ const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
         </BrandGradient>
       )}
       footer={<Button label={t('NEW_SIMULATION')} icon="add" onPress={() => navigation.navigate('SimulationForm')} />}
-    />
+    >
+      <RatesBanner />
+    </Screen>
   )
 }
 

@@ -1,6 +1,8 @@
-import { focusManager, QueryClient } from '@tanstack/react-query'
+import { ApiError } from '@credit/types'
+import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
-import './connectivity'
+import { create } from 'zustand'
+import { isOnline } from './connectivity'
 import { queryKeys } from './queryKeys'
 
 focusManager.setEventListener((setFocused) => {
@@ -8,16 +10,33 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove()
 })
 
+const isUnanswered = (error: unknown) => error instanceof ApiError && (error.status === 0 || error.code === 'unavailable')
+
+/** True from a read that got no answer until one that does, whatever the phone says of its network. */
+export const useServerSilent = create(() => false)
+
 /**
  * Calls are tried even when the phone seems offline, so that they fail with a cause instead of waiting.
  * A failed read keeps the data that it had, which is how screens fall back to the cache.
  */
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onSettled: (_data, error) => useServerSilent.setState(isUnanswered(error)) }),
   defaultOptions: {
     queries: { networkMode: 'always', refetchOnReconnect: 'always', retry: false, gcTime: Infinity },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 })
+
+/** Asks again for what is on screen and got no answer. The companies stand in when nothing is, to see if the server is back. */
+export const retryFailedReads = () => {
+  if (isOnline()) {
+    const probeKey = useServerSilent.getState() ? queryKeys.companies()[0] : undefined
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: ({ state, queryKey }) => isUnanswered(state.error) || queryKey[0] === probeKey },
+      { cancelRefetch: false },
+    )
+  }
+}
 
 /** Call after any write, so that Home and History show it. */
 export const refreshLists = () => {

@@ -9,8 +9,8 @@ export interface RouteParams {
   Profile: undefined
   PasswordChange: undefined
   History: { status?: ProposalStatus } | undefined
-  /** `quoteId` names a quote to start from. */
-  SimulationForm: { quoteId: string } | undefined
+  /** `useStartSimulation` opens it filled in. */
+  SimulationForm: { prefillId: string } | undefined
   Comparison: { quoteId: string }
   SimulationDetail: { id: string }
   ProposalDetail: { id: string }

@@ -25,4 +25,13 @@ export default {
   ERROR_TOO_MANY_REQUESTS: 'Too many attempts. Wait a moment and try again.',
   ERROR_UNAVAILABLE: 'The server is unavailable. Try again in a moment.',
   ERROR_UNEXPECTED: 'Something went wrong. Try again.',
+  TYPED_EMPTY: 'Fill this in.',
+  TYPED_NEGATIVE: 'It cannot be negative.',
+  TYPED_NOT_A_NUMBER: 'Type a number, such as 20,000.',
+  TYPED_MISPLACED_SEPARATOR: 'A dot or comma is out of place.',
+  TYPED_TOO_MANY_DECIMALS: 'Use at most 2 decimals.',
+  TYPED_TOO_LARGE: 'This amount is too large.',
+  TYPED_NOT_A_DATE: 'Type the day, month and year, such as 31/01/1990.',
+  TYPED_SHORT_YEAR: 'Type all four digits of the year.',
+  TYPED_NO_SUCH_DAY: 'There is no such day.',
 }

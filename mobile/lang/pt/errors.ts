@@ -27,4 +27,13 @@ export default {
   ERROR_TOO_MANY_REQUESTS: 'Demasiadas tentativas. Aguarde um pouco e tente de novo.',
   ERROR_UNAVAILABLE: 'O servidor está indisponível. Tente de novo daqui a pouco.',
   ERROR_UNEXPECTED: 'Ocorreu um erro. Tente de novo.',
+  TYPED_EMPTY: 'Preencha este campo.',
+  TYPED_NEGATIVE: 'Não pode ser negativo.',
+  TYPED_NOT_A_NUMBER: 'Escreva um número, como 20 000.',
+  TYPED_MISPLACED_SEPARATOR: 'Há um ponto ou uma vírgula fora do lugar.',
+  TYPED_TOO_MANY_DECIMALS: 'Use no máximo 2 casas decimais.',
+  TYPED_TOO_LARGE: 'Este valor é demasiado alto.',
+  TYPED_NOT_A_DATE: 'Escreva o dia, o mês e o ano, como 31/01/1990.',
+  TYPED_SHORT_YEAR: 'Escreva o ano com quatro algarismos.',
+  TYPED_NO_SUCH_DAY: 'Esse dia não existe.',
 } satisfies typeof en

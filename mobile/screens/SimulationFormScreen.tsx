@@ -1,0 +1,84 @@
+import { useEffect, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import RatesBanner from '@/components/offline/RatesBanner'
+import OfferPreview from '@/components/simulation/OfferPreview'
+import SimulationFields from '@/components/simulation/SimulationFields'
+import Button from '@/components/ui/Button'
+import ErrorState from '@/components/ui/ErrorState'
+import LoadingState from '@/components/ui/LoadingState'
+import Screen from '@/components/ui/Screen'
+import useUser from '@/hooks/session/useUser'
+import { useQuote } from '@/hooks/simulation/useQuote'
+import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
+import { useCompany } from '@/hooks/useCompany'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useLocale } from '@/hooks/useLocale'
+import { useRateBook } from '@/hooks/useRateBook'
+import { changeQuote, closeQuote, isUnsaved, prefills, startQuote } from '@/services/simulation/quotes'
+import type { ScreenProps } from '@/utils/routes'
+import { simulationResolver, toFormValues } from '@/utils/simulationForm'
+
+/** Long enough that "2" on the way to "20000" is not called too low. */
+const ERROR_DELAY_MS = 800
+
+/** It owns the quote that Comparison shows: going back to it loses nothing, and leaving it asks first. */
+const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm'>) => {
+  const locale = useLocale()
+  const { t } = locale
+  const owner = { ownerId: useUser().id, companyId: useCompany().id }
+  const { error, refetch } = useRateBook()
+  const rates = useTodaysRates()
+  const [prefill] = useState(() => prefills.get(route.params?.prefillId ?? '') ?? {})
+  const [quoteId, setQuoteId] = useState<string>()
+  const quote = useQuote(quoteId)
+  const start = quote?.input ?? prefill
+
+  const form = useForm({ defaultValues: toFormValues(prefill, locale), resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
+  const { isDirty } = form.formState
+
+  useLeaveGuard(isDirty || (quote !== undefined && isUnsaved(quote)), { message: t('SIMULATION_UNSAVED_MESSAGE') })
+
+  useEffect(() => quoteId === undefined ? undefined : () => closeQuote(quoteId), [quoteId])
+
+  // Comparison can change the deal too.
+  useEffect(() => navigation.addListener('focus', () => quote && form.reset(toFormValues(quote.input, locale))), [navigation, quote, form, locale])
+
+  const compare = form.handleSubmit((typed) => {
+    if (!rates) {
+      return
+    }
+    let id = quoteId
+    // Editing the form after a save starts another simulation, so the one that the customer was given stays as it is.
+    if (id && !(quote?.saved && isDirty)) {
+      changeQuote(id, typed)
+    } else {
+      id = startQuote({ addOnIds: start.addOnIds ?? [], selectedFinancierId: start.selectedFinancierId ?? null, sellerNotes: null, ...typed }, owner, rates)
+      setQuoteId(id)
+    }
+    form.reset(toFormValues(typed, locale))
+    Keyboard.dismiss()
+    navigation.navigate('Comparison', { quoteId: id })
+  })
+
+  if (!rates) {
+    return <Screen title={t('NEW_SIMULATION')}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+  }
+  return (
+    <Screen
+      title={t('NEW_SIMULATION')}
+      testID="simulation-form"
+      footer={(
+        <>
+          <OfferPreview control={form.control} rates={rates} addOnIds={start.addOnIds} />
+          <Button label={t('SIMULATION_FORM_COMPARE')} onPress={compare} />
+        </>
+      )}
+    >
+      <RatesBanner />
+      <SimulationFields form={form} onSubmit={() => void compare()} />
+    </Screen>
+  )
+}
+
+export default SimulationFormScreen

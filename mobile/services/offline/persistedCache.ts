@@ -1,0 +1,108 @@
+import type { HistoryRow, HomeSummary, Page } from '@credit/types'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query'
+import { persistQueryClientRestore, persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client'
+import { forgetCompanyId } from '../companies'
+import { queryClient } from '../queryClient'
+import { onSessionEnd } from '../session/sessionEnd'
+import { useSessionStore } from '../session/sessionStore'
+
+const STORAGE_KEY = 'queryCache'
+
+/** Raise it when the shape of a kept query changes, and older caches are dropped. */
+const FORMAT = 1
+
+const KEPT_HISTORY_PAGES = 5
+
+const withoutNames = (rows: HistoryRow[]) => rows.map((row) => ({ ...row, customerName: null }))
+
+const asItIs = (data: unknown) => data
+
+const keepHome = (data: unknown): HomeSummary => {
+  const { recent, counts } = data as HomeSummary
+  return { recent: withoutNames(recent), counts }
+}
+
+const keepHistory = (data: unknown): InfiniteData<Page<HistoryRow>> => {
+  const { pages, pageParams } = data as InfiniteData<Page<HistoryRow>>
+  return {
+    pages: pages.slice(0, KEPT_HISTORY_PAGES).map(({ items, nextCursor }) => ({ items: withoutNames(items), nextCursor })),
+    pageParams: pageParams.slice(0, KEPT_HISTORY_PAGES),
+  }
+}
+
+/** A search may hold a customer's name, in its key and by what it finds. */
+const isUnfiltered = (search: unknown) => Object.entries(search as object).every(([filter, value]) => filter === 'companyId' || !value)
+
+/** The whole list of what may reach the device, each as the function that cuts it down. Any other query stays in memory. */
+const keeperOf = ([subject, list, search]: QueryKey) => {
+  if (subject === 'companies' || subject === 'rateBook' || subject === 'privacyNotice') {
+    return asItIs
+  }
+  if (subject === 'list' && list === 'home') {
+    return keepHome
+  }
+  return subject === 'list' && list === 'history' && isUnfiltered(search) ? keepHistory : undefined
+}
+
+// By default a query is dropped when its last refresh failed, which is just when it is needed.
+const isKept = (query: Query) => query.state.data !== undefined && keeperOf(query.queryKey) !== undefined
+
+/** Each query is stored as a success that is due for a refresh, which is what the next launch should find. */
+const serialize = ({ clientState, ...client }: PersistedClient) => JSON.stringify({
+  ...client,
+  clientState: {
+    mutations: [],
+    queries: clientState.queries.map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: keeperOf(query.queryKey)?.(state.data),
+        status: 'success',
+        fetchStatus: 'idle',
+        isInvalidated: true,
+        error: null,
+        fetchFailureReason: null,
+        fetchMeta: null,
+      },
+    })),
+  },
+} satisfies PersistedClient)
+
+let stopPersisting: (() => void) | undefined
+
+/** Fills the query cache with what this seller's last launch kept, and keeps it on the device from then on. */
+export const openPersistedCache = async (userId: string) => {
+  stopPersisting?.()
+  let stopped = false
+  // The persister defers its writes, and one that lands after a sign-out would bring the cache back.
+  const isOpen = () => !stopped && useSessionStore.getState().user?.id === userId
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    throttleTime: 0,
+    serialize,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key).then((text) => isOpen() ? text : null),
+      setItem: (key, text) => isOpen() && AsyncStorage.setItem(key, text),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  })
+  const options = { queryClient, persister, buster: `${FORMAT}:${userId}` }
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success' && isKept(event.query)) {
+      void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } })
+    }
+  })
+  stopPersisting = () => {
+    stopped = true
+    unsubscribe()
+  }
+  await persistQueryClientRestore({ ...options, maxAge: Infinity })
+}
+
+onSessionEnd(() => {
+  stopPersisting?.()
+  queryClient.clear()
+  return Promise.all([AsyncStorage.removeItem(STORAGE_KEY), forgetCompanyId()])
+})

@@ -1,0 +1,41 @@
+import { diffOffers, requoteDeal } from '@credit/engine'
+import { dealOf, lisbonDay } from '@credit/rules'
+import type { Day, Deal, PublishedRateBook, Simulation } from '@credit/types'
+import { rateBookQuery } from '../companies'
+import { queryClient } from '../queryClient'
+
+/** What a figure is worked out from, besides the deal. */
+export interface Rates {
+  book: PublishedRateBook
+  on: Day
+}
+
+/** All that the seller types or chooses. */
+export type QuoteInput = Deal & Pick<Simulation, 'vehicleDescription' | 'customerName' | 'sellerNotes' | 'addOnIds' | 'selectedFinancierId'>
+
+/**
+ * The company's cached rate book and today's date in Lisbon. The date counts on from the server's clock,
+ * so that a phone set to the wrong day quotes on the right tables.
+ */
+export const todaysRates = (companyId: string): Rates | undefined => {
+  const cached = queryClient.getQueryState(rateBookQuery(companyId).queryKey)
+  if (!cached?.data) {
+    return undefined
+  }
+  const age = Math.max(0, Date.now() - cached.dataUpdatedAt)
+  return { book: cached.data, on: lisbonDay(new Date(Date.parse(cached.data.cachedAt) + age)) }
+}
+
+/** `simulation` with its figures worked out on `rates`. An add-on or a selection that is no longer on offer is dropped. */
+export const priceSimulation = (simulation: Omit<Simulation, 'offers' | 'tableVersions' | 'rateBookVersion' | 'quotedOn'>, { book, on }: Rates): Simulation => ({
+  ...simulation,
+  ...requoteDeal(dealOf(simulation), book, { on, addOnIds: simulation.addOnIds, selectedFinancierId: simulation.selectedFinancierId }),
+  rateBookVersion: book.version,
+  quotedOn: on,
+})
+
+/** The same deal on other rates, and what that does to each offer. Nothing is saved. */
+export const previewRequote = (simulation: Simulation, rates: Rates) => {
+  const requoted = priceSimulation(simulation, rates)
+  return { requoted, changes: diffOffers(simulation.offers, requoted.offers) }
+}

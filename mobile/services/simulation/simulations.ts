@@ -1,0 +1,91 @@
+import { changesPricing, dealOf } from '@credit/rules'
+import { ApiError, type Simulation } from '@credit/types'
+import { queryOptions } from '@tanstack/react-query'
+import { api } from '../api'
+import { newId } from '../ids'
+import { mergeWrites, updateUnsent, whenIdle, whenSimulationSent } from '../offline/outbox'
+import { findUnsent, putUnsent, removeUnsent, SIMULATION_FIELDS, type SimulationFields } from '../offline/outboxStore'
+import { queryClient, refreshLists } from '../queryClient'
+import { queryKeys } from '../queryKeys'
+
+/** How long a save waits for the server. It is on the device by then, and the sending goes on. */
+const PATIENCE_MS = 3000
+
+export const simulationQuery = (id: string) => queryOptions({ queryKey: queryKeys.simulation(id), queryFn: () => api.getSimulation(id) })
+
+/** A simulation as it was last saved, sent or not, if this launch has seen it. */
+export const findSimulation = (id: string) => findUnsent(id)?.simulation ?? queryClient.getQueryData(simulationQuery(id).queryKey)
+
+/** Any change to the figures names the rate book and day, or the server would price it on today's. */
+export const changedFields = (before: Simulation | undefined, after: Simulation): Partial<SimulationFields> => {
+  const { addOnIds, rateBookVersion, quotedOn, selectedFinancierId } = after
+  const changed = SIMULATION_FIELDS.filter((field) => !before || (field !== 'addOnIds' && before[field] !== after[field]))
+  return {
+    ...Object.fromEntries(changed.map((field) => [field, after[field]])),
+    ...before && changesPricing(before, after) && { ...dealOf(after), addOnIds, rateBookVersion, quotedOn, selectedFinancierId },
+  }
+}
+
+const withinPatience = (work: Promise<void>) => new Promise<void>((resolve, reject) => {
+  const timer = setTimeout(resolve, PATIENCE_MS)
+  void work.then(resolve, reject).finally(() => clearTimeout(timer))
+})
+
+/**
+ * Saves a new simulation (revision 0) or the changes to one, with or without a network. It resolves once the work is
+ * safe on the device or the server, and `findUnsent` tells which. A refusal rejects, and the work stays in the queue.
+ */
+export const saveSimulation = async (simulation: Simulation): Promise<Simulation> => {
+  const { id } = simulation
+  const before = findSimulation(id)
+  const waiting = findUnsent(id)
+  const fields = changedFields(before, simulation)
+  let stored = true
+
+  if (Object.keys(fields).length > 0 || waiting) {
+    const writes = [...waiting?.writes ?? [], ...Object.keys(fields).length > 0 ? [{ mutationId: newId(), fields }] : []]
+    stored = await putUnsent({
+      simulation: { ...simulation, revision: (before ?? simulation).revision },
+      writes: waiting && (waiting.refusal || !waiting.tried) ? mergeWrites(writes) : writes,
+      tried: waiting?.tried ?? false,
+      saving: !waiting,
+    }).then(() => true, () => false)
+  }
+
+  try {
+    await (stored ? withinPatience(whenSimulationSent(id)) : whenSimulationSent(id))
+  } catch (error) {
+    if (!stored || !(error instanceof ApiError && error.isTransient)) {
+      throw error
+    }
+  } finally {
+    await updateUnsent(id, () => ({ saving: false }))
+  }
+  return findSimulation(id) ?? simulation
+}
+
+/** Drops what has not been sent. Whatever the server holds stays as it is. */
+export const discardUnsent = async (id: string) => {
+  await whenIdle(id)
+  await removeUnsent(id)
+  void queryClient.invalidateQueries({ queryKey: queryKeys.simulation(id) })
+}
+
+/** For work that the server will not take under its own id. Gives the copy. */
+export const saveAsNewSimulation = async (simulation: Simulation) => {
+  const copy = await saveSimulation({ ...simulation, id: newId(), revision: 0 })
+  await discardUnsent(simulation.id)
+  return copy
+}
+
+/** Works offline only for a simulation that has never left the phone. */
+export const deleteSimulation = async (id: string) => {
+  await whenIdle(id)
+  const waiting = findUnsent(id)
+  if (!waiting || waiting.tried || waiting.simulation.revision > 0) {
+    await api.deleteSimulation(id)
+  }
+  await removeUnsent(id)
+  queryClient.removeQueries({ queryKey: queryKeys.simulation(id) })
+  refreshLists()
+}
