@@ -1,0 +1,41 @@
+#!/usr/bin/env node
+import { inspect } from 'node:util'
+import { ApiError } from '@credit/types'
+import { program } from 'commander'
+import { version } from '../../../package.json'
+import { SetupError } from '../setup/SetupError'
+import { backup, restore } from './backups'
+import { serve } from './serve'
+
+program
+  .name('credit-sales')
+  .description('Vehicle credit simulations and finance proposals. Settings come from environment variables.')
+  .version(version)
+  .showHelpAfterError()
+
+program.command('serve')
+  .description('run in production (needs MONGODB_URI, TOKEN_SECRET, ENCRYPTION_KEYS)')
+  .action(serve)
+
+program.command('backup')
+  .description('write a snapshot of the database in MONGODB_URI, files included')
+  .argument('<file>', 'a file that does not exist yet')
+  .action(backup)
+
+program.command('restore')
+  .description('load a backup into the empty database in MONGODB_URI')
+  .argument('<file>', 'a file that backup wrote')
+  .action(restore)
+
+const explain = (error: unknown) => {
+  if (error instanceof ApiError) {
+    const faults = Object.entries(error.fields ?? {}).map(([option, fault]) => `--${option}: ${fault}`)
+    return faults.join('\n') || error.message
+  }
+  return error instanceof SetupError ? error.message : inspect(error)
+}
+
+program.parseAsync().catch((error: unknown) => {
+  process.stderr.write(`${explain(error)}\n`)
+  process.exitCode = 1
+})

@@ -1,0 +1,1 @@
+export { shareMongo as default } from '../../backend/__tests__/support/testDatabase'
