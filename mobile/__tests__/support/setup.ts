@@ -1,5 +1,5 @@
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('@react-native-community/netinfo', () => require('./device/netInfo'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('expo-secure-store', () => require('./device/secureStore'))
@@ -10,5 +10,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
   getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }))
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true, useFonts: () => [true, null] }))
+jest.mock('@/services/api/httpApi', () => ({ createHttpApi: (_url, link) => require('./fakeApi').createFakeApi(link) }))
 
 export {}
