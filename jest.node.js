@@ -10,4 +10,6 @@ module.exports = {
   testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/|${DYNAMIC_IMPORTS})`],
+  // It exports nothing under the conditions that Jest resolves with.
+  moduleNameMapper: { '^file-type$': require.resolve('file-type') },
 }
