@@ -1,14 +1,17 @@
 import type { Language } from '@credit/rules'
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
 import { rememberCompanyId } from '@/services/companies'
 import { setLanguage } from '@/services/language'
 import { navigationRef } from '@/services/navigationRef'
-import { useServerSilent } from '@/services/queryClient'
+import { useOutbox } from '@/services/offline/outboxStore'
+import { queryClient, useServerSilent } from '@/services/queryClient'
+import { unlock } from '@/services/session/lock'
 import { useSessionStore } from '@/services/session/sessionStore'
+import { useQuotes } from '@/services/simulation/quotes'
 import { setConnected } from './device/netInfo'
 import { fakeBackend, resetFakeBackend } from './fakeApi'
-import { resetSession, signInForTest } from './session'
+import { closeApp, resetSession, signInForTest } from './session'
 
 interface RenderOptions {
   email?: string
@@ -24,6 +27,12 @@ export const setOffline = (offline: boolean) => act(async () => {
 
 export const goTo = (route: string, params?: object) => act(async () => navigationRef.navigate(route, params))
 
+/** Waits for Home, with its rate book and lists loaded. */
+export const reachHome = async () => {
+  await screen.findByTestId('home', {}, { timeout: 20_000 })
+  await waitFor(() => expect(navigationRef.isReady() && queryClient.isFetching() === 0).toBe(true))
+}
+
 /** The whole app on the fake server, signed in (unless the test has done that) and showing Home. */
 export const renderApp = async ({ email, companyId = 'blue', language = 'en' }: RenderOptions = {}) => {
   if (useSessionStore.getState().status !== 'active') {
@@ -32,13 +41,26 @@ export const renderApp = async ({ email, companyId = 'blue', language = 'en' }: 
   setLanguage(language)
   await rememberCompanyId(companyId)
   render(<App />)
-  await screen.findByTestId('home', {}, { timeout: 20_000 })
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true))
+  await reachHome()
+}
+
+/** Closes the app, so that only its storage is left, opens it again and unlocks it. */
+export const restartApp = async () => {
+  await cleanupAsync()
+  closeApp()
+  queryClient.clear()
+  for (const store of [useOutbox, useQuotes, useServerSilent]) {
+    store.setState(store.getInitialState(), true)
+  }
+  render(<App />)
+  await waitFor(() => expect(useSessionStore.getState().status).toBe('locked'))
+  await act(async () => unlock())
+  await reachHome()
 }
 
 // Importing this file gives each test a new phone and a new server.
 afterEach(async () => {
-  cleanup()
+  await cleanupAsync()
   await setOffline(false)
   await resetSession()
   resetFakeBackend()

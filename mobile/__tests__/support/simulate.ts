@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 
-export const press = (name: string | RegExp, role = 'button', scope = screen) => act(async () => fireEvent.press(scope.getByRole(role, { name })))
+/** It does not wait for the handler, which may itself be waiting for an answer to a question. */
+export const press = (name: string | RegExp, role = 'button', scope = screen) => act(async () => {
+  fireEvent.press(scope.getByRole(role, { name }))
+})
 
 export const type = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
 

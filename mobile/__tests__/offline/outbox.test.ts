@@ -1,0 +1,132 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { api } from '@/services/api'
+import { rateBookQuery } from '@/services/companies'
+import { newId } from '@/services/ids'
+import { openOutbox, sendUnsent, whenSimulationSent } from '@/services/offline/outbox'
+import { findUnsent, useOutbox } from '@/services/offline/outboxStore'
+import { queryClient } from '@/services/queryClient'
+import { priceSimulation, todaysRates } from '@/services/simulation/pricing'
+import { deleteSimulation, findSimulation, saveAsNewSimulation, saveSimulation } from '@/services/simulation/simulations'
+import { setConnected } from '../support/device/netInfo'
+import { fakeBackend, resetFakeBackend } from '../support/fakeApi'
+import { resetSession, signInForTest } from '../support/session'
+
+const DAY_MS = 24 * 60 * 60 * 1000
+
+const quote = (fields = {}) => priceSimulation({
+  id: newId(),
+  ownerId: 'seller',
+  companyId: 'blue',
+  customerName: 'Ana Reis',
+  sellerNotes: null,
+  vehicleDescription: 'Renault Clio',
+  price: 20000,
+  downPayment: 0,
+  termMonths: 60,
+  balloon: 0,
+  customerType: 'private',
+  productType: 'loan',
+  addOnIds: [],
+  selectedFinancierId: null,
+  revision: 0,
+  createdAt: new Date().toISOString(),
+  updatedAt: new Date().toISOString(),
+  ...fields,
+}, todaysRates('blue'))
+
+const edit = (id, change) => saveSimulation({ ...findSimulation(id), ...change })
+
+const restart = async () => {
+  useOutbox.setState(useOutbox.getInitialState())
+  queryClient.removeQueries({ queryKey: ['simulation'] })
+  await openOutbox('seller')
+}
+
+beforeEach(async () => {
+  await signInForTest()
+  await openOutbox('seller')
+  await queryClient.fetchQuery(rateBookQuery('blue'))
+})
+
+afterEach(async () => {
+  setConnected(true)
+  await resetSession()
+  resetFakeBackend()
+  queryClient.clear()
+})
+
+test('saves made while answers are being lost are each applied once, in order', async () => {
+  fakeBackend.lostAnswers.push('createSimulation', 'updateSimulation', 'updateSimulation')
+  const { id } = await saveSimulation(quote())
+  await edit(id, { selectedFinancierId: 'plain' })
+  await edit(id, { selectedFinancierId: 'shared' })
+  await restart()
+  await Promise.all([sendUnsent(), sendUnsent(), whenSimulationSent(id)])
+
+  expect(fakeBackend.simulations).toMatchObject([{ id, revision: 3, selectedFinancierId: 'shared', customerName: 'Ana Reis' }])
+  expect(String(await AsyncStorage.getAllKeys())).not.toContain(id)
+})
+
+test('an edit after a restart does not erase the name that the phone forgot', async () => {
+  const { id } = await saveSimulation(quote({ sellerNotes: 'Friday' }))
+  setConnected(false)
+  await edit(id, { selectedFinancierId: 'plain' })
+  await restart()
+  await edit(id, { selectedFinancierId: 'shared' })
+  await expect(whenSimulationSent(id)).rejects.toMatchObject({ code: 'network' })
+  setConnected(true)
+  await whenSimulationSent(id)
+
+  expect(fakeBackend.simulations).toMatchObject([{ customerName: 'Ana Reis', sellerNotes: 'Friday', selectedFinancierId: 'shared' }])
+})
+
+test('an edit from another device is not overwritten, and the refused work holds nothing else up', async () => {
+  const { id } = await saveSimulation(quote())
+  setConnected(false)
+  await edit(id, { sellerNotes: 'From this phone' })
+  await saveSimulation(quote({ vehicleDescription: 'Dacia Sandero' }))
+  await api.updateSimulation(id, { sellerNotes: 'From the tablet', revision: 1, mutationId: newId() })
+  setConnected(true)
+  await sendUnsent()
+  expect(findUnsent(id).refusal).toBe('staleRevision')
+
+  await saveAsNewSimulation(findSimulation(id))
+  expect(fakeBackend.simulations.map(({ sellerNotes }) => sellerNotes)).toEqual(['From the tablet', null, 'From this phone'])
+  expect(useOutbox.getState().unsent).toEqual({})
+})
+
+test('deleting works offline only for what the server cannot have', async () => {
+  fakeBackend.lostAnswers.push('createSimulation')
+  const maybeSent = await saveSimulation(quote())
+  setConnected(false)
+  fakeBackend.mode = 'offline'
+  const neverSent = await saveSimulation(quote())
+  await deleteSimulation(neverSent.id)
+  await expect(deleteSimulation(maybeSent.id)).rejects.toMatchObject({ code: 'network' })
+
+  fakeBackend.mode = 'online'
+  setConnected(true)
+  await deleteSimulation(maybeSent.id)
+  await sendUnsent()
+  expect(fakeBackend.simulations).toEqual([])
+})
+
+test('a save that reaches neither the device nor the server fails, and a damaged entry costs no other', async () => {
+  setConnected(false)
+  const kept = await saveSimulation(quote())
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'))
+  await expect(saveSimulation(quote())).rejects.toMatchObject({ code: 'network' })
+
+  await AsyncStorage.setItem('unsentSimulation:seller:damaged', '{"simulation":')
+  await restart()
+  expect(findUnsent(kept.id).simulation.offers).toEqual(kept.offers)
+})
+
+test('a phone whose clock is days ahead quotes on the server’s day', async () => {
+  await resetSession()
+  fakeBackend.now = () => Date.now() - 3 * DAY_MS
+  await signInForTest()
+  await queryClient.fetchQuery({ ...rateBookQuery('blue'), staleTime: 0 })
+
+  expect(await saveSimulation(quote())).toMatchObject({ revision: 1 })
+})
