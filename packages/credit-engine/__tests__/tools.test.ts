@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { buildTermGrid, checkDeal, compareOffers, findWaysToYes, rankOffers, searchBudget, TERMS } from '../src'
-import { bandsFor, chooseTable } from '../src/offers/chooseTable'
+import { chooseTable } from '../src/offers/chooseTable'
 import { stockShelves } from '../src/offers/shelves'
 import { assertAlways, cents, dealsUpTo, euros, tangledBook } from './support/arbitraries'
 import { makeBook, makeDeal, TODAY } from './support/builders'
@@ -16,7 +16,7 @@ const paymentsOf = (deal, book) => {
   return (downPayment, balloon = cents(deal.balloon)) => {
     const credit = cents(deal.price) - downPayment
     const choice = downPayment >= 0 && balloon >= 0 && credit >= Math.max(50_000, balloon)
-      && chooseTable(bandsFor(bands, deal.termMonths, balloon), credit, balloon, deal.termMonths, chosenAddOns)
+      && chooseTable(bands, credit, balloon, deal.termMonths, chosenAddOns)
     return choice ? choice.cost.monthlyPayment : Infinity
   }
 }

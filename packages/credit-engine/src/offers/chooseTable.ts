@@ -8,32 +8,49 @@ export interface Choice {
   cost: Cost
 }
 
-export const takesTerm = ({ table }: Band, months: number) => months >= table.minTermMonths && months <= table.maxTermMonths
+/** The bands that accept a credit and a balloon, on `months` or, without it, on some term. */
+export const acceptingBands = (bands: Band[], credit: Cents, balloon: Cents, months?: number) => {
+  const accepting: Band[] = []
+  // The innermost loop of every tool: on a phone, `filter` takes three times as long.
+  for (let index = 0, count = bands.length; index < count; index++) {
+    const band = bands[index] as Band
+    if (credit >= band.minCredit && credit <= band.maxCredit && balloon <= band.maxBalloon
+      && (months === undefined || (months >= band.minTerm && months <= band.maxTerm))) {
+      accepting.push(band)
+    }
+  }
+  return accepting
+}
 
-/** The bands that take this term and balloon, for some amount. */
-export const bandsFor = (bands: Band[], months: number, balloon: Cents) =>
-  bands.filter((band) => takesTerm(band, months) && balloon <= band.maxBalloon)
+export const takesTerm = (band: Band, months: number) => months >= band.minTerm && months <= band.maxTerm
 
-export const takesCredit = (band: Band, credit: Cents) => credit >= band.minCredit && credit <= band.maxCredit
+const compareText = (a: string, b: string) => a < b ? -1 : a > b ? 1 : 0
+
+/** The exact customer type beats `any`, then the latest `validFrom`. */
+const comparePrecedence = ({ table: a }: Band, { table: b }: Band) =>
+  a.customerType === b.customerType ? compareText(b.validFrom, a.validFrom) : a.customerType === 'any' ? 1 : -1
+
+/** Ids settle a full tie, so that the order in which a book lists its tables changes no offer. */
+export const compareBands = (a: Band, b: Band) => comparePrecedence(a, b) || compareText(a.table.id, b.table.id)
+
+/** The bands that accept a deal and that no other outranks. Only these compete on the total due. */
+export const competingBands = (bands: Band[], credit: Cents, balloon: Cents, months: number) => {
+  const accepting = acceptingBands(bands, credit, balloon, months)
+  return accepting.length < 2 ? accepting : accepting.sort(compareBands).filter((band) => comparePrecedence(band, accepting[0] as Band) === 0)
+}
 
 /** Tables compete without add-ons, so that switching one on never changes the table under the customer's eyes. */
 export const totalWithoutAddOns = (cost: Cost, months: number): Cents => cost.totalDue - (cost.monthlyPayment - cost.instalment) * months
 
-/** The table that prices a credit, among bands from `bandsFor`. Null when none accepts it. */
+/** The table that prices a credit. Null when none accepts it. */
 export const chooseTable = (bands: Band[], credit: Cents, balloon: Cents, months: number, addOns: AddOn[]): Choice | null => {
+  const competing = competingBands(bands, credit, balloon, months)
   let choice: Choice | null = null
-  let rank = Infinity
-  for (let index = 0; index < bands.length; index++) {
-    const band = bands[index] as Band
-    if (band.rank > rank) {
-      break
-    }
-    if (takesCredit(band, credit)) {
-      const cost = costOf(credit, balloon, months, band.table, addOns)
-      if (!choice || totalWithoutAddOns(cost, months) < totalWithoutAddOns(choice.cost, months)) {
-        choice = { table: band.table, cost }
-        rank = band.rank
-      }
+  for (let index = 0; index < competing.length; index++) {
+    const { table } = competing[index] as Band
+    const cost = costOf(credit, balloon, months, table, addOns)
+    if (!choice || totalWithoutAddOns(cost, months) < totalWithoutAddOns(choice.cost, months)) {
+      choice = { table, cost }
     }
   }
   return choice

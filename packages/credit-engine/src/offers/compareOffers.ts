@@ -1,21 +1,22 @@
 import type { Deal, Offer, RateBook } from '@credit/types'
 import { percentOf, toCents, toEuros } from '../pricing/money'
 import { addOnPrice, priceOffer } from '../pricing/priceOffer'
-import { bandsFor, chooseTable } from './chooseTable'
+import { chooseTable } from './chooseTable'
 import { explainRefusal } from './refusal'
 import { type CompareOptions, type Shelf, stockShelves } from './shelves'
 
 const makeOffer = (deal: Deal, { financier, bands, addOns, chosenAddOns }: Shelf): Offer => {
   const months = deal.termMonths
-  const credit = toCents(deal.price) - toCents(deal.downPayment)
+  const price = toCents(deal.price)
+  const credit = price - toCents(deal.downPayment)
   const balloon = toCents(deal.balloon)
-  const choice = chooseTable(bandsFor(bands, months, balloon), credit, balloon, months, chosenAddOns)
+  const choice = chooseTable(bands, credit, balloon, months, chosenAddOns)
   if (!choice) {
     return {
       financierId: financier.id,
       financierName: financier.name,
       eligible: false,
-      ...explainRefusal(bands, credit, balloon, months),
+      ...explainRefusal(bands, price, credit, balloon, months),
       financedAmount: 0,
       monthlyPayment: 0,
       tanPercent: 0,

@@ -1,5 +1,6 @@
 import type { IneligibilityReason } from '@credit/types'
-import type { Cents } from '../pricing/money'
+import { type Cents, mostWithin, SNAP } from '../pricing/money'
+import { compareBands } from './chooseTable'
 import type { Band } from './shelves'
 
 export interface Refusal {
@@ -7,41 +8,51 @@ export interface Refusal {
   reasonLimit: number | null
 }
 
-interface Miss extends Refusal {
-  /** By how much, as a share of the deal's own term or credit, so that months and euros can be compared. */
-  size: number
-}
+/** Each reason with the limit that it names, in the order in which reasons are reported. */
+const LIMITS = [
+  ['termTooShort', 'minTermMonths'],
+  ['termTooLong', 'maxTermMonths'],
+  ['amountTooLow', 'minAmount'],
+  ['amountTooHigh', 'maxAmount'],
+  ['financedShareTooHigh', 'maxFinancedPercent'],
+  ['balloonTooHigh', 'maxBalloonPercent'],
+] as const
 
-/** In the order in which reasons are reported. */
-const findMisses = (band: Band, credit: Cents, balloon: Cents, months: number) => {
+/**
+ * How far a deal is past each of `LIMITS`: above 0 is a miss. Each is a share of the deal's own term or credit, so that
+ * months and euros can be compared.
+ */
+const measureGaps = (band: Band, price: Cents, credit: Cents, balloon: Cents, months: number) => {
   const { table } = band
-  const misses: Miss[] = []
-  const check = (size: number, reason: IneligibilityReason, reasonLimit: number) => {
-    if (size > 0) {
-      misses.push({ reason, reasonLimit, size })
-    }
-  }
-  check((table.minTermMonths - months) / months, 'termTooShort', table.minTermMonths)
-  check((months - table.maxTermMonths) / months, 'termTooLong', table.maxTermMonths)
-  check((band.minCredit - credit) / credit, 'amountTooLow', table.minAmount)
-  check((credit - band.maxCreditByAmount) / credit, 'amountTooHigh', table.maxAmount)
-  check((credit - band.maxCreditByShare) / credit, 'financedShareTooHigh', table.maxFinancedPercent)
-  check((balloon - band.maxBalloon) / credit, 'balloonTooHigh', table.maxBalloonPercent)
-  return misses
+  const financed = credit + table.openingFee * 100 + SNAP - SNAP
+  return [
+    (band.minTerm - months) / months,
+    (months - band.maxTerm) / months,
+    (band.minCredit - credit) / credit,
+    (financed - (table.maxAmount * 100 + SNAP - SNAP)) / credit,
+    (financed - mostWithin(price, table.maxFinancedPercent)) / credit,
+    (balloon - band.maxBalloon) / credit,
+  ]
 }
 
 /** Why no band accepts a deal, from the one that misses on the fewest limits, then by the least. */
-export const explainRefusal = (bands: Band[], credit: Cents, balloon: Cents, months: number): Refusal => {
-  let nearest: Miss[] = []
-  let nearestSize = Infinity
+export const explainRefusal = (bands: Band[], price: Cents, credit: Cents, balloon: Cents, months: number): Refusal => {
+  let nearest: { band: Band, gaps: number[], misses: number, size: number } | undefined
   for (const band of bands) {
-    const misses = findMisses(band, credit, balloon, months)
-    const size = misses.reduce((sum, miss) => sum + miss.size, 0)
-    if (nearest.length === 0 || (misses.length - nearest.length || size - nearestSize) < 0) {
-      nearest = misses
-      nearestSize = size
+    const gaps = measureGaps(band, price, credit, balloon, months)
+    let misses = 0
+    let size = 0
+    for (let index = 0; index < gaps.length; index++) {
+      const gap = gaps[index] as number
+      if (gap > 0) {
+        misses++
+        size += gap
+      }
+    }
+    if (!nearest || (misses - nearest.misses || size - nearest.size || compareBands(band, nearest.band)) < 0) {
+      nearest = { band, gaps, misses, size }
     }
   }
-  const [first] = nearest
-  return { reason: first?.reason ?? 'noTable', reasonLimit: first?.reasonLimit ?? null }
+  const limit = nearest && LIMITS[nearest.gaps.findIndex((gap) => gap > 0)]
+  return nearest && limit ? { reason: limit[0], reasonLimit: nearest.band.table[limit[1]] } : { reason: 'noTable', reasonLimit: null }
 }

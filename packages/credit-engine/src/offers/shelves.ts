@@ -1,6 +1,6 @@
 import type { AddOn, Day, Deal, Financier, RateBook, RateTable } from '@credit/types'
 import { assertDeal } from '../dealLimits'
-import { type Cents, mostWithin, toCents } from '../pricing/money'
+import { type Cents, mostWithin, SNAP, toCents } from '../pricing/money'
 
 export interface CompareOptions {
   /** A calendar day in Lisbon, YYYY-MM-DD. */
@@ -12,20 +12,17 @@ export interface CompareOptions {
 /** A table with its limits restated, for one price, as bounds on the credit (the price less the down payment). */
 export interface Band {
   table: RateTable
-  /** Among the bands that accept a deal, only those of the lowest rank compete on the total due. */
-  rank: number
+  minTerm: number
+  maxTerm: number
   minCredit: Cents
-  /** The lower of the next two. */
+  /** By the amount or by the financed share, whichever is less. */
   maxCredit: Cents
-  maxCreditByAmount: Cents
-  maxCreditByShare: Cents
   maxBalloon: Cents
 }
 
 /** What one financier has for a price, product, customer type and day: all that stays put while a deal is adjusted. */
 export interface Shelf {
   financier: Financier
-  /** By rank. */
   bands: Band[]
   addOns: AddOn[]
   chosenAddOns: AddOn[]
@@ -34,33 +31,17 @@ export interface Shelf {
 export const isInForce = (table: RateTable, on: Day) => table.validFrom <= on && (table.validTo === null || on <= table.validTo)
 
 const toBand = (table: RateTable, price: Cents): Band => {
-  const openingFee = toCents(table.openingFee)
-  const maxCreditByAmount = toCents(table.maxAmount) - openingFee
-  const maxCreditByShare = mostWithin(price, table.maxFinancedPercent) - openingFee
+  const openingFee = table.openingFee * 100 + SNAP - SNAP
+  const maxAmount = table.maxAmount * 100 + SNAP - SNAP
+  const maxShare = mostWithin(price, table.maxFinancedPercent)
   return {
     table,
-    rank: 0,
-    minCredit: toCents(table.minAmount) - openingFee,
-    maxCredit: Math.min(maxCreditByAmount, maxCreditByShare),
-    maxCreditByAmount,
-    maxCreditByShare,
+    minTerm: table.minTermMonths,
+    maxTerm: table.maxTermMonths,
+    minCredit: table.minAmount * 100 + SNAP - SNAP - openingFee,
+    maxCredit: (maxAmount < maxShare ? maxAmount : maxShare) - openingFee,
     maxBalloon: mostWithin(price, table.maxBalloonPercent),
   }
-}
-
-const compareText = (a: string, b: string) => a < b ? -1 : a > b ? 1 : 0
-
-/** The exact customer type beats `any`, then the latest `validFrom`. */
-const comparePrecedence = (a: RateTable, b: RateTable) =>
-  a.customerType === b.customerType ? compareText(b.validFrom, a.validFrom) : a.customerType === 'any' ? 1 : -1
-
-/** Ids settle a full tie, so that the order in which a book lists its tables changes no offer. */
-const rankBands = (bands: Band[]) => {
-  bands.sort((a, b) => comparePrecedence(a.table, b.table) || compareText(a.table.id, b.table.id))
-  bands.forEach((band, index) => {
-    const previous = bands[index - 1]
-    band.rank = previous && comparePrecedence(previous.table, band.table) === 0 ? previous.rank : index
-  })
 }
 
 /**
@@ -79,11 +60,10 @@ export const stockShelves = (deal: Deal, book: RateBook, { on, addOnIds = [] }: 
   const byFinancier = new Map(shelves.map((shelf) => [shelf.financier.id, shelf]))
   const { productType, customerType } = deal
   const price = toCents(deal.price)
-  for (const table of book.rateTables) {
+  book.rateTables.forEach((table) => {
     if (table.productType === productType && (table.customerType === customerType || table.customerType === 'any') && isInForce(table, on)) {
       byFinancier.get(table.financierId)?.bands.push(toBand(table, price))
     }
-  }
-  shelves.forEach((shelf) => rankBands(shelf.bands))
+  })
   return shelves
 }

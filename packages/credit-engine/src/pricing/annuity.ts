@@ -1,16 +1,16 @@
 import { bigDivideHalfUp, bigPower } from './bigMath'
 import { growthOver } from './growth'
-import { type Cents, divideHalfUp, MILLION, toMillionths } from './money'
+import { type Cents, SNAP } from './money'
 
 /** A monthly rate is a whole number of these parts: 12 months × the millionths of the TAN × those of the duty. */
-const RATE_PARTS = 12 * MILLION * MILLION
+const RATE_PARTS = 12e12
 
-/** Doubles are off by under 1e-7 of a cent here. Nearer a half than this, they cannot be trusted to round. */
-const DOUBT = 1e-6
+/** Doubles are off by under 1e-7 of a cent here, so they are trusted to round until a millionth short of a half. */
+const TRUSTED = 0.499999
 
 /** TAN / 12 × (1 + duty on interest), exactly, in `RATE_PARTS`. */
 export const monthlyRateParts = (tanPercent: number, interestDutyPercent: number) =>
-  toMillionths(tanPercent) * (MILLION + toMillionths(interestDutyPercent))
+  (tanPercent * 1e4 + SNAP - SNAP) * (1e6 + interestDutyPercent * 1e4 + SNAP - SNAP)
 
 /** One month's charge on a balance, to the cent, half up. */
 export const monthlyCharge = (balance: Cents, rateParts: number): Cents =>
@@ -30,11 +30,11 @@ const exactAnnuity = (financed: Cents, balloon: Cents, months: number, rateParts
  */
 export const annuity = (financed: Cents, balloon: Cents, months: number, rateParts: number): Cents => {
   if (rateParts === 0) {
-    return divideHalfUp(financed - balloon, months)
+    return Math.floor((2 * (financed - balloon) + months) / (2 * months))
   }
   const rate = rateParts / RATE_PARTS
   const payment = rate * (financed + (financed - balloon) / growthOver(rate, months))
-  const rounded = Math.round(payment)
+  const rounded = payment + SNAP - SNAP
   const error = payment - rounded
-  return error > 0.5 - DOUBT || error < DOUBT - 0.5 ? exactAnnuity(financed, balloon, months, rateParts) : rounded
+  return error > TRUSTED || error < -TRUSTED ? exactAnnuity(financed, balloon, months, rateParts) : rounded
 }

@@ -1,12 +1,17 @@
 import { bigPower, bigTwelfthRoot } from './bigMath'
 import { growthOver } from './growth'
-import type { Cents } from './money'
+import { type Cents, SNAP } from './money'
+
+const { sqrt } = Math
 
 const TOLERANCE = 1e-7
 const MAX_ITERATIONS = 100
 
 /** The share of 1 + TAEG by which Newton's answer may be off, with a wide margin. */
 const DOUBT = 1e-9
+
+/** Far above any TAEG that a rate table can give, and low enough for doubles to count its tenths. */
+const MAX_TENTHS = 1e13
 
 export interface CreditFlows {
   /** What the customer really receives. */
@@ -23,26 +28,33 @@ export interface CreditFlows {
  *
  * Newton's method runs on the instalment that a monthly rate r would ask for, r · (net + (net − balloon) / g), and not
  * on the present value. Both have the same root, but this curve rises, bends one way only and is nearly straight, so
- * there is no second root to run to. The first guess solves the first three terms of its series about r = 0.
+ * there is no second root to run to. The first guess solves its series about r = 0 as a quadratic, with the bend
+ * eased for the next two terms, which is so close that one or two steps settle it.
  */
 const annualRate = (net: number, instalment: number, months: number, balloon: number) => {
   const repaid = net - balloon
-  const excess = instalment - repaid / months
+  const share = repaid / months
+  const excess = instalment - share
   if (excess <= 0) {
     return 0
   }
-  const slope = balloon + repaid * (months + 1) / (2 * months)
-  const bend = repaid > 0 ? repaid * (months * months - 1) / (12 * months) : 0
-  let rate = 2 * excess / (slope + Math.sqrt(slope * slope + 4 * bend * excess))
+  const slope = balloon + (repaid + share) / 2
+  const bend = repaid > 0 ? (repaid * months - share) / 3 : 0
+  const linear = excess / slope
+  const span = linear * months
+  let rate = 2 * excess / (slope + sqrt(slope * slope + bend * excess / (1 + linear / 2 + span * span / 72)))
 
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const growth = growthOver(rate, months)
     const sinking = repaid / growth
-    const step = (rate * (net + sinking) - instalment)
-      / (net + sinking - rate * months * (sinking + sinking / growth) / (1 + rate))
+    const weight = net + sinking
+    const step = (rate * weight - instalment) / (weight - rate * months * (sinking + sinking / growth) / (1 + rate))
     rate -= step
     if (step < TOLERANCE && step > -TOLERANCE) {
-      return growthOver(rate, 12)
+      // The growth over 2 months, then 4, then 3 × 4.
+      rate *= 2 + rate
+      rate *= 2 + rate
+      return rate * (3 + rate * (3 + rate))
     }
   }
   throw new RangeError('The TAEG did not converge')
@@ -63,7 +75,7 @@ const reachesHalfAbove = (tenths: number, net: Cents, instalment: Cents, months:
 }
 
 const exactTenths = (estimate: number, net: Cents, instalment: Cents, months: number, balloon: Cents) => {
-  if (!Number.isSafeInteger(estimate * 2)) {
+  if (estimate > MAX_TENTHS) {
     throw new RangeError('The TAEG is too large to state')
   }
   let tenths = estimate
@@ -79,7 +91,7 @@ const exactTenths = (estimate: number, net: Cents, instalment: Cents, months: nu
 /** The TAEG in percent, to 1 decimal, rounded half up on its exact value. */
 export const roundedTaeg = (net: Cents, instalment: Cents, months: number, balloon: Cents) => {
   const tenths = annualRate(net, instalment, months, balloon) * 1000
-  const rounded = Math.round(tenths)
+  const rounded = tenths + SNAP - SNAP
   const error = tenths - rounded
   const trusted = 0.5 - (1000 + tenths) * DOUBT
   return (error > trusted || error < -trusted ? exactTenths(rounded, net, instalment, months, balloon) : rounded) / 10

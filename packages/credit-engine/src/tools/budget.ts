@@ -1,6 +1,6 @@
 import type { AddOn, Deal, RateBook } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
-import { bandsFor, chooseTable, takesCredit, totalWithoutAddOns } from '../offers/chooseTable'
+import { acceptingBands, chooseTable, competingBands, takesTerm, totalWithoutAddOns } from '../offers/chooseTable'
 import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
 import { type Cost, costOf } from '../pricing/priceOffer'
@@ -50,9 +50,9 @@ const findShortestTerm = (deal: Deal, shelf: Shelf, budget: Cents) => {
   const price = toCents(deal.price)
   const credit = price - toCents(deal.downPayment)
   const balloon = toCents(deal.balloon)
-  const bands = shelf.bands.filter((band) => takesCredit(band, credit))
+  const bands = acceptingBands(shelf.bands, credit, balloon)
   for (const months of TERMS) {
-    const choice = chooseTable(bandsFor(bands, months, balloon), credit, balloon, months, shelf.chosenAddOns)
+    const choice = chooseTable(bands, credit, balloon, months, shelf.chosenAddOns)
     if (choice && choice.cost.monthlyPayment <= budget) {
       return toFit(price, months, { credit, cost: choice.cost })
     }
@@ -115,13 +115,12 @@ const searchRange = (rivals: Rival[], low: Cents, high: Cents, search: Search): 
 const findSmallestDownPayment = (deal: Deal, shelf: Shelf, budget: Cents) => {
   const price = toCents(deal.price)
   const search: Search = { budget, balloon: toCents(deal.balloon), months: deal.termMonths, addOns: shelf.chosenAddOns }
-  const bands = bandsFor(shelf.bands, search.months, search.balloon)
+  const bands = shelf.bands.filter((band) => takesTerm(band, search.months))
   const least = price - maxDownPayment(deal)
   const edges = bands.flatMap((band) => [band.minCredit, band.maxCredit + 1]).filter((edge) => edge > least && edge <= price)
   let high = price
   for (const low of [...new Set([least, ...edges])].sort((a, b) => b - a)) {
-    const accepting = bands.filter((band) => takesCredit(band, low))
-    const competing = accepting.filter((band) => band.rank === accepting[0]?.rank)
+    const competing = competingBands(bands, low, search.balloon, search.months)
     const found = searchRange(toRivals(competing, low, search), low, high, search)
     if (found) {
       return toFit(price, search.months, found)

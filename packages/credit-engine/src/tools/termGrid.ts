@@ -1,6 +1,6 @@
 import type { Deal, RateBook } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
-import { bandsFor, chooseTable } from '../offers/chooseTable'
+import { acceptingBands, chooseTable } from '../offers/chooseTable'
 import { comparePrices, type OfferOrder } from '../offers/ranking'
 import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
@@ -67,13 +67,16 @@ export const buildTermGrid = (deal: Deal, book: RateBook, options: TermGridOptio
   const price = toCents(deal.price)
   const balloon = toCents(deal.balloon)
   const downPayments = listDownPayments(deal)
-  const rows = TERMS.map((termMonths) => {
-    const bands = shelves.map((shelf) => bandsFor(shelf.bands, termMonths, balloon))
-    const cells = downPayments.map((downPayment) => ({
+  const columns = downPayments.map((downPayment) => ({
+    downPayment,
+    bands: shelves.map((shelf) => acceptingBands(shelf.bands, price - downPayment, balloon)),
+  }))
+  const rows = TERMS.map((termMonths) => ({
+    termMonths,
+    cells: columns.map(({ downPayment, bands }) => ({
       downPayment: toEuros(downPayment),
       best: findBest(shelves, bands, price - downPayment, balloon, termMonths, options.by ?? 'monthlyPayment'),
-    }))
-    return { termMonths, cells }
-  })
+    })),
+  }))
   return { downPayments: downPayments.map(toEuros), rows }
 }

@@ -1,6 +1,6 @@
 import type { Deal, RateBook } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
-import { takesCredit, takesTerm } from '../offers/chooseTable'
+import { acceptingBands, takesTerm } from '../offers/chooseTable'
 import { type Band, type CompareOptions, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
 
@@ -27,7 +27,7 @@ interface Move extends WayToYes {
 
 const moveTerm = (band: Band, { months }: Position): Move | null => {
   const terms = TERMS.filter((term) => takesTerm(band, term))
-  const value = months < band.table.minTermMonths ? terms[0] : terms[terms.length - 1]
+  const value = months < band.minTerm ? terms[0] : terms[terms.length - 1]
   return value === undefined ? null : { field: 'termMonths', value, difference: value - months, size: Math.abs(value - months) / months }
 }
 
@@ -44,14 +44,15 @@ const moveBalloon = ({ maxBalloon }: Band, { credit, balloon }: Position): Move 
   ({ field: 'balloon', value: toEuros(maxBalloon), difference: toEuros(maxBalloon - balloon), size: (balloon - maxBalloon) / credit })
 
 const findSmallestMove = (bands: Band[], position: Position): WayToYes | null => {
+  const { credit, balloon, months } = position
+  if (acceptingBands(bands, credit, balloon, months).length > 0) {
+    return null
+  }
   let smallest: Move | null = null
   for (const band of bands) {
-    const termFits = takesTerm(band, position.months)
-    const creditFits = takesCredit(band, position.credit)
-    const balloonFits = position.balloon <= band.maxBalloon
-    if (termFits && creditFits && balloonFits) {
-      return null
-    }
+    const termFits = takesTerm(band, months)
+    const creditFits = credit >= band.minCredit && credit <= band.maxCredit
+    const balloonFits = balloon <= band.maxBalloon
     const move = (creditFits && balloonFits && moveTerm(band, position))
       || (termFits && balloonFits && moveDownPayment(band, position))
       || (termFits && creditFits && moveBalloon(band, position))
