@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { buildTermGrid, checkDeal, compareOffers, findWaysToYes, rankOffers, searchBudget, TERMS } from '../src'
-import { chooseTable } from '../src/offers/chooseTable'
+import { chooseTable, priceCredit } from '../src/offers/chooseTable'
 import { stockShelves } from '../src/offers/shelves'
 import { assertAlways, cents, dealsUpTo, euros, tangledBook } from './support/arbitraries'
 import { makeBook, makeDeal, TODAY } from './support/builders'
@@ -15,9 +15,9 @@ const paymentsOf = (deal, book) => {
   const [{ bands, chosenAddOns }] = stockShelves(deal, book, options)
   return (downPayment, balloon = cents(deal.balloon)) => {
     const credit = cents(deal.price) - downPayment
-    const choice = downPayment >= 0 && balloon >= 0 && credit >= Math.max(50_000, balloon)
-      && chooseTable(bands, credit, balloon, deal.termMonths, chosenAddOns)
-    return choice ? choice.cost.monthlyPayment : Infinity
+    const table = downPayment >= 0 && balloon >= 0 && credit >= Math.max(50_000, balloon)
+      && chooseTable(bands, credit, balloon, deal.termMonths)
+    return table ? cents(priceCredit(credit, balloon, deal.termMonths, table, chosenAddOns).monthlyPayment) : Infinity
   }
 }
 

@@ -1,12 +1,13 @@
 import type { AddOn, RateTable } from '@credit/types'
-import type { Cents } from '../pricing/money'
-import { type Cost, costOf } from '../pricing/priceOffer'
+import { type Cents, toEuros } from '../pricing/money'
+import { priceOffer } from '../pricing/priceOffer'
 import type { Band } from './shelves'
 
-export interface Choice {
-  table: RateTable
-  cost: Cost
-}
+const NO_ADD_ONS: AddOn[] = []
+
+/** `priceOffer` for the tools, which move the credit (the price less the down payment) a cent at a time. */
+export const priceCredit = (credit: Cents, balloon: Cents, termMonths: number, table: RateTable, addOns = NO_ADD_ONS) =>
+  priceOffer({ price: toEuros(credit), downPayment: 0, termMonths, balloon: toEuros(balloon) }, table, addOns)
 
 /** The bands that accept a credit and a balloon, on `months` or, without it, on some term. */
 export const acceptingBands = (bands: Band[], credit: Cents, balloon: Cents, months?: number) => {
@@ -39,19 +40,15 @@ export const competingBands = (bands: Band[], credit: Cents, balloon: Cents, mon
   return accepting.length < 2 ? accepting : accepting.sort(compareBands).filter((band) => comparePrecedence(band, accepting[0] as Band) === 0)
 }
 
-/** Tables compete without add-ons, so that switching one on never changes the table under the customer's eyes. */
-export const totalWithoutAddOns = (cost: Cost, months: number): Cents => cost.totalDue - (cost.monthlyPayment - cost.instalment) * months
-
-/** The table that prices a credit. Null when none accepts it. */
-export const chooseTable = (bands: Band[], credit: Cents, balloon: Cents, months: number, addOns: AddOn[]): Choice | null => {
+/**
+ * The table that prices a credit, if any accepts it. Tables compete without add-ons, so that switching one on never
+ * changes the table under the customer's eyes.
+ */
+export const chooseTable = (bands: Band[], credit: Cents, balloon: Cents, months: number): RateTable | undefined => {
   const competing = competingBands(bands, credit, balloon, months)
-  let choice: Choice | null = null
-  for (let index = 0; index < competing.length; index++) {
-    const { table } = competing[index] as Band
-    const cost = costOf(credit, balloon, months, table, addOns)
-    if (!choice || totalWithoutAddOns(cost, months) < totalWithoutAddOns(choice.cost, months)) {
-      choice = { table, cost }
-    }
+  if (competing.length < 2) {
+    return competing[0]?.table
   }
-  return choice
+  const totals = competing.map(({ table }) => priceCredit(credit, balloon, months, table).totalDue)
+  return competing[totals.indexOf(Math.min(...totals))]?.table
 }

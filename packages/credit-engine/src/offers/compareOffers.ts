@@ -10,8 +10,8 @@ const makeOffer = (deal: Deal, { financier, bands, addOns, chosenAddOns }: Shelf
   const price = toCents(deal.price)
   const credit = price - toCents(deal.downPayment)
   const balloon = toCents(deal.balloon)
-  const choice = chooseTable(bands, credit, balloon, months, chosenAddOns)
-  if (!choice) {
+  const table = chooseTable(bands, credit, balloon, months)
+  if (!table) {
     return {
       financierId: financier.id,
       financierName: financier.name,
@@ -25,7 +25,8 @@ const makeOffer = (deal: Deal, { financier, bands, addOns, chosenAddOns }: Shelf
       addOnIds: [],
     }
   }
-  const { table, cost } = choice
+  const figures = priceOffer(deal, table, chosenAddOns)
+  const financed = toCents(figures.financedAmount)
   return {
     financierId: financier.id,
     financierName: financier.name,
@@ -34,14 +35,14 @@ const makeOffer = (deal: Deal, { financier, bands, addOns, chosenAddOns }: Shelf
     reasonLimit: null,
     tableId: table.id,
     tableVersion: table.version,
-    ...priceOffer(deal, table, chosenAddOns),
-    instalment: toEuros(cost.instalment),
+    ...figures,
+    instalment: priceOffer(deal, table, []).monthlyPayment,
     tanPercent: table.tanPercent,
     openingFee: table.openingFee,
     monthlyFee: table.monthlyFee,
     interestDutyPercent: table.interestDutyPercent ?? 0,
-    commission: table.commissionPercent ? toEuros(percentOf(cost.financed, table.commissionPercent)) : null,
-    addOns: addOns.map((addOn) => ({ id: addOn.id, name: addOn.name, monthlyPrice: toEuros(addOnPrice(addOn, cost.financed)) })),
+    commission: table.commissionPercent ? toEuros(percentOf(financed, table.commissionPercent)) : null,
+    addOns: addOns.map((addOn) => ({ id: addOn.id, name: addOn.name, monthlyPrice: toEuros(addOnPrice(addOn, financed)) })),
     addOnIds: chosenAddOns.map((addOn) => addOn.id),
   }
 }

@@ -1,17 +1,9 @@
-import { bigPower, bigTwelfthRoot } from './bigMath'
 import { growthOver } from './growth'
-import { type Cents, SNAP } from './money'
 
 const { sqrt } = Math
 
 const TOLERANCE = 1e-7
 const MAX_ITERATIONS = 100
-
-/** The share of 1 + TAEG by which Newton's answer may be off, with a wide margin. */
-const DOUBT = 1e-9
-
-/** Far above any TAEG that a rate table can give, and low enough for doubles to count its tenths. */
-const MAX_TENTHS = 1e13
 
 export interface CreditFlows {
   /** What the customer really receives. */
@@ -31,7 +23,7 @@ export interface CreditFlows {
  * there is no second root to run to. The first guess solves its series about r = 0 as a quadratic, with the bend
  * eased for the next two terms, which is so close that one or two steps settle it.
  */
-const annualRate = (net: number, instalment: number, months: number, balloon: number) => {
+export const annualRate = (net: number, instalment: number, months: number, balloon: number) => {
   const repaid = net - balloon
   const share = repaid / months
   const excess = instalment - share
@@ -58,43 +50,6 @@ const annualRate = (net: number, instalment: number, months: number, balloon: nu
     }
   }
   throw new RangeError('The TAEG did not converge')
-}
-
-/**
- * Whether the TAEG is at least `tenths` + ½ tenths of a percent: whether the payments, discounted at that rate, are
- * still worth the net amount. The monthly factor is irrational, so it is cut to 128 bits, downward, which rounds a
- * true half up.
- */
-const reachesHalfAbove = (tenths: number, net: Cents, instalment: Cents, months: number, balloon: Cents) => {
-  const one = bigPower(2n, 128)
-  const yearly = 2001n + 2n * BigInt(tenths)
-  const monthly = bigTwelfthRoot(yearly * bigPower(one, 12) / 2000n, yearly * one / 2000n + 1n)
-  const grown = bigPower(monthly, months)
-  const flat = bigPower(one, months)
-  return BigInt(instalment) * (grown - flat) * one >= (BigInt(net) * grown - BigInt(balloon) * flat) * (monthly - one)
-}
-
-const exactTenths = (estimate: number, net: Cents, instalment: Cents, months: number, balloon: Cents) => {
-  if (estimate > MAX_TENTHS) {
-    throw new RangeError('The TAEG is too large to state')
-  }
-  let tenths = estimate
-  while (reachesHalfAbove(tenths, net, instalment, months, balloon)) {
-    tenths++
-  }
-  while (tenths > 0 && !reachesHalfAbove(tenths - 1, net, instalment, months, balloon)) {
-    tenths--
-  }
-  return tenths
-}
-
-/** The TAEG in percent, to 1 decimal, rounded half up on its exact value. */
-export const roundedTaeg = (net: Cents, instalment: Cents, months: number, balloon: Cents) => {
-  const tenths = annualRate(net, instalment, months, balloon) * 1000
-  const rounded = tenths + SNAP - SNAP
-  const error = tenths - rounded
-  const trusted = 0.5 - (1000 + tenths) * DOUBT
-  return (error > trusted || error < -trusted ? exactTenths(rounded, net, instalment, months, balloon) : rounded) / 10
 }
 
 /**

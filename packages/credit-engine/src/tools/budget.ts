@@ -1,9 +1,8 @@
-import type { AddOn, Deal, RateBook } from '@credit/types'
+import type { Deal, RateBook, RateTable } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
-import { acceptingBands, chooseTable, competingBands, takesTerm, totalWithoutAddOns } from '../offers/chooseTable'
-import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
+import { acceptingBands, chooseTable, competingBands, priceCredit, takesTerm } from '../offers/chooseTable'
+import { type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
-import { type Cost, costOf } from '../pricing/priceOffer'
 
 export interface BudgetOptions extends CompareOptions {
   /** The most that the customer can pay a month, chosen add-ons included. */
@@ -27,107 +26,91 @@ export interface BudgetAnswer {
   smallestDownPayment: BudgetFit | null
 }
 
-interface Search {
-  budget: Cents
-  balloon: Cents
-  months: number
-  addOns: AddOn[]
+/** What is asked of a table at some credit, with the rest of the deal held still. */
+interface Probe {
+  fits: (table: RateTable, credit: Cents) => boolean
+  /** Without add-ons, as tables compete. */
+  total: (table: RateTable, credit: Cents) => number
 }
-
-interface Found {
-  credit: Cents
-  cost: Cost
-}
-
-const toFit = (price: Cents, termMonths: number, { credit, cost }: Found): BudgetFit => ({
-  termMonths,
-  downPayment: toEuros(price - credit),
-  monthlyPayment: toEuros(cost.monthlyPayment),
-  totalDue: toEuros(cost.totalDue),
-})
-
-const findShortestTerm = (deal: Deal, shelf: Shelf, budget: Cents) => {
-  const price = toCents(deal.price)
-  const credit = price - toCents(deal.downPayment)
-  const balloon = toCents(deal.balloon)
-  const bands = acceptingBands(shelf.bands, credit, balloon)
-  for (const months of TERMS) {
-    const choice = chooseTable(bands, credit, balloon, months, shelf.chosenAddOns)
-    if (choice && choice.cost.monthlyPayment <= budget) {
-      return toFit(price, months, { credit, cost: choice.cost })
-    }
-  }
-  return null
-}
-
-/** A table in the running over a range of credit, with its cost at the range's low end. */
-interface Rival {
-  band: Band
-  lowCost: Cost
-}
-
-const toRivals = (bands: Band[], low: Cents, { balloon, months, addOns }: Search) =>
-  bands.map((band): Rival => ({ band, lowCost: costOf(low, balloon, months, band.table, addOns) }))
 
 /** On one table the payment rises with the credit, so halving finds the last cent that fits. `low` fits. */
-const bisect = ({ band, lowCost }: Rival, low: Cents, high: Cents, { budget, balloon, months, addOns }: Search): Found => {
+const bisect = (table: RateTable, low: Cents, high: Cents, { fits }: Probe) => {
   let credit = low
-  let cost = lowCost
   for (let over = high + 1; over - credit > 1;) {
-    const middle = credit + ((over - credit) >> 1)
-    const middleCost = costOf(middle, balloon, months, band.table, addOns)
-    if (middleCost.monthlyPayment <= budget) {
+    const middle = (credit + over) >> 1
+    if (fits(table, middle)) {
       credit = middle
-      cost = middleCost
     } else {
       over = middle
     }
   }
-  return { credit, cost }
+  return credit
 }
 
 /**
- * The largest credit that fits, in a range that the same tables accept from end to end. Which of them has the lowest
- * total may change along the range, and the lowest total need not be the lowest payment, so the range is halved,
- * larger half first, until one table is left that can win.
+ * The largest credit that fits, in a range over which the same tables compete. Which of them has the lowest total may
+ * change along the range, and the lowest total need not be the lowest payment, so the range is halved, larger half
+ * first, until one table is left that can win.
  */
-const searchRange = (rivals: Rival[], low: Cents, high: Cents, search: Search): Found | null => {
-  const { budget, balloon, months } = search
-  const canFit = (rival: Rival) => rival.lowCost.monthlyPayment <= budget
-  if (!rivals.some(canFit)) {
+const searchRange = (tables: RateTable[], low: Cents, high: Cents, probe: Probe): Cents | null => {
+  const bestAtHigh = tables.length > 1 && Math.min(...tables.map((table) => probe.total(table, high)))
+  const rivals = bestAtHigh === false ? tables : tables.filter((table) => probe.total(table, low) <= bestAtHigh)
+  const [first] = rivals
+  if (first && (rivals.length === 1 || low === high)) {
+    return probe.fits(first, low) ? bisect(first, low, high, probe) : null
+  }
+  if (!rivals.some((table) => probe.fits(table, low))) {
     return null
   }
-  const bestAtHigh = Math.min(...rivals.map(({ band }) => costOf(high, balloon, months, band.table, []).totalDue))
-  const left = rivals.filter((rival) => totalWithoutAddOns(rival.lowCost, months) <= bestAtHigh)
-  const first = left[0] as Rival
-  if (left.length === 1 || low === high) {
-    return canFit(first) ? bisect(first, low, high, search) : null
-  }
-  if (!left.some(canFit)) {
-    return null
-  }
-  const middle = low + ((high - low) >> 1)
-  return searchRange(toRivals(left.map(({ band }) => band), middle + 1, search), middle + 1, high, search)
-    ?? searchRange(left, low, middle, search)
+  const middle = (low + high) >> 1
+  return searchRange(rivals, middle + 1, high, probe) ?? searchRange(rivals, low, middle, probe)
 }
 
-/** Rates change between amount bands, so each stretch between two band edges is searched on its own. */
-const findSmallestDownPayment = (deal: Deal, shelf: Shelf, budget: Cents) => {
+const answerBudget = (deal: Deal, { financier, bands, chosenAddOns }: Shelf, budget: number): BudgetAnswer => {
   const price = toCents(deal.price)
-  const search: Search = { budget, balloon: toCents(deal.balloon), months: deal.termMonths, addOns: shelf.chosenAddOns }
-  const bands = shelf.bands.filter((band) => takesTerm(band, search.months))
-  const least = price - maxDownPayment(deal)
-  const edges = bands.flatMap((band) => [band.minCredit, band.maxCredit + 1]).filter((edge) => edge > least && edge <= price)
-  let high = price
-  for (const low of [...new Set([least, ...edges])].sort((a, b) => b - a)) {
-    const competing = competingBands(bands, low, search.balloon, search.months)
-    const found = searchRange(toRivals(competing, low, search), low, high, search)
-    if (found) {
-      return toFit(price, search.months, found)
-    }
-    high = low - 1
+  const balloon = toCents(deal.balloon)
+
+  const fitAt = (candidates: Shelf['bands'], credit: Cents, termMonths: number): BudgetFit | null => {
+    const table = chooseTable(candidates, credit, balloon, termMonths)
+    const figures = table && priceCredit(credit, balloon, termMonths, table, chosenAddOns)
+    return figures && figures.monthlyPayment <= budget
+      ? { termMonths, downPayment: toEuros(price - credit), monthlyPayment: figures.monthlyPayment, totalDue: figures.totalDue }
+      : null
   }
-  return null
+
+  const findShortestTerm = () => {
+    const credit = price - toCents(deal.downPayment)
+    const candidates = acceptingBands(bands, credit, balloon)
+    return TERMS.reduce<BudgetFit | null>((fit, termMonths) => fit ?? fitAt(candidates, credit, termMonths), null)
+  }
+
+  // Rates change between amount bands, so each stretch between two band edges is searched on its own.
+  const findSmallestDownPayment = () => {
+    const months = deal.termMonths
+    const probe: Probe = {
+      fits: (table, credit) => priceCredit(credit, balloon, months, table, chosenAddOns).monthlyPayment <= budget,
+      total: (table, credit) => priceCredit(credit, balloon, months, table).totalDue,
+    }
+    const candidates = bands.filter((band) => takesTerm(band, months))
+    const least = price - maxDownPayment(deal)
+    const edges = candidates.flatMap((band) => [band.minCredit, band.maxCredit + 1]).filter((edge) => edge > least && edge <= price)
+    let high = price
+    for (const low of [...new Set([least, ...edges])].sort((a, b) => b - a)) {
+      const credit = searchRange(competingBands(candidates, low, balloon, months).map((band) => band.table), low, high, probe)
+      if (credit !== null) {
+        return fitAt(candidates, credit, months)
+      }
+      high = low - 1
+    }
+    return null
+  }
+
+  return {
+    financierId: financier.id,
+    financierName: financier.name,
+    shortestTerm: findShortestTerm(),
+    smallestDownPayment: findSmallestDownPayment(),
+  }
 }
 
 /**
@@ -138,11 +121,5 @@ export const searchBudget = (deal: Deal, book: RateBook, options: BudgetOptions)
   if (!(options.budget >= 0)) {
     throw new RangeError('budget: At least 0')
   }
-  const budget = toCents(options.budget)
-  return stockShelves(deal, book, options).map((shelf) => ({
-    financierId: shelf.financier.id,
-    financierName: shelf.financier.name,
-    shortestTerm: findShortestTerm(deal, shelf, budget),
-    smallestDownPayment: findSmallestDownPayment(deal, shelf, budget),
-  }))
+  return stockShelves(deal, book, options).map((shelf) => answerBudget(deal, shelf, options.budget))
 }

@@ -1,5 +1,5 @@
 import type { Deal, EligibleOffer } from '@credit/types'
-import { monthlyCharge, monthlyRateParts } from '../pricing/annuity'
+import { exactMonthlyRate, monthlyCharge } from '../pricing/exact'
 import { type Cents, toCents, toEuros } from '../pricing/money'
 
 /** One month. `payment` is capital + interest + interestDuty + fees + addOns + rounding. */
@@ -38,8 +38,8 @@ export const explainOffer = (deal: Pick<Deal, 'termMonths' | 'balloon'>, offer: 
   const fees = toCents(offer.monthlyFee)
   const addOns = toCents(offer.monthlyPayment) - toCents(offer.instalment)
   const repayment = toCents(offer.instalment) - fees
-  const interestRate = monthlyRateParts(offer.tanPercent, 0)
-  const fullRate = monthlyRateParts(offer.tanPercent, offer.interestDutyPercent)
+  const interestRate = exactMonthlyRate(offer.tanPercent, 0)
+  const fullRate = exactMonthlyRate(offer.tanPercent, offer.interestDutyPercent)
 
   const schedule: ScheduleRow[] = []
   const sums: Record<'interest' | 'interestDuty' | 'rounding', Cents> = { interest: 0, interestDuty: 0, rounding: 0 }

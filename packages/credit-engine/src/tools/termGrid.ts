@@ -1,10 +1,10 @@
 import type { Deal, RateBook } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
-import { acceptingBands, chooseTable } from '../offers/chooseTable'
+import { acceptingBands, chooseTable, priceCredit } from '../offers/chooseTable'
 import { comparePrices, type OfferOrder } from '../offers/ranking'
 import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
-import type { Cost } from '../pricing/priceOffer'
+import type { OfferFigures } from '../pricing/priceOffer'
 
 export interface TermGridOptions extends CompareOptions {
   /** What makes an offer the best of its cell. The monthly payment by default. */
@@ -42,19 +42,20 @@ const listDownPayments = (deal: Deal) => {
 }
 
 const findBest = (shelves: Shelf[], bands: Band[][], credit: Cents, balloon: Cents, months: number, by: OfferOrder) => {
-  let best: { shelf: Shelf, cost: Cost } | null = null
+  let best: { shelf: Shelf, figures: OfferFigures } | null = null
   for (let index = 0; index < shelves.length; index++) {
     const shelf = shelves[index] as Shelf
-    const choice = chooseTable(bands[index] as Band[], credit, balloon, months, shelf.chosenAddOns)
-    if (choice && (!best || comparePrices(choice.cost, best.cost, by) < 0)) {
-      best = { shelf, cost: choice.cost }
+    const table = chooseTable(bands[index] as Band[], credit, balloon, months)
+    const figures = table && priceCredit(credit, balloon, months, table, shelf.chosenAddOns)
+    if (figures && (!best || comparePrices(figures, best.figures, by) < 0)) {
+      best = { shelf, figures }
     }
   }
   return best && {
     financierId: best.shelf.financier.id,
     financierName: best.shelf.financier.name,
-    monthlyPayment: toEuros(best.cost.monthlyPayment),
-    totalDue: toEuros(best.cost.totalDue),
+    monthlyPayment: best.figures.monthlyPayment,
+    totalDue: best.figures.totalDue,
   }
 }
 
