@@ -1,0 +1,56 @@
+import { addDays } from '@credit/rules'
+import type { Day } from '@credit/types'
+import type { SheetTerms } from '@credit/types/back-office'
+
+type Scope = Pick<SheetTerms, 'financierId' | 'productType' | 'customerType' | 'minTermMonths' | 'maxTermMonths' | 'minAmount' | 'maxAmount' | 'validFrom'>
+
+/** Tables can replace one another only within one of these. */
+export const shelfOf = (table: Scope) => `${table.financierId} ${table.productType} ${table.customerType}`
+
+/** What makes two rows the same table. Next month's rates have another `validFrom`, and so are new tables. */
+export const identityOf = (table: Scope) =>
+  `${shelfOf(table)} ${table.minTermMonths} ${table.maxTermMonths} ${table.minAmount} ${table.maxAmount} ${table.validFrom}`
+
+/** Ended before it began, and so never in force. */
+export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
+
+/** Whether a later table of the same shelf takes an earlier one's place. */
+export type Replaces = (later: Scope, earlier: Scope) => boolean
+
+export const coversBands: Replaces = (later, earlier) =>
+  later.minTermMonths <= earlier.minTermMonths && later.maxTermMonths >= earlier.maxTermMonths
+  && later.minAmount <= earlier.minAmount && later.maxAmount >= earlier.maxAmount
+
+/** Neighbours such as 0–10,000 and 10,000–20,000 share only an edge, which does not count. */
+const rangesOverlap = (low: number, high: number, otherLow: number, otherHigh: number) => {
+  const shared = Math.min(high, otherHigh) - Math.max(low, otherLow)
+  return shared > 0 || (shared === 0 && (low === high || otherLow === otherHigh))
+}
+
+export const overlapsBands: Replaces = (later, earlier) =>
+  rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
+  && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
+
+/** Indexes the tables that may replace others. The result gives a table's last day: the eve of its first replacement. */
+export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
+  const latestFirst = successors.filter((table) => !isWithdrawn(table)).sort((a, b) => b.validFrom.localeCompare(a.validFrom))
+  const shelves = new Map<string, SheetTerms[]>()
+  for (const table of latestFirst) {
+    const shelf = shelves.get(shelfOf(table)) ?? []
+    shelves.set(shelfOf(table), shelf)
+    shelf.push(table)
+  }
+
+  return (table: SheetTerms): Day | null => {
+    let replacedOn: Day | undefined
+    for (const later of shelves.get(shelfOf(table)) ?? []) {
+      if (later.validFrom <= table.validFrom) {
+        break
+      }
+      if (later.validFrom !== replacedOn && later.validFrom <= (table.validTo ?? later.validFrom) && replaces(later, table)) {
+        replacedOn = later.validFrom
+      }
+    }
+    return replacedOn ? addDays(replacedOn, -1) : table.validTo
+  }
+}
