@@ -1,4 +1,4 @@
-import { contrastRatio, readableOn, textOn } from '@credit/rules'
+import { contrastRatio, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
 import type { Company } from '@credit/types'
 import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper'
 
@@ -69,6 +69,13 @@ export const LOGO_GROUND = '#ffffff'
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } })
 
+const TENTHS = Array.from({ length: 11 }, (_, step) => step / 10)
+
+/** The middle of a gradient can be darker than both its ends, so the end is shaded until `ink` reads all along it. */
+const gradientEnd = (start: string, end: string, ink: string) =>
+  TENTHS.map((share) => mixColors(readableOn(end, ink), textOn(ink), share))
+    .find((shade) => TENTHS.every((share) => contrastRatio(ink, mixColors(start, shade, share)) >= MIN_CONTRAST)) ?? start
+
 /** Every colour of the app for one brand. Text on or in a brand colour keeps a contrast of 4.5, whatever that colour is. */
 export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark: boolean) => {
   const paper = dark ? MD3DarkTheme : MD3LightTheme
@@ -76,7 +83,7 @@ export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark
   const onBrand = textOn(brand)
   // The neutral ground is the hardest of the grounds on which brand-coloured text sits.
   const brandText = readableOn(brand, tones.neutral.ground)
-  const gradient = [brand, readableOn(secondaryColor, onBrand)] as const
+  const gradient = [brand, gradientEnd(brand, secondaryColor, onBrand)] as const
 
   return {
     ...paper,

@@ -17,12 +17,16 @@ interface CompanyGateProps {
   children: ReactNode
 }
 
-/** Shows its children once there is a company: the only one, the one chosen last time, or the one picked now. */
+/**
+ * Shows its children once there is a company: the only one, the one chosen last time, or the one picked now.
+ * If the seller loses that company, the children unmount, so that no screen carries its records into another.
+ */
 const CompanyGate = ({ children }: CompanyGateProps) => {
   const { t } = useLocale()
   const { data: companies, error, refetch } = useCompanies()
   const [chosenId, setChosenId] = useState<string | null>()
-  const company = companies?.length === 1 ? companies[0] : companies?.find(({ id }) => id === chosenId)
+  const onlyId = companies?.length === 1 ? companies[0]?.id : undefined
+  const company = companies?.find(({ id }) => id === chosenId)
   const companyId = company?.id
   const { primaryColor, secondaryColor } = company ?? DEFAULT_BRAND
   const choice = useMemo(() => company && { company, chooseCompany: setChosenId }, [company])
@@ -32,8 +36,13 @@ const CompanyGate = ({ children }: CompanyGateProps) => {
   }, [])
 
   useEffect(() => {
+    if (onlyId && chosenId !== undefined) {
+      setChosenId(onlyId)
+    }
+  }, [onlyId, chosenId])
+
+  useEffect(() => {
     if (companyId) {
-      setChosenId(companyId)
       void rememberCompanyId(companyId)
     }
   }, [companyId])
@@ -46,13 +55,13 @@ const CompanyGate = ({ children }: CompanyGateProps) => {
   if (choice) {
     return <CompanyContext value={choice}>{children}</CompanyContext>
   }
-  if (chosenId === undefined || (!companies && !error)) {
+  if (chosenId === undefined || onlyId || (!companies && !error)) {
     return <Screen title={t('APP_NAME')}><LoadingState /></Screen>
   }
   return (
     <Screen
       title={t('COMPANY_PICKER_TITLE')}
-      actions={<IconButton icon="logout" label={t('COMPANY_SIGN_OUT')} onPress={() => void signOut({ discardWork: false })} />}
+      actions={<IconButton icon="logout" label={t('SIGN_OUT')} onPress={() => void signOut({ discardWork: false })} />}
     >
       {!companies && <ErrorState error={error} onRetry={refetch} />}
       {companies?.length === 0 && (

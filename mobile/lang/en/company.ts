@@ -5,5 +5,4 @@ export default {
   COMPANY_LOGO: '%{name} logo',
   COMPANY_NONE_TITLE: 'No company yet',
   COMPANY_NONE_TEXT: 'Ask your administrator to add you to a company.',
-  COMPANY_SIGN_OUT: 'Sign out',
 }

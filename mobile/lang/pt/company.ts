@@ -7,5 +7,4 @@ export default {
   COMPANY_LOGO: 'Logótipo de %{name}',
   COMPANY_NONE_TITLE: 'Ainda sem empresa',
   COMPANY_NONE_TEXT: 'Peça ao administrador para associar a sua conta a uma empresa.',
-  COMPANY_SIGN_OUT: 'Terminar sessão',
 } satisfies typeof en
