@@ -1,95 +1,90 @@
-import { MAX_NOTES_LENGTH } from '@credit/types'
-import { useMutation } from '@tanstack/react-query'
-import { useCallback, useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { findWaysToYes, type OfferOrder, rankOffers, type WayToYes } from '@credit/engine'
+import { useCallback, useRef, useState } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import Commissions from '@/components/comparison/Commissions'
 import OfferList from '@/components/comparison/OfferList'
+import QuoteActions from '@/components/comparison/QuoteActions'
+import SellerNotes from '@/components/comparison/SellerNotes'
+import CustomerModeButton from '@/components/customerMode/CustomerModeButton'
+import AdjustPanel from '@/components/dealTools/AdjustPanel'
+import ToolBar from '@/components/dealTools/ToolBar'
 import RatesBanner from '@/components/offline/RatesBanner'
 import SimulationNotices from '@/components/offline/SimulationNotices'
 import DealSummary from '@/components/simulation/DealSummary'
-import Accordion from '@/components/ui/Accordion'
-import Banner from '@/components/ui/Banner'
-import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
-import Input from '@/components/ui/Input'
-import Screen from '@/components/ui/Screen'
+import Screen, { type ScreenScroll } from '@/components/ui/Screen'
 import { SPACE } from '@/config/theme'
-import { useQuote } from '@/hooks/simulation/useQuote'
+import { useOpenQuote } from '@/hooks/simulation/useOpenQuote'
+import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useLocale } from '@/hooks/useLocale'
-import { findUnsent } from '@/services/offline/outboxStore'
-import { changeQuote, isUnsaved, requoteQuote, saveQuote, toggleAddOn } from '@/services/simulation/quotes'
-import { toast } from '@/services/toast'
+import { changeQuote, requoteQuote, toggleAddOn } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
 
 const ComparisonScreen = ({ navigation, route }: ScreenProps<'Comparison'>) => {
   const { quoteId } = route.params
-  const { t, errorText } = useLocale()
-  const quote = useQuote(quoteId)
-  const isClosed = quote === undefined
+  const { t } = useLocale()
+  const quote = useOpenQuote(quoteId)
+  const today = useTodaysRates()
+  const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
+  const [isAdjusting, setAdjusting] = useState(false)
+  const scroll = useRef<ScreenScroll>(null)
+  const offersTop = useRef(0)
   const select = useCallback((selectedFinancierId: string | null) => changeQuote(quoteId, { selectedFinancierId }), [quoteId])
   const toggle = useCallback((addOnId: string) => toggleAddOn(quoteId, addOnId), [quoteId])
-  const save = useMutation({
-    mutationFn: () => saveQuote(quoteId),
-    onSuccess: () => toast(t(findUnsent(quoteId) ? 'SIMULATION_SAVED_ON_PHONE' : 'SIMULATION_SAVED')),
-  })
-
-  // A browser's Forward button can lead here after the quote was closed.
-  useEffect(() => {
-    if (isClosed && navigation.isFocused()) {
-      navigation.goBack()
-    }
-  }, [isClosed, navigation])
+  const startAdjusting = useCallback(() => {
+    setAdjusting(true)
+    scroll.current?.scrollTo({ y: offersTop.current - SPACE.md })
+  }, [])
 
   if (!quote) {
     return null
   }
   const { simulation, input } = quote
-  const unsaved = isUnsaved(quote)
+  // A changed deal is priced on today's rates, so a way to yes must be found on them.
+  const { book, on } = today ?? quote.rates
+  const waysToYes = simulation.offers.every((offer) => offer.eligible) ? undefined : {
+    byFinancier: findWaysToYes(simulation, book, { on }),
+    onApply: ({ field, value }: WayToYes) => {
+      changeQuote(quoteId, { [field]: value })
+      scroll.current?.scrollTo({ y: 0 })
+    },
+  }
+  const asShown = { ...simulation, offers: rankOffers(simulation.offers, order).map(({ offer }) => offer) }
+
+  const stopAdjusting = () => {
+    Keyboard.dismiss()
+    setAdjusting(false)
+  }
 
   return (
     <Screen
       title={t('COMPARISON_TITLE')}
       testID="comparison"
-      actions={<IconButton icon="home" label={t('COMPARISON_HOME')} onPress={() => navigation.popToTop()} />}
-      footer={(
+      scrollRef={scroll}
+      actions={(
         <>
-          {save.isError && unsaved && <Banner tone="danger" text={errorText(save.error)} />}
-          <View style={styles.actions}>
-            <Button
-              label={t(unsaved ? 'SAVE' : 'COMPARISON_SAVED')}
-              icon={unsaved ? undefined : 'check'}
-              variant="secondary"
-              disabled={!unsaved}
-              loading={save.isPending}
-              onPress={save.mutate}
-              style={styles.action}
-            />
-          </View>
+          <CustomerModeButton as="icon" simulation={asShown} />
+          <IconButton icon="home" label={t('COMPARISON_HOME')} onPress={() => navigation.popToTop()} />
         </>
       )}
+      footer={isAdjusting ? <AdjustPanel simulation={simulation} onDone={stopAdjusting} /> : <QuoteActions quote={quote} />}
     >
       <RatesBanner />
       <SimulationNotices simulation={simulation} onRequote={(rates) => requoteQuote(quoteId, rates)} />
-      <DealSummary deal={simulation} />
-      <OfferList simulation={simulation} onSelect={select} onToggleAddOn={toggle} />
-      <Accordion title={t('COMPARISON_NOTES')}>
-        <Input
-          label={t('COMPARISON_NOTES_FIELD')}
-          hint={t('COMPARISON_SELLER_ONLY')}
-          multiline
-          maxLength={MAX_NOTES_LENGTH}
-          value={input.sellerNotes ?? ''}
-          onChangeText={(sellerNotes: string) => changeQuote(quoteId, { sellerNotes })}
-        />
-      </Accordion>
+      <DealSummary deal={simulation}>
+        <ToolBar quoteId={quoteId} onAdjust={startAdjusting} />
+      </DealSummary>
+      <View onLayout={({ nativeEvent }) => offersTop.current = nativeEvent.layout.y} style={styles.offers}>
+        <OfferList simulation={simulation} onSelect={select} onToggleAddOn={toggle} onSort={setOrder} waysToYes={waysToYes} />
+      </View>
+      <SellerNotes quoteId={quoteId} notes={input.sellerNotes} />
       <Commissions offers={simulation.offers} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flexGrow: 1 },
+  offers: { gap: SPACE.md },
 })
 
 export default ComparisonScreen

@@ -17,10 +17,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
 import { changeQuote, closeQuote, isUnsaved, prefills, startQuote } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
-import { simulationResolver, toFormValues } from '@/utils/simulationForm'
-
-/** Long enough that "2" on the way to "20000" is not called too low. */
-const ERROR_DELAY_MS = 800
+import { ERROR_DELAY_MS, simulationResolver, toFormValues } from '@/utils/simulationForm'
 
 /** It owns the quote that Comparison shows: going back to it loses nothing, and leaving it asks first. */
 const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm'>) => {

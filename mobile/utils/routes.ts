@@ -12,6 +12,8 @@ export interface RouteParams {
   /** `useStartSimulation` opens it filled in. */
   SimulationForm: { prefillId: string } | undefined
   Comparison: { quoteId: string }
+  Budget: { quoteId: string }
+  TermGrid: { quoteId: string }
   SimulationDetail: { id: string }
   ProposalDetail: { id: string }
 }

@@ -9,6 +9,9 @@ import { dealProblemText } from './dealText'
 
 const DEFAULT_TERM_MONTHS = 60
 
+/** Long enough that "2" on the way to "20000" is not called too low. */
+export const ERROR_DELAY_MS = 800
+
 /** A deal as it is typed. */
 export interface TypedDeal extends Record<DealField, string> {
   customerType: CustomerType

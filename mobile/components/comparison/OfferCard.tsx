@@ -1,59 +1,49 @@
 import type { EligibleOffer } from '@credit/types'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { BreakdownProps } from '@/components/breakdown/Breakdown'
+import BreakdownButton from '@/components/breakdown/BreakdownButton'
 import OfferFigures from '@/components/simulation/OfferFigures'
 import Card from '@/components/ui/Card'
 import Chip from '@/components/ui/Chip'
 import Divider from '@/components/ui/Divider'
-import Icon from '@/components/ui/Icon'
-import SwitchRow from '@/components/ui/SwitchRow'
-import Text from '@/components/ui/Text'
-import Touchable from '@/components/ui/Touchable'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
-import { useTheme } from '@/hooks/useTheme'
+import AddOnRow from './AddOnRow'
+import OfferHead from './OfferHead'
 
 interface OfferCardProps {
   offer: EligibleOffer
-  balloon: number
+  deal: BreakdownProps['deal']
   selected: boolean
-  lowestPayment?: boolean
-  lowestTotal?: boolean
-  /** Given null when the selected offer is tapped again. */
+  /** How much more it costs than the lowest offer, which has 0. Left out for an offer with no rival. */
+  extraPayment?: number
+  extraTotal?: number
   onSelect: (financierId: string | null) => void
   /** Without it the add-ons cannot change, and only the chosen ones are listed. */
   onToggleAddOn?: (addOnId: string) => void
 }
 
-const OfferCard = ({ offer, balloon, selected, lowestPayment, lowestTotal, onSelect, onToggleAddOn }: OfferCardProps) => {
+const OfferCard = ({ offer, deal, selected, extraPayment, extraTotal, onSelect, onToggleAddOn }: OfferCardProps) => {
   const { t, money } = useLocale()
-  const { colors } = useTheme()
   const addOns = offer.addOns.filter(({ id }) => onToggleAddOn ?? offer.addOnIds.includes(id))
 
   return (
     <Card selected={selected} role="group" aria-label={offer.financierName} testID="offer">
-      <Touchable role="radio" aria-checked={selected} aria-label={offer.financierName} onPress={() => onSelect(selected ? null : offer.financierId)} style={styles.head}>
-        <Text variant="title" style={styles.name}>{offer.financierName}</Text>
-        <Text variant="tag" color="brandText">{t(selected ? 'COMPARISON_SELECTED' : 'COMPARISON_SELECT')}</Text>
-        <Icon name={selected ? 'check-circle' : 'radio-button-unchecked'} color={colors.brandText} />
-      </Touchable>
-      <OfferFigures offer={offer} balloon={balloon}>
-        {(lowestPayment || lowestTotal) && (
+      <OfferHead financierId={offer.financierId} financierName={offer.financierName} selected={selected} onSelect={onSelect} />
+      <OfferFigures offer={offer} balloon={deal.balloon}>
+        {extraPayment !== undefined && extraTotal !== undefined && (
           <View style={styles.marks}>
-            {lowestPayment && <Chip tone="success" label={t('COMPARISON_LOWEST_PAYMENT')} />}
-            {lowestTotal && <Chip tone="success" label={t('COMPARISON_LOWEST_TOTAL')} />}
+            <Chip tone={extraPayment ? 'neutral' : 'success'} label={extraPayment ? t('COMPARISON_EXTRA_PAYMENT', { amount: money(extraPayment) }) : t('COMPARISON_LOWEST_PAYMENT')} />
+            <Chip tone={extraTotal ? 'neutral' : 'success'} label={extraTotal ? t('COMPARISON_EXTRA_TOTAL', { amount: money(extraTotal) }) : t('COMPARISON_LOWEST_TOTAL')} />
           </View>
         )}
       </OfferFigures>
+      <BreakdownButton deal={deal} offer={offer} />
       {addOns.length > 0 && (
         <View style={styles.addOns}>
           <Divider />
-          {addOns.map(({ id, name, monthlyPrice }) => {
-            const price = t('OFFER_ADD_ON_PRICE', { amount: money(monthlyPrice) })
-            return onToggleAddOn
-              ? <SwitchRow key={id} label={name} detail={price} value={offer.addOnIds.includes(id)} onChange={() => onToggleAddOn(id)} />
-              : <Text key={id} variant="label" style={styles.chosen}>{`${name}: ${money(monthlyPrice)}${t('OFFER_PER_MONTH')}`}</Text>
-          })}
+          {addOns.map((addOn) => <AddOnRow key={addOn.id} {...addOn} chosen={offer.addOnIds.includes(addOn.id)} onToggle={onToggleAddOn} />)}
         </View>
       )}
     </Card>
@@ -61,11 +51,8 @@ const OfferCard = ({ offer, balloon, selected, lowestPayment, lowestTotal, onSel
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: -SPACE.sm, marginBottom: -SPACE.md },
-  name: { flex: 1 },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   addOns: { gap: SPACE.xs, marginBottom: -SPACE.sm },
-  chosen: { paddingVertical: SPACE.xs },
 })
 
 export default memo(OfferCard)

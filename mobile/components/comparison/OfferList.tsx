@@ -1,26 +1,30 @@
 import { rankOffers, type OfferOrder } from '@credit/engine'
 import type { Simulation } from '@credit/types'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import Animated, { LinearTransition } from 'react-native-reanimated'
 import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
 import { MOTION_MS } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
-import IneligibleList from './IneligibleList'
+import IneligibleList, { type WaysToYes } from './IneligibleList'
 import OfferCard from './OfferCard'
 
 const MOVE = LinearTransition.duration(MOTION_MS)
 
 interface OfferListProps {
-  simulation: Pick<Simulation, 'offers' | 'balloon' | 'selectedFinancierId'>
+  simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
   onSelect: (financierId: string | null) => void
   onToggleAddOn?: (addOnId: string) => void
+  onSort?: (order: OfferOrder) => void
+  waysToYes?: WaysToYes
 }
 
 /** Every offer of a simulation: the eligible ones as cards, cheapest first, and then the others. */
-const OfferList = ({ simulation: { offers, balloon, selectedFinancierId }, onSelect, onToggleAddOn }: OfferListProps) => {
+const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: OfferListProps) => {
   const { t } = useLocale()
+  const { offers, downPayment, termMonths, balloon, selectedFinancierId } = simulation
+  const deal = useMemo(() => ({ downPayment, termMonths, balloon }), [downPayment, termMonths, balloon])
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
   const ranked = rankOffers(offers, order)
   const hasRivals = ranked.length > 1
@@ -35,24 +39,27 @@ const OfferList = ({ simulation: { offers, balloon, selectedFinancierId }, onSel
           label={t('COMPARISON_SORT')}
           options={[{ value: 'monthlyPayment', label: t('OFFER_MONTHLY_PAYMENT') }, { value: 'totalDue', label: t('OFFER_TOTAL_DUE') }]}
           value={order}
-          onChange={setOrder}
+          onChange={(value) => {
+            setOrder(value)
+            onSort?.(value)
+          }}
         />
       )}
       {ranked.map(({ offer, extraPayment, extraTotal }) => (
         <Animated.View key={offer.financierId} layout={MOVE}>
           <OfferCard
             offer={offer}
-            balloon={balloon}
+            deal={deal}
             selected={offer.financierId === selectedFinancierId}
-            lowestPayment={hasRivals && extraPayment === 0}
-            lowestTotal={hasRivals && extraTotal === 0}
+            extraPayment={hasRivals ? extraPayment : undefined}
+            extraTotal={hasRivals ? extraTotal : undefined}
             onSelect={onSelect}
             onToggleAddOn={onToggleAddOn}
           />
         </Animated.View>
       ))}
       {ranked.length > 0 && <Text variant="caption" color="muted">{t('OFFER_SMALL_PRINT')}</Text>}
-      <IneligibleList offers={offers} />
+      <IneligibleList offers={offers} waysToYes={waysToYes} />
     </>
   )
 }

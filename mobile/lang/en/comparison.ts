@@ -4,6 +4,8 @@ export default {
   COMPARISON_SORT: 'Sort by',
   COMPARISON_LOWEST_PAYMENT: 'Lowest payment',
   COMPARISON_LOWEST_TOTAL: 'Lowest total',
+  COMPARISON_EXTRA_PAYMENT: '%{amount} more a month',
+  COMPARISON_EXTRA_TOTAL: '%{amount} more in total',
   COMPARISON_SELECT: 'Select',
   COMPARISON_SELECTED: 'Selected',
   COMPARISON_NOT_ELIGIBLE: 'Not eligible',

@@ -6,6 +6,8 @@ export default {
   COMPARISON_SORT: 'Ordenar por',
   COMPARISON_LOWEST_PAYMENT: 'Prestação mais baixa',
   COMPARISON_LOWEST_TOTAL: 'Total mais baixo',
+  COMPARISON_EXTRA_PAYMENT: 'Mais %{amount} por mês',
+  COMPARISON_EXTRA_TOTAL: 'Mais %{amount} no total',
   COMPARISON_SELECT: 'Selecionar',
   COMPARISON_SELECTED: 'Selecionada',
   COMPARISON_NOT_ELIGIBLE: 'Não elegíveis',

@@ -17,7 +17,7 @@ test('€20,000 at 0% over 60 months has −€0.20 of rounding in its last row,
 
 test('the first month of €20,000 at 6% with the 4% duty is €100 of interest and €4 of duty', () => {
   expect(explain(makeDeal(), { interestDutyPercent: 4, monthlyFee: 2 }).schedule[0]).toEqual({
-    month: 1, payment: 390.89, capital: 284.89, interest: 100, interestDuty: 4, fees: 2, addOns: 0, rounding: 0, balance: 19715.11,
+    month: 1, payment: 390.89, capital: 284.89, interest: 100, interestDuty: 4, fees: 2, addOns: 0, charges: 6, rounding: 0, balance: 19715.11,
   })
 })
 
@@ -27,8 +27,9 @@ test('every row, every column and the breakdown add up to the cent', () => {
     const column = (name) => sum(schedule.map((row) => row[name]))
 
     expect(schedule).toHaveLength(deal.termMonths)
-    expect(schedule.filter(({ month, payment, balance, rounding, ...parts }) =>
+    expect(schedule.filter(({ month, payment, balance, rounding, charges, ...parts }) =>
       sum([...Object.values(parts), rounding]) !== cents(payment)
+      || sum([parts.interestDuty, parts.fees, parts.addOns]) !== cents(charges)
       || Math.min(...Object.values(parts)) < 0
       || cents(balance) !== cents(schedule[month - 2]?.balance ?? offer.financedAmount) - cents(parts.capital))).toEqual([])
     expect(schedule.at(-1).balance).toBe(deal.balloon)

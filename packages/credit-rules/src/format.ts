@@ -35,6 +35,9 @@ export const formatShortMoney = (euros: number, language: Language) =>
 export const formatAmount = (euros: number, language: Language) =>
   (Number.isInteger(euros) ? wholeNumber : twoDecimals)(euros, language)
 
+/** Euros without the sign and always with cents, for a column of a table. */
+export const formatAmountWithCents = twoDecimals
+
 /** With all its decimals, and at least `leastDecimals`: 2 for a TAN, 1 for a TAEG. */
 export const formatPercent = (percent: number, language: Language, leastDecimals: 0 | 1 | 2 = 0) =>
   `${percentFormats[leastDecimals]?.(percent, language)}%`

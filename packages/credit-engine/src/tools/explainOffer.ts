@@ -2,7 +2,7 @@ import type { Deal, EligibleOffer } from '@credit/types'
 import { exactMonthlyRate, monthlyCharge } from '../pricing/exact'
 import { type Cents, toCents, toEuros } from '../pricing/money'
 
-/** One month. `payment` is capital + interest + interestDuty + fees + addOns + rounding. */
+/** One month. `payment` is capital + interest + charges + rounding. */
 export interface ScheduleRow {
   month: number
   payment: number
@@ -11,6 +11,8 @@ export interface ScheduleRow {
   interestDuty: number
   fees: number
   addOns: number
+  /** The three above together. */
+  charges: number
   /** The cents by which equal, rounded instalments overpay (above 0) or underpay the credit. */
   rounding: number
   /** The capital still owed after this payment. It ends at the balloon. */
@@ -62,6 +64,7 @@ export const explainOffer = (deal: Pick<Deal, 'termMonths' | 'balloon'>, offer: 
       interestDuty: toEuros(charge - interest),
       fees: offer.monthlyFee,
       addOns: toEuros(addOns),
+      charges: toEuros(charge - interest + fees + addOns),
       rounding: toEuros(rounding),
       balance: toEuros(balance),
     })

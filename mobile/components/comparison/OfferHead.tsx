@@ -1,0 +1,36 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import Icon from '@/components/ui/Icon'
+import Text from '@/components/ui/Text'
+import Touchable from '@/components/ui/Touchable'
+import { SPACE } from '@/config/theme'
+import { useLocale } from '@/hooks/useLocale'
+import { useTheme } from '@/hooks/useTheme'
+
+interface OfferHeadProps {
+  financierId: string
+  financierName: string
+  selected: boolean
+  /** Given null when the selected offer is tapped again. */
+  onSelect: (financierId: string | null) => void
+}
+
+const OfferHead = ({ financierId, financierName, selected, onSelect }: OfferHeadProps) => {
+  const { t } = useLocale()
+  const { colors } = useTheme()
+
+  return (
+    <Touchable role="radio" aria-checked={selected} aria-label={financierName} onPress={() => onSelect(selected ? null : financierId)} style={styles.head}>
+      <Text variant="title" style={styles.name}>{financierName}</Text>
+      <Text variant="tag" color="brandText">{t(selected ? 'COMPARISON_SELECTED' : 'COMPARISON_SELECT')}</Text>
+      <Icon name={selected ? 'check-circle' : 'radio-button-unchecked'} color={colors.brandText} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: -SPACE.sm, marginBottom: -SPACE.md },
+  name: { flex: 1 },
+})
+
+export default memo(OfferHead)
