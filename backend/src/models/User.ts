@@ -16,7 +16,8 @@ export interface StoredUser {
   mustChangePassword: boolean
   /** Digests of the phones and addresses that last signed in, which strangers' guesses cannot lock out. */
   familiarSources: string[]
-  lastSignInAt: Date | null
+  /** Raised by each transaction that grants or revokes access, so that two of them conflict. */
+  accessChanges: number
   revision: number
 }
 
@@ -32,7 +33,7 @@ const schema = new Schema<StoredUser>({
   passwordHash: { type: String, required: true },
   mustChangePassword: { type: Boolean, required: true },
   familiarSources: [String],
-  lastSignInAt: Date,
+  accessChanges: Number,
   revision: { type: Number, required: true },
 }, { versionKey: false })
 

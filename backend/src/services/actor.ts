@@ -17,5 +17,6 @@ export interface Seller extends Actor {
 /** The seller or administrator behind a request, as they stand now. */
 export interface SignedIn extends Seller {
   mustChangePassword: boolean
+  sessionId: string
   device: string
 }

@@ -76,5 +76,5 @@ export const authenticate = async (token: string | undefined, role: AccountRole,
   }
   const found = await rawCollection(Sessions).findOne({ _id: sessionId }, { projection: { refreshDigests: 0 } })
   const { userId, email, name, companyIds, mustChangePassword, device } = requireLive(found)
-  return { id: userId, role, email, name, companyIds, mustChangePassword, device, address }
+  return { id: userId, role, email, name, companyIds, mustChangePassword, sessionId, device, address }
 }

@@ -1,0 +1,54 @@
+import type { AddOn, Financier, RateTable } from '@credit/types'
+import { model, Schema } from 'mongoose'
+
+/** The financiers that a company works with. Its id is the company's. */
+export interface LineUp {
+  id: string
+  financierIds: string[]
+}
+
+export interface EntryValues {
+  financier: Financier
+  addOn: AddOn
+  rateTable: Omit<RateTable, 'version'>
+  lineUp: LineUp
+}
+
+export type EntryKind = keyof EntryValues
+
+/** The `until` of an entry that nothing has replaced. */
+export const STILL_CURRENT = 2 ** 31 - 1
+
+/** One revision of one thing, which is part of every rate book from version `since` up to, but not including, `until`. */
+export interface StoredEntry<Kind extends EntryKind = EntryKind> {
+  _id: string
+  kind: Kind
+  /** The id of the financier, add-on, table or company. */
+  key: string
+  /** Null for a line-up. */
+  financierId: string | null
+  revision: number
+  value: EntryValues[Kind]
+  since: number
+  until: number
+  savedBy: string | null
+  savedAt: Date
+}
+
+const schema = new Schema<StoredEntry>({
+  _id: String,
+  kind: String,
+  key: String,
+  financierId: String,
+  revision: Number,
+  value: Schema.Types.Mixed,
+  since: Number,
+  until: Number,
+  savedBy: String,
+  savedAt: Date,
+}, { versionKey: false })
+
+schema.index({ kind: 1, key: 1, until: 1 })
+schema.index({ kind: 1, until: 1, financierId: 1 })
+
+export default model('RateBookEntry', schema, 'rateBookEntries')

@@ -1,0 +1,112 @@
+import { isDeepStrictEqual } from 'node:util'
+import { addOnSchema, financierSchema, invalidInput, rateTableSchema } from '@credit/types'
+import type { ClientSession } from 'mongoose'
+import Markers from '../../models/Marker'
+import Entries, { STILL_CURRENT, type EntryKind, type EntryValues, type StoredEntry } from '../../models/RateBookEntry'
+import { inTransaction, rawCollection } from '../../utils/database'
+import type { Actor } from '../actor'
+import { findEntries } from './entries'
+
+/** Room for the largest import, inside MongoDB's own minute for a transaction. */
+const PUBLICATION_MS = 55_000
+
+/** Each item is whole, and is added or replaces the one with its id. Revisions and table versions are counted here. */
+export interface CatalogueChanges {
+  financiers?: EntryValues['financier'][]
+  addOns?: EntryValues['addOn'][]
+  removedAddOnIds?: string[]
+  /** A table is never removed: it is ended through `validTo`. */
+  rateTables?: EntryValues['rateTable'][]
+  lineUps?: EntryValues['lineUp'][]
+}
+
+type Stamp = Pick<StoredEntry, 'since' | 'savedBy' | 'savedAt'>
+
+const FIELDS: Record<EntryKind, string[]> = {
+  financier: Object.keys(financierSchema.shape),
+  addOn: Object.keys(addOnSchema.shape),
+  rateTable: Object.keys(rateTableSchema.omit({ version: true }).shape),
+  lineUp: ['id', 'financierIds'],
+}
+
+/** Without `revision` and the like, and without the undefined fields that MongoDB would store as null. */
+const ownFields = <Value extends object>(kind: EntryKind, value: Value) =>
+  Object.fromEntries(Object.entries(value).filter(([field, held]) => held !== undefined && FIELDS[kind].includes(field))) as Value
+
+const financierOf = (value: EntryValues[EntryKind]) => {
+  if ('financierIds' in value) {
+    return null
+  }
+  return 'financierId' in value ? value.financierId : value.id
+}
+
+const retire = async (kind: EntryKind, keys: string[], version: number, session: ClientSession) => {
+  if (keys.length === 0) {
+    return 0
+  }
+  const filter = { kind, key: { $in: keys }, until: STILL_CURRENT }
+  return (await rawCollection(Entries).updateMany(filter, { $set: { until: version } }, { session })).modifiedCount
+}
+
+/** Writes the values that differ from the current ones, and says how many did. */
+const revise = async (kind: EntryKind, values: EntryValues[EntryKind][], stamp: Stamp, session: ClientSession) => {
+  if (values.length === 0) {
+    return 0
+  }
+  const found = await findEntries(kind, { key: { $in: values.map((value) => value.id) }, until: STILL_CURRENT }, session)
+  const current = new Map(found.map((entry) => [entry.key, entry]))
+  const entries = values
+    .map((value) => ownFields(kind, value))
+    .filter((value) => !isDeepStrictEqual(value, current.get(value.id)?.value))
+    .map((value): StoredEntry => ({
+      _id: `${kind} ${value.id} ${stamp.since}`,
+      kind,
+      key: value.id,
+      financierId: financierOf(value),
+      revision: (current.get(value.id)?.revision ?? 0) + 1,
+      value,
+      until: STILL_CURRENT,
+      ...stamp,
+    }))
+  if (entries.length > 0) {
+    await retire(kind, entries.map((entry) => entry.key).filter((key) => current.has(key)), stamp.since, session)
+    await rawCollection(Entries).insertMany(entries, { session })
+  }
+  return entries.length
+}
+
+const assertFinanciersExist = async ({ financiers = [], addOns = [], rateTables = [], lineUps = [] }: CatalogueChanges, session: ClientSession) => {
+  const stored = await findEntries('financier', { until: STILL_CURRENT }, session)
+  const known = new Set([...stored.map((entry) => entry.key), ...financiers.map((financier) => financier.id)])
+  if ([...addOns, ...rateTables].some((item) => !known.has(item.financierId))) {
+    throw invalidInput({ financierId: 'No such financier' })
+  }
+  if (lineUps.some((lineUp) => lineUp.financierIds.some((id) => !known.has(id)))) {
+    throw invalidInput({ financierIds: 'No such financier' })
+  }
+}
+
+/**
+ * Applies a batch of changes as one new version of the rate book, or not at all, and gives back what `decide` returned.
+ * Publications take turns, so what `decide` reads through `session` still holds when its changes land. It may write
+ * through `session` too, and may be run again. A batch that changes nothing leaves the version as it was.
+ */
+export const publish = <Decision extends CatalogueChanges>(author: Actor | null, decide: (session: ClientSession) => Decision | Promise<Decision>) =>
+  inTransaction(async (session) => {
+    const markers = rawCollection(Markers)
+    const before = await markers.findOneAndUpdate({ _id: 'rateBook' }, { $inc: { version: 1 } }, { upsert: true, session })
+    const stamp = { since: (before?.version ?? 0) + 1, savedBy: author?.email ?? null, savedAt: new Date() }
+
+    const changes = await decide(session)
+    await assertFinanciersExist(changes, session)
+    const changed = await revise('financier', changes.financiers ?? [], stamp, session)
+      + await revise('addOn', changes.addOns ?? [], stamp, session)
+      + await retire('addOn', changes.removedAddOnIds ?? [], stamp.since, session)
+      + await revise('rateTable', changes.rateTables ?? [], stamp, session)
+      + await revise('lineUp', changes.lineUps ?? [], stamp, session)
+
+    if (changed === 0) {
+      await markers.updateOne({ _id: 'rateBook' }, { $inc: { version: -1 } }, { session })
+    }
+    return changes
+  }, PUBLICATION_MS)
