@@ -12,3 +12,6 @@ export const matchesSearch = (text: string, query: string) => {
   const words = searchWords(text)
   return searchWords(query).every((start) => words.some((word) => word.startsWith(start)))
 }
+
+/** The same for two names that differ only in case, accents or punctuation. */
+export const nameKey = (name: string) => searchWords(name).join(' ')

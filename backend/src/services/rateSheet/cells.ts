@@ -1,4 +1,4 @@
-import { parseDay, parseMoney, parsePercent, searchWords, type Parsed } from '@credit/rules'
+import { nameKey, parseDay, parseMoney, parsePercent, type Parsed } from '@credit/rules'
 import type { Financier } from '@credit/types'
 import { sheetTermsSchema, type SheetField, type SheetTerms } from '@credit/types/back-office'
 import { cellText, SheetFault, type Cell, type Fault } from './grid'
@@ -48,14 +48,12 @@ const readDay = (cell: Cell) => valueOf(parseDay(cellText(cell).replace(MIDNIGHT
 
 const readChoice = (cell: Cell, field: SheetField) => FIND_CHOICE[field as ChoiceField](cellText(cell)) ?? refuse('unknownChoice')
 
-const financierKey = (name: string) => searchWords(name).join(' ')
-
-const financierReader = (financiers: Financier[], sheetOwnerId?: string) => (cell: Cell) => {
-  // An export puts an apostrophe before a name that a spreadsheet would run as a formula.
-  const name = cellText(cell).replace(/^'/, '')
-  const alike = financiers.filter((financier) => financierKey(financier.name) === financierKey(name))
-  const { id } = (alike.length === 1 ? alike[0] : alike.find((financier) => financier.name === name)) ?? refuse('unknownFinancier')
-  return sheetOwnerId && id !== sheetOwnerId ? refuse('otherFinancier') : id
+const financierReader = (financiers: Financier[], sheetOwnerId?: string) => {
+  const ids = new Map(financiers.map(({ id, name }) => [nameKey(name), id]))
+  return (cell: Cell) => {
+    const id = ids.get(nameKey(cellText(cell))) ?? refuse('unknownFinancier')
+    return sheetOwnerId && id !== sheetOwnerId ? refuse('otherFinancier') : id
+  }
 }
 
 export type CellValue = SheetTerms[SheetField]

@@ -76,7 +76,7 @@ const SAME_WORDS = new Map([
 ])
 
 /** One key for `Prazo mínimo (meses)`, `PRAZO MIN.` and `min_prazo`. */
-const nameKey = (name: string) =>
+const wordsKey = (name: string) =>
   searchWords(name).filter((word) => !FILLERS.has(word)).map((word) => SAME_WORDS.get(word) ?? word).sort().join(' ')
 
 /** A name with its spaces left out, as in `minTermMonths` or `PrazoMinimo`. */
@@ -84,8 +84,8 @@ const joinedKey = (name: string) => searchWords(name).join('')
 
 const lookUp = <Value extends string>(namesByValue: Record<Value, Names>) => {
   const values = new Map(Object.entries<Names>(namesByValue).flatMap(([value, { en, pt }]) =>
-    [value.replace(/[A-Z]/g, ' $&'), ...en, ...pt].flatMap((name) => [nameKey(name), joinedKey(name)]).map((key) => [key, value as Value] as const)))
-  return (name: string) => values.get(nameKey(name)) ?? values.get(joinedKey(name))
+    [value.replace(/[A-Z]/g, ' $&'), ...en, ...pt].flatMap((name) => [wordsKey(name), joinedKey(name)]).map((key) => [key, value as Value] as const)))
+  return (name: string) => values.get(wordsKey(name)) ?? values.get(joinedKey(name))
 }
 
 export const findField = lookUp(COLUMNS)

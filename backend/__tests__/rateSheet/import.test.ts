@@ -1,0 +1,97 @@
+import { MAX_SHEET_BYTES } from '@credit/types/back-office'
+import { makeAdmin, makeFinancier } from '../support/factories'
+import { serveForTests } from '../support/testServer'
+
+serveForTests()
+
+let admin
+let financier
+beforeAll(async () => {
+  admin = await makeAdmin()
+})
+beforeEach(async () => {
+  financier = await makeFinancier({ productType: 'leasing', commissionPercent: 2 })
+})
+
+const HEADER = 'Produto;Cliente;Prazo mínimo;Prazo máximo;Montante mínimo;Montante máximo;TAN;Comissão de abertura;Comissão mensal;Imposto do selo;Financiamento máximo;Valor residual máximo;Válido desde;Válido até'
+
+const row = ({ product = 'Crédito', terms = '12;120', amounts = '0;500.000', tan = '6', from = '01/01/2027', to = '' } = {}) =>
+  `${product};Todos;${terms};${amounts};${tan};0;0;0;100;0;${from};${to}`
+
+const send = (action, content, fields = {}) =>
+  admin.post(`/back-office/rate-sheets/${action}`).field(fields).attach('file', Buffer.from(content), 'taxas.csv')
+const sendRows = (action, rows, fields = {}) => send(action, [HEADER, ...rows].join('\r\n'), { financierId: financier.id, ...fields })
+const outcomesOf = async (action, rows) => (await sendRows(action, rows).expect(200)).body.entries.map(({ outcome }) => outcome)
+
+const stored = async () => (await admin.get('/back-office/rate-tables').query({ financierId: financier.id, period: 'all' })).body
+const loans = async () => (await stored()).filter(({ productType }) => productType === 'loan')
+const periods = async () => (await loans()).map(({ minTermMonths, validFrom, validTo }) => `${minTermMonths} ${validFrom} ${validTo}`)
+
+test('the preview stores nothing, the import applies it, and the same file twice changes nothing', async () => {
+  const rows = [row(), row({ product: 'Leasing', from: '01/01/2020', tan: '4,5%' })]
+  const { body: preview } = await sendRows('preview', rows).expect(200)
+  expect(preview.entries).toMatchObject([{ outcome: 'added', row: 2 }, { outcome: 'changed', row: 3, previous: { tanPercent: 6 } }])
+  expect(await stored()).toEqual([financier.table])
+
+  const { rateBookVersion } = preview
+  expect((await sendRows('import', rows, { rateBookVersion }).expect(200)).body).toEqual(preview)
+  const imported = await stored()
+  // The sheet has no commission column, so the stored commission stays.
+  expect(imported).toMatchObject([{ ...financier.table, tanPercent: 4.5, version: 2 }, { productType: 'loan', tanPercent: 6, version: 1 }])
+
+  const { body: again } = await sendRows('import', rows, { rateBookVersion }).expect(200)
+  expect(again).toMatchObject({ rateBookVersion: rateBookVersion + 1, entries: [{ outcome: 'unchanged' }, { outcome: 'unchanged' }] })
+  expect(await stored()).toEqual(imported)
+})
+
+test('one bad row stops the whole import, and is named in the language asked for', async () => {
+  const rows = [row(), row({ product: 'Balão', tan: '0,065' })]
+  const { body } = await sendRows('preview', rows, { language: 'pt' }).expect(200)
+  expect(body).toMatchObject({ entries: [], problemCount: 1, problems: [{ row: 3, column: 'TAN', value: '0,065', message: expect.stringContaining('sinal %') }] })
+
+  expect(Object.keys((await sendRows('import', rows).expect(400)).body.fields)).toEqual(['row 3, TAN'])
+  expect(await stored()).toEqual([financier.table])
+})
+
+test('an import is refused when the rates have changed since its preview', async () => {
+  const { rateBookVersion } = (await sendRows('preview', [row()])).body
+  await makeFinancier()
+  await sendRows('import', [row()], { rateBookVersion }).expect(409)
+  expect(await loans()).toEqual([])
+})
+
+test('a later sheet ends the tables that it replaces on the day before, and the earlier sheet cannot reopen them', async () => {
+  const january = [row({ terms: '12;48' }), row({ terms: '54;84' }), row({ terms: '90;120' })]
+  await sendRows('import', january).expect(200)
+
+  expect(await outcomesOf('import', [row({ terms: '12;60', from: '01/02/2027' })])).toEqual(['added', 'ended', 'ended'])
+  expect(await periods()).toEqual(['12 2027-01-01 2027-01-31', '54 2027-01-01 2027-01-31', '90 2027-01-01 null', '12 2027-02-01 null'])
+  expect(await outcomesOf('import', january)).toEqual(['unchanged', 'unchanged', 'unchanged'])
+})
+
+test('a band that shares only an edge with a new one is not ended', async () => {
+  await sendRows('import', [row({ amounts: '0;10.000' })]).expect(200)
+  expect(await outcomesOf('import', [row({ amounts: '10.000;50.000', from: '01/02/2027' })])).toEqual(['added'])
+})
+
+test('one sheet holds two months and a campaign, and imports twice the same', async () => {
+  const rows = [row({ to: '31/12/2027' }), row({ from: '01/03/2027' }), row({ terms: '24;36', from: '01/02/2027', to: '14/02/2027' })]
+  await sendRows('import', rows).expect(200)
+  expect(await periods()).toEqual(['12 2027-01-01 2027-02-28', '24 2027-02-01 2027-02-14', '12 2027-03-01 null'])
+  expect(await outcomesOf('import', rows)).toEqual(['unchanged', 'unchanged', 'unchanged'])
+})
+
+test.each([['csv', 'pt'], ['csv', 'en'], ['xlsx', 'pt'], ['xlsx', 'en']])('an export as %s in %s imports back unchanged', async (format, language) => {
+  await sendRows('import', [row({ tan: '0,0125%' }), row({ terms: '24;36', from: '01/02/2027' }), row({ product: 'Balão', amounts: '1.234,56;99.999,99' })]).expect(200)
+  const exported = await admin.get('/back-office/rate-sheets/export').query({ format, language, financierId: financier.id, period: 'all' }).responseType('blob').expect(200)
+  expect(exported.headers['content-disposition']).toMatch(new RegExp(`^attachment; .*\\.${format}"?$`))
+
+  const { body } = await send('preview', exported.body).expect(200)
+  expect(body.entries.map(({ outcome }) => outcome)).toEqual(Array(4).fill('unchanged'))
+})
+
+test('5 MB is taken and a byte more is refused', async () => {
+  const padded = (size) => Buffer.concat([Buffer.from(`${HEADER}\n${row()}\n`), Buffer.alloc(size, ' ')], size)
+  await send('preview', padded(MAX_SHEET_BYTES), { financierId: financier.id }).expect(200)
+  expect((await send('preview', padded(MAX_SHEET_BYTES + 1)).expect(413)).body.code).toBe('fileTooLarge')
+})

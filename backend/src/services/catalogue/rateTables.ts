@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto'
+import { addDays, lisbonDay } from '@credit/rules'
+import { ApiError, invalidInput, type RateTable } from '@credit/types'
+import type { AuditAction, RateTableChange, RateTableEnd, RateTableQuery, RateTableTerms } from '@credit/types/back-office'
+import type { ClientSession } from 'mongoose'
+import { orNotFound } from '../../utils/notFound'
+import { assertRevision } from '../../utils/revisions'
+import type { Actor } from '../actor'
+import { audit } from '../audit'
+import { findRateTable, listRateTables, listRateTableVersions } from '../rateBook/catalogue'
+import { publish } from '../rateBook/publish'
+import { findFinancier } from './financiers'
+import { coversBands, identityOf, isWithdrawn, lastDayAmong, shelfOf } from './succession'
+
+type TableWrite = Omit<RateTable, 'version'>
+
+const compareText = (a: string, b: string) => a < b ? -1 : Number(a > b)
+
+/** By financier, product and customer type, then by first day and bands. */
+export const searchRateTables = async ({ financierId, period }: RateTableQuery) => {
+  const today = lisbonDay(new Date())
+  const isOpen = (table: RateTable) => table.validTo === null || (table.validTo >= today && !isWithdrawn(table))
+  return (await listRateTables(financierId ? [financierId] : undefined))
+    .filter((table) => period === 'all' || isOpen(table))
+    .map((table) => ({ table, group: `${shelfOf(table)} ${table.validFrom}` }))
+    .sort((a, b) => compareText(a.group, b.group) || a.table.minTermMonths - b.table.minTermMonths || a.table.minAmount - b.table.minAmount)
+    .map(({ table }) => table)
+}
+
+export const getRateTableVersions = async (id: string) => {
+  const versions = await listRateTableVersions(id)
+  return orNotFound(versions.length > 0 ? versions : null, 'rate table')
+}
+
+const getRateTable = async (id: string, session?: ClientSession) => orNotFound(await findRateTable(id, session), 'rate table')
+
+const readForEdit = async (id: string, version: number, session: ClientSession) => {
+  const table = await getRateTable(id, session)
+  assertRevision({ revision: table.version }, version)
+  return table
+}
+
+const sameTableExists = () => new ApiError(
+  'alreadyExists',
+  'A table with this financier, product, customer type, bands and first day exists already.',
+  { fields: { validFrom: 'Already in use' } },
+)
+
+/** `prepare` gives the table that the administrator wrote, then any that it ends. */
+const saveTables = async (admin: Actor, action: AuditAction, prepare: (session: ClientSession) => Promise<[TableWrite, ...TableWrite[]]>) => {
+  const { rateTables: [{ id }] } = await publish(admin, async (session) => {
+    const rateTables = await prepare(session)
+    const { name } = await findFinancier(rateTables[0].financierId, session)
+    await audit({ action, actor: admin, subject: name }, session)
+    return { rateTables }
+  })
+  return getRateTable(id)
+}
+
+/** With no preview to warn of it, a single new table ends only those whose bands it covers whole. */
+export const createRateTable = (admin: Actor, terms: RateTableTerms) => saveTables(admin, 'rateTableCreated', async (session) => {
+  const siblings = await listRateTables([terms.financierId], session)
+  const twin = siblings.find((table) => identityOf(table) === identityOf(terms))
+  if (twin && !isWithdrawn(twin)) {
+    throw sameTableExists()
+  }
+  const lastDay = lastDayAmong([terms], coversBands)
+  const ended = siblings.filter((table) => lastDay(table) !== table.validTo).map((table) => ({ ...table, validTo: lastDay(table) }))
+  return [{ ...terms, id: twin?.id ?? randomUUID(), validTo: lastDayAmong(siblings, coversBands)(terms) }, ...ended]
+})
+
+export const updateRateTable = (admin: Actor, id: string, { version, ...terms }: RateTableChange) => saveTables(admin, 'rateTableChanged', async (session) => {
+  const { financierId } = await readForEdit(id, version, session)
+  if (terms.financierId !== financierId) {
+    throw invalidInput({ financierId: 'A table stays with its financier' })
+  }
+  if ((await listRateTables([financierId], session)).some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
+    throw sameTableExists()
+  }
+  return [{ ...terms, id }]
+})
+
+export const endRateTable = (admin: Actor, id: string, { version, validTo }: RateTableEnd) => saveTables(admin, 'rateTableEnded', async (session) => {
+  const table = await readForEdit(id, version, session)
+  const earliest = addDays(table.validFrom, -1)
+  if (validTo < earliest) {
+    throw invalidInput({ validTo: `At least ${earliest}` })
+  }
+  return [{ ...table, validTo }]
+})

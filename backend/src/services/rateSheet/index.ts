@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto'
+import { lisbonDay, type Language } from '@credit/rules'
+import { invalidInput } from '@credit/types'
+import { MAX_LISTED_SHEET_PROBLEMS, type SheetExportOptions, type SheetProblem, type SheetReport } from '@credit/types/back-office'
+import type { ClientSession } from 'mongoose'
+import { staleRevision } from '../../utils/revisions'
+import type { Actor } from '../actor'
+import { audit } from '../audit'
+import { searchRateTables } from '../catalogue/rateTables'
+import { isWithdrawn } from '../catalogue/succession'
+import { listFinanciers, listRateTables } from '../rateBook/catalogue'
+import { currentVersion } from '../rateBook/entries'
+import { publish } from '../rateBook/publish'
+import { describeFault, excerpt } from './describeFault'
+import { planImport, type PlannedEntry } from './planImport'
+import { readSheet, type SheetContent } from './readSheet'
+import { writeCsv, writeWorkbook } from './writeSheet'
+
+interface SheetOptions {
+  financierId?: string
+  language: Language
+}
+
+const read = async (bytes: Buffer, financierId?: string) => {
+  const financiers = await listFinanciers()
+  if (financierId && !financiers.some(({ id }) => id === financierId)) {
+    throw invalidInput({ financierId: 'No such financier' })
+  }
+  return readSheet(bytes, financiers, financierId)
+}
+
+const plan = async ({ rows }: SheetContent, session?: ClientSession) =>
+  planImport(rows, await listRateTables([...new Set(rows.map(({ terms }) => terms.financierId))], session))
+
+const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], rateBookVersion: number, language: Language): SheetReport => ({
+  rateBookVersion,
+  entries: entries.map(({ stored, ...entry }) => entry),
+  problems: faults.slice(0, MAX_LISTED_SHEET_PROBLEMS).map((fault) => describeFault(fault, language)),
+  problemCount: faults.length,
+  ignored: [...new Set(ignored)].slice(0, MAX_LISTED_SHEET_PROBLEMS).map(excerpt),
+})
+
+/** What an import of that file would do, or what is wrong with it. */
+export const previewSheet = async (bytes: Buffer, { financierId, language }: SheetOptions) => {
+  // Read first: a publication in between then makes the import stale, and cannot slip past the preview.
+  const rateBookVersion = await currentVersion()
+  const content = await read(bytes, financierId)
+  return toReport(content, content.faults.length > 0 ? [] : await plan(content), rateBookVersion, language)
+}
+
+const placeOf = ({ sheet, row, column }: SheetProblem) => [sheet, row && `row ${row}`, column].filter(Boolean).join(', ') || 'file'
+
+const MAX_PROBLEMS_IN_ERROR = 20
+
+/** Applies a whole sheet as one version of the rate book. Throws `staleRevision` if the book is no longer the previewed one. */
+export const importSheet = async (admin: Actor, bytes: Buffer, options: SheetOptions & { rateBookVersion?: number }) => {
+  const content = await read(bytes, options.financierId)
+  if (content.faults.length > 0) {
+    const problems = content.faults.slice(0, MAX_PROBLEMS_IN_ERROR).map((fault) => describeFault(fault, options.language))
+    throw invalidInput(Object.fromEntries(problems.map((problem) => [placeOf(problem), problem.message])))
+  }
+
+  const { report } = await publish(admin, async (session) => {
+    // Inside a publication, the current version is the one being written.
+    const before = await currentVersion(session) - 1
+    const entries = await plan(content, session)
+    const rateTables = entries.filter(({ outcome }) => outcome !== 'unchanged').map(({ terms, stored }) => ({ ...terms, id: stored?.id ?? randomUUID() }))
+    if (rateTables.length > 0) {
+      if ((options.rateBookVersion ?? before) !== before) {
+        throw staleRevision()
+      }
+      await audit({ action: 'rateSheetImported', actor: admin, count: rateTables.length }, session)
+    }
+    return { rateTables, report: toReport(content, entries, before, options.language) }
+  })
+  return report
+}
+
+export const exportSheet = async ({ format, language = 'en', ...query }: SheetExportOptions) => {
+  const tables = (await searchRateTables(query)).filter((table) => !isWithdrawn(table))
+  return {
+    fileName: `${language === 'pt' ? 'tabelas' : 'rate-tables'}-${lisbonDay(new Date())}.${format}`,
+    bytes: await (format === 'csv' ? writeCsv : writeWorkbook)(tables, await listFinanciers(), language),
+  }
+}
