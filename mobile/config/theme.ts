@@ -96,7 +96,7 @@ export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark
       brand,
       onBrand,
       brandText,
-      brandSoft: `${brandText}14`,
+      brandSoft: mixColors(surfaces.card, brandText, 0.08),
       gradient,
       onGradient: onBrand,
       backdrop: '#00000080',

@@ -2,7 +2,7 @@ import { allowsBalloon } from '@credit/engine'
 import { parseMoney } from '@credit/rules'
 import { CUSTOMER_TYPES, MAX_NAME_LENGTH, PRODUCT_TYPES } from '@credit/types'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Card from '@/components/ui/Card'
 import Choice from '@/components/ui/Choice'
 import MoneyField from '@/components/ui/MoneyField'
@@ -14,6 +14,8 @@ import type { SimulationFormResult, SimulationFormValues } from '@/utils/simulat
 
 const COMMON_TERMS = [36, 48, 60, 72, 84, 96]
 
+const AMOUNT_MIN_WIDTH = 140
+
 const EDITED = { shouldDirty: true, shouldValidate: true }
 
 interface SimulationFieldsProps {
@@ -24,6 +26,7 @@ interface SimulationFieldsProps {
 /** In the order in which a sale is talked through. Only the vehicle and its price have no default. */
 const SimulationFields = ({ form: { control, setValue, setFocus, trigger }, onSubmit }: SimulationFieldsProps) => {
   const { t, percent } = useLocale()
+  const half = { flexGrow: 1, flexBasis: AMOUNT_MIN_WIDTH * useWindowDimensions().fontScale }
   const [price, downPayment, termMonths, productType, balloon, customerType]
     = useWatch({ control, name: ['price', 'downPayment', 'termMonths', 'productType', 'balloon', 'customerType'] })
 
@@ -52,14 +55,14 @@ const SimulationFields = ({ form: { control, setValue, setFocus, trigger }, onSu
           {...thenFocus('price')}
         />
         <View style={styles.pair}>
-          <MoneyField control={control} name="price" label={t('DEAL_PRICE')} rules={{ deps: ['downPayment', 'balloon'] }} style={styles.half} {...thenFocus('downPayment')} />
+          <MoneyField control={control} name="price" label={t('DEAL_PRICE')} rules={{ deps: ['downPayment', 'balloon'] }} style={half} {...thenFocus('downPayment')} />
           <MoneyField
             control={control}
             name="downPayment"
             label={t('DEAL_DOWN_PAYMENT')}
             hint={shareOfPrice(downPayment)}
             rules={{ deps: ['balloon'] }}
-            style={styles.half}
+            style={half}
             {...thenFocus('termMonths')}
           />
         </View>
@@ -110,7 +113,6 @@ const SimulationFields = ({ form: { control, setValue, setFocus, trigger }, onSu
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  half: { flexGrow: 1, flexBasis: 150 },
 })
 
 export default SimulationFields

@@ -7,6 +7,8 @@ import FieldMessage from './FieldMessage'
 import IconButton, { type IconButtonProps } from './IconButton'
 import Text from './Text'
 
+const SUFFIX_WIDTH = 30
+
 export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'style' | 'ref'> {
   label: string
   error?: string
@@ -21,7 +23,8 @@ export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'labe
 
 const Input = ({ label, error, hint, suffix, action, style, ...props }: InputProps) => {
   const { colors, dark } = useTheme()
-  const hasEnd = Boolean(suffix ?? action)
+  // An empty field needs its whole width for the label.
+  const hasEnd = Boolean(action ?? (suffix && props.value))
 
   return (
     <View style={style}>
@@ -36,7 +39,7 @@ const Input = ({ label, error, hint, suffix, action, style, ...props }: InputPro
           keyboardAppearance={dark ? 'dark' : 'light'}
           {...props}
           outlineStyle={styles.outline}
-          contentStyle={[hasEnd && styles.beforeEnd, props.contentStyle]}
+          contentStyle={[hasEnd && (action ? styles.beforeAction : styles.beforeSuffix), props.contentStyle]}
           style={[props.multiline && styles.multiline, { backgroundColor: colors.card }]}
         />
         {hasEnd && (
@@ -53,8 +56,9 @@ const Input = ({ label, error, hint, suffix, action, style, ...props }: InputPro
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.control },
   multiline: { minHeight: CONTROL_HEIGHT * 1.6 },
-  beforeEnd: { paddingRight: TOUCH_TARGET },
-  end: { position: 'absolute', right: SPACE.xs, bottom: 0, height: CONTROL_HEIGHT, minWidth: 36, alignItems: 'center', justifyContent: 'center' },
+  beforeAction: { paddingRight: TOUCH_TARGET + SPACE.xs },
+  beforeSuffix: { paddingRight: SUFFIX_WIDTH },
+  end: { position: 'absolute', right: SPACE.xs, bottom: 0, height: CONTROL_HEIGHT, minWidth: SUFFIX_WIDTH, alignItems: 'center', justifyContent: 'center' },
   untouchable: { pointerEvents: 'none' },
 })
 

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
-import { COLUMN_WIDTH, HEADER_HEIGHT, RADIUS, SPACE } from '@/config/theme'
+import { COLUMN_WIDTH, RADIUS, SPACE } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import Icon from './Icon'
 import Text from './Text'
 
-/** Where `toast` shows its text: under the header, clear of the main action and the keyboard. */
+/** Where `toast` shows its text: over the header, clear of the content, the main action and the keyboard. */
 const Toasts = () => {
   const { colors } = useTheme()
   const { top } = useSafeAreaInsets()
 
   return (
     <Toast
-      topOffset={top + HEADER_HEIGHT + SPACE.sm}
+      topOffset={top + SPACE.xs}
       swipeable={false}
       config={{
         success: ({ text1, isVisible }) => isVisible && (
