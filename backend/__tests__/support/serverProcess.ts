@@ -19,7 +19,7 @@ export type Env = Record<string, string | undefined>
 let built = false
 
 /** Starts the built `credit-sales` command with only the settings in `env`. It never outlives this process. */
-export const spawnCommand = (args: string[], env: Env) => {
+export const spawnCommand = (args: string[], env: Env, disposableFolder?: string) => {
   if (!built) {
     execFileSync(process.execPath, [join(ROOT, 'scripts/build.mjs'), 'server'])
     built = true
@@ -29,6 +29,7 @@ export const spawnCommand = (args: string[], env: Env) => {
     env: { PATH, HOME, XDG_CACHE_HOME, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   })
+  endWithThisProcess(child, disposableFolder)
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => {
@@ -46,8 +47,7 @@ const startServerProcess = async (command: string, settings: (folder: string) =>
   const folder = mkdtempSync(join(tmpdir(), 'credit-server-'))
   const ownDatabase = 'MONGODB_URI' in overrides ? undefined : newDatabaseUri()
   const env: Env = { PORT: '0', MONGODB_URI: ownDatabase, ...settings(folder), ...overrides }
-  const { child, ended, output } = spawnCommand([command], env)
-  endWithThisProcess(child, folder)
+  const { child, ended, output } = spawnCommand([command], env, folder)
 
   /** Gives `{ status, output }`, and drops the database unless the caller supplied it. */
   const stop = async (signal: NodeJS.Signals = 'SIGTERM') => {

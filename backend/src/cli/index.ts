@@ -5,6 +5,7 @@ import { program } from 'commander'
 import { version } from '../../../package.json'
 import { SetupError } from '../setup/SetupError'
 import { backup, restore } from './backups'
+import { addAdministrator } from './maintenance'
 import { serve } from './serve'
 
 program
@@ -16,6 +17,12 @@ program
 program.command('serve')
   .description('run in production (needs MONGODB_URI, TOKEN_SECRET, ENCRYPTION_KEYS)')
   .action(serve)
+
+program.command('create-admin')
+  .description('create a back-office account and print its temporary password (same settings as serve)')
+  .requiredOption('--email <email>', 'the address to sign in with')
+  .option('--name <name>', 'the name shown in the back office', 'Administrator')
+  .action(addAdministrator)
 
 program.command('backup')
   .description('write a snapshot of the database in MONGODB_URI, files included')
@@ -29,7 +36,7 @@ program.command('restore')
 
 const explain = (error: unknown) => {
   if (error instanceof ApiError) {
-    const faults = Object.entries(error.fields ?? {}).map(([option, fault]) => `--${option}: ${fault}`)
+    const faults = Object.entries(error.fields ?? {}).map(([field, fault]) => `${field}: ${fault}`)
     return faults.join('\n') || error.message
   }
   return error instanceof SetupError ? error.message : inspect(error)
