@@ -13,7 +13,7 @@ export interface HistoryRowRecord extends Omit<Row, 'id' | 'createdAt'> {
   nameWords?: string[]
 }
 
-const historyRowSchema = new Schema<HistoryRowRecord>({
+const schema = new Schema<HistoryRowRecord>({
   _id: String,
   ownerId: String,
   companyId: String,
@@ -33,14 +33,13 @@ const historyRowSchema = new Schema<HistoryRowRecord>({
 
 /** Holds every filter, so that a search reads only the rows that it returns. */
 export const HISTORY_INDEX = 'history'
+export const STATUS_INDEX = 'statuses'
 
-historyRowSchema.index(
+schema.index(
   { ownerId: 1, companyId: 1, createdAt: -1, _id: -1, type: 1, status: 1, financierId: 1, searchText: 1 },
   { name: HISTORY_INDEX },
 )
-historyRowSchema.index({ ownerId: 1, companyId: 1, status: 1 }, { partialFilterExpression: { type: 'proposal' } })
-historyRowSchema.index({ nameWords: 1 }, { sparse: true })
+schema.index({ ownerId: 1, companyId: 1, status: 1 }, { name: STATUS_INDEX, partialFilterExpression: { type: 'proposal' } })
+schema.index({ nameWords: 1 }, { sparse: true })
 
-const HistoryRow = model('HistoryRow', historyRowSchema)
-
-export default HistoryRow
+export default model('HistoryRow', schema, 'historyRows')

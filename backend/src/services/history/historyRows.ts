@@ -1,7 +1,9 @@
 import { proposalRow, searchableText, searchWords, simulationRow } from '@credit/rules'
-import { ApiError, type HistoryRow as Row, type Proposal, type Simulation } from '@credit/types'
-import { mongo, type ClientSession } from 'mongoose'
-import HistoryRow, { type HistoryRowRecord } from '../../models/HistoryRow'
+import type { HistoryRow as Row, Proposal, Simulation } from '@credit/types'
+import type { ClientSession } from 'mongoose'
+import HistoryRows, { type HistoryRowRecord } from '../../models/HistoryRow'
+import { rawCollection } from '../../utils/database'
+import { withUnique } from '../../utils/uniqueness'
 
 type Owned = Pick<HistoryRowRecord, 'ownerId' | 'companyId'>
 
@@ -20,16 +22,9 @@ export const historyRowRecord = (row: Row, { ownerId, companyId }: Owned, names 
   }
 }
 
-const rows = () => HistoryRow.collection as unknown as mongo.Collection<HistoryRowRecord>
-
-const writeRow = async (row: HistoryRowRecord, session: ClientSession) => {
-  try {
-    await rows().replaceOne({ _id: row._id, type: row.type }, row, { upsert: true, session })
-  } catch (error) {
-    // Clients choose ids, and a simulation must not take over a proposal's row, nor the reverse.
-    throw error instanceof mongo.MongoServerError && error.code === 11000 ? new ApiError('alreadyExists', 'That id is taken.') : error
-  }
-}
+/** Clients choose ids, and a simulation must not take over a proposal's row, nor the reverse. */
+const writeRow = (row: HistoryRowRecord, session: ClientSession) =>
+  withUnique('id', rawCollection(HistoryRows).replaceOne({ _id: row._id, type: row.type }, row, { upsert: true, session }))
 
 /** Adds or replaces the row, in the transaction that writes the simulation. */
 export const writeSimulationRow = (simulation: Simulation, session: ClientSession) =>
@@ -41,7 +36,9 @@ export const writeProposalRow = (proposal: Proposal, session: ClientSession) => 
   return writeRow(historyRowRecord(proposalRow(proposal), proposal, `${fullName} ${representativeName}`), session)
 }
 
-/** Removes the row, in the transaction that removes its record. */
-export const removeHistoryRow = async (id: string, session: ClientSession) => {
-  await rows().deleteOne({ _id: id }, { session })
+/** Removes the rows, in the transaction that removes their records. */
+export const removeHistoryRows = async (ids: string[], session: ClientSession) => {
+  await rawCollection(HistoryRows).deleteMany({ _id: { $in: ids } }, { session })
 }
+
+export const removeHistoryRow = (id: string, session: ClientSession) => removeHistoryRows([id], session)

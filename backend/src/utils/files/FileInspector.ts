@@ -10,8 +10,18 @@ export interface FileFacts {
   sizeBytes: number
 }
 
-export const fileEmpty = () => new ApiError('fileEmpty', 'The file is empty.')
+const fileEmpty = () => new ApiError('fileEmpty', 'The file is empty.')
 export const fileTooLarge = () => new ApiError('fileTooLarge', 'The file is larger than 10 MB.')
+
+/** Throws for a file that is empty or over the limit. */
+export const assertFileSize = (sizeBytes: number) => {
+  if (sizeBytes === 0) {
+    throw fileEmpty()
+  }
+  if (sizeBytes > MAX_DOCUMENT_BYTES) {
+    throw fileTooLarge()
+  }
+}
 
 /** Readers take blank lines before a PDF's header, and some billing systems write them. */
 const BLANKS_BEFORE_PDF = /^\s+(?=%PDF-)/
@@ -60,9 +70,7 @@ export default class FileInspector {
         this.format = { mimeType, end: watchFileEnd(mimeType) }
       }
       this.sizeBytes += bytes.length
-      if (this.sizeBytes > MAX_DOCUMENT_BYTES) {
-        throw fileTooLarge()
-      }
+      assertFileSize(this.sizeBytes)
       this.format.end.read(bytes)
       yield bytes
     }
