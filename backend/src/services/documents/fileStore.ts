@@ -83,6 +83,8 @@ export const writeFile = async (content: AsyncIterable<Buffer>): Promise<FileRef
     }
     await renewLease(id, length)
   } catch (error) {
+    // If a sweep has taken the file's record, nothing else would find the chunks written since.
+    await chunks().deleteMany({ files_id: id })
     await discardFiles([id])
     throw error
   }
