@@ -7,7 +7,7 @@ export interface HistoryRowRecord extends Omit<Row, 'id' | 'createdAt'> {
   ownerId: string
   companyId: string
   createdAt: Date
-  /** Each search word after a space. One string, unlike an array, lets the index that sorts also match text. */
+  /** The words of the customer's name and the vehicle, from `joinWords`. */
   searchText: string
   /** The words of the people named, for finding a customer across sellers. Absent when nobody is. */
   nameWords?: string[]

@@ -1,10 +1,20 @@
 import { searchWords } from '@credit/rules'
 
-/** For MongoDB's patterns, which cannot hold a NUL as it stands. */
-export const escapeRegExp = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, (sign) => `\\x{${sign.codePointAt(0)?.toString(16)}}`)
-
-/** The part of a filter that asks for each word of `text` to start one of the `searchWords` stored in `field`. */
-export const hasWords = (field: string, text = '') => {
+const allOf = <Condition>(text: string, condition: (word: string) => Condition) => {
   const words = searchWords(text)
-  return words.length > 0 ? { $and: words.map((word) => ({ [field]: { $regex: `^${escapeRegExp(word)}` } })) } : {}
+  return words.length > 0 ? { $and: words.map(condition) } : {}
 }
+
+/** The part of a filter that asks each word of `text` to start one of the `searchWords` in the array `field`. */
+export const hasWords = (field: string, text = '') =>
+  allOf(text, (start) => ({ [field]: { $elemMatch: { $gte: start, $lt: `${start}\u{10FFFF}` } } }))
+
+/** `searchWords` as one string, with a space before each. Unlike an array, it can be matched inside an index that sorts. */
+export const joinWords = (text: string) => ['', ...searchWords(text)].join(' ')
+
+/** Escapes by code point, since MongoDB's patterns cannot hold a NUL as it stands. */
+const literally = (word: string) => word.replace(/[^\p{L}\p{N}]/gu, (sign) => `\\x{${sign.codePointAt(0)?.toString(16)}}`)
+
+/** As `hasWords`, for a `field` that `joinWords` made. */
+export const hasJoinedWords = (field: string, text = '') =>
+  allOf(text.replace(/\p{Cs}/gu, '\ufffd'), (start) => ({ [field]: { $regex: ` ${literally(start)}` } }))

@@ -1,20 +1,14 @@
-import { searchWords } from '@credit/rules'
 import { HOME_RECENT_COUNT, PROPOSAL_STATUSES, type HistoryRow, type HistorySearch, type HomeSummary, type ProposalStatus } from '@credit/types'
 import HistoryRows, { HISTORY_INDEX, STATUS_INDEX, type HistoryRowRecord } from '../../models/HistoryRow'
 import { rawCollection } from '../../utils/database'
 import { withinDays } from '../../utils/dayRange'
 import { findPage } from '../../utils/paging'
-import { escapeRegExp } from '../../utils/wordSearch'
+import { hasJoinedWords } from '../../utils/wordSearch'
 import type { Seller } from '../actor'
 import { assertCompany } from '../companies'
 
 const toRow = ({ _id, ownerId, companyId, searchText, nameWords, createdAt, ...columns }: HistoryRowRecord): HistoryRow =>
   ({ id: _id, ...columns, createdAt: createdAt.toISOString() })
-
-const hasText = (text = '') => {
-  const words = searchWords(text)
-  return words.length > 0 && { $and: words.map((word) => ({ searchText: { $regex: ` ${escapeRegExp(word)}` } })) }
-}
 
 /** One query, which walks only this seller's part of one index and reads only the rows that it returns. */
 export const searchHistory = (seller: Seller, { companyId, type, status, financierId, from, to, text, cursor }: HistorySearch) => {
@@ -27,7 +21,7 @@ export const searchHistory = (seller: Seller, { companyId, type, status, financi
       ...type && { type },
       ...status && { status },
       ...financierId && { financierId },
-      ...hasText(text),
+      ...hasJoinedWords('searchText', text),
     },
     cursor,
     hint: HISTORY_INDEX,

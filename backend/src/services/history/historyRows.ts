@@ -4,6 +4,7 @@ import type { ClientSession } from 'mongoose'
 import HistoryRows, { type HistoryRowRecord } from '../../models/HistoryRow'
 import { rawCollection } from '../../utils/database'
 import { withUnique } from '../../utils/uniqueness'
+import { joinWords } from '../../utils/wordSearch'
 
 type Owned = Pick<HistoryRowRecord, 'ownerId' | 'companyId'>
 
@@ -17,7 +18,7 @@ export const historyRowRecord = (row: Row, { ownerId, companyId }: Owned, names 
     companyId,
     ...columns,
     createdAt: new Date(createdAt),
-    searchText: ['', ...searchWords(searchableText(row))].join(' '),
+    searchText: joinWords(searchableText(row)),
     ...(nameWords.length > 0 && { nameWords }),
   }
 }
