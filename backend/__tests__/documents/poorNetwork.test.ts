@@ -9,7 +9,7 @@ import { CUSTOMER, eventually, makeSales, storedCounts, type Sales } from '../su
 import { pdfOfSize } from '../support/sampleFiles'
 import { serveForTests, serverUrl } from '../support/testServer'
 
-serveForTests()
+serveForTests({ logLevel: 'silent' })
 
 const MINUTE_MS = 60_000
 /** Past two whole chunks of the five. */

@@ -40,7 +40,7 @@ export const startFaultyProxy = async (target: string) => {
     const outgoing = request(target, { path: incoming.url, method: incoming.method, headers: incoming.headers, agent: false })
     const cut = () => {
       outgoing.destroy()
-      incoming.socket.destroy()
+      answer.destroy()
     }
     outgoing.on('error', cut)
     answer.on('close', () => outgoing.destroy())
