@@ -2,6 +2,7 @@ import mongoose from 'mongoose'
 import { setSettings, type Settings } from './config/settings'
 // Loads every model, so that each gets its collection and indexes.
 import './routes'
+import { checkEncryptionKeys } from './services/proposals/keyRotation'
 import { checkDatabaseFormat } from './setup/databaseFormat'
 import { SetupError } from './setup/SetupError'
 import { connectDatabase, database, disconnectDatabase } from './utils/database'
@@ -25,6 +26,7 @@ const prepare = async () => {
     await model.createCollection()
     await model.createIndexes()
   }))
+  await checkEncryptionKeys()
 }
 
 /** Makes the services usable, with or without a server: applies the settings, connects, and creates what the database lacks. */

@@ -1,3 +1,5 @@
+import { sweepFiles } from './services/documents/fileStore'
+import { applyRetention } from './services/privacy/retention'
 import { logFailure } from './utils/logger'
 
 interface Job {
@@ -7,7 +9,11 @@ interface Job {
   run: () => Promise<unknown>
 }
 
+const MINUTE_MS = 60_000
+
 const JOBS: Job[] = [
+  { name: 'sweepFiles', everyMs: 5 * MINUTE_MS, run: sweepFiles },
+  { name: 'applyRetention', everyMs: 60 * MINUTE_MS, run: applyRetention },
 ]
 
 const repeat = ({ name, everyMs, run }: Job) => {

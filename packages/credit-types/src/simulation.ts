@@ -50,7 +50,7 @@ export type NewSimulation = z.input<typeof newSimulationSchema>
 
 /**
  * A field that is left out keeps its value. The offers are priced again only when the deal, the add-ons,
- * `rateBookVersion` or `quotedOn` change.
+ * `rateBookVersion` or `quotedOn` change, and then on the simulation's own book and day unless others are named.
  */
 export const simulationChangeSchema = simulationFieldsSchema.partial().extend(revisedSchema.shape)
 export type SimulationChange = z.input<typeof simulationChangeSchema>

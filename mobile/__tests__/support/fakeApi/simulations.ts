@@ -34,7 +34,7 @@ export const updateSimulation = (user: User, id: string, body: SimulationChange)
   const saved = getSimulation(user, id)
   return revise(saved, { revision, mutationId }, () => {
     if (changesPricing(saved, change)) {
-      return { ...change, ...price(user, { ...saved, rateBookVersion: undefined, quotedOn: undefined, ...change }) }
+      return { ...change, ...price(user, { ...saved, ...change }) }
     }
     if (change.selectedFinancierId && !saved.offers.some((offer) => offer.eligible && offer.financierId === change.selectedFinancierId)) {
       throw invalidInput({ selectedFinancierId: 'Not an eligible offer' })
