@@ -2,8 +2,9 @@ import { queryOptions } from '@tanstack/react-query'
 import { api } from './api'
 import { preferences } from './preferences'
 import { queryKeys } from './queryKeys'
+import { useSessionStore } from './session/sessionStore'
 
-const LAST_COMPANY_KEY = 'lastCompanyId'
+const lastCompanyKey = (userId = useSessionStore.getState().user?.id) => `lastCompanyId:${userId}`
 
 /** Spares a call as one screen follows another. Launch, foreground and reconnect always ask again. */
 const FRESH_MS = 60_000
@@ -15,8 +16,8 @@ export const companiesQuery = queryOptions({ ...REFRESHED, queryKey: queryKeys.c
 export const rateBookQuery = (companyId: string) =>
   queryOptions({ ...REFRESHED, queryKey: queryKeys.rateBook(companyId), queryFn: () => api.getRateBook(companyId) })
 
-export const readLastCompanyId = () => preferences.get(LAST_COMPANY_KEY)
+export const readLastCompanyId = () => preferences.get(lastCompanyKey())
 
-export const rememberCompanyId = (companyId: string) => preferences.set(LAST_COMPANY_KEY, companyId)
+export const rememberCompanyId = (companyId: string) => preferences.set(lastCompanyKey(), companyId)
 
-export const forgetCompanyId = () => preferences.remove(LAST_COMPANY_KEY)
+export const forgetCompanyId = (userId: string) => preferences.remove(lastCompanyKey(userId))

@@ -101,8 +101,11 @@ export const openPersistedCache = async (userId: string) => {
   await persistQueryClientRestore({ ...options, maxAge: Infinity })
 }
 
-onSessionEnd(() => {
+onSessionEnd(({ userId }) => {
+  // A browser ends the session at every reload, before anything is opened. The chosen company outlives that.
+  const wasOpen = stopPersisting !== undefined
   stopPersisting?.()
+  stopPersisting = undefined
   queryClient.clear()
-  return Promise.all([AsyncStorage.removeItem(STORAGE_KEY), forgetCompanyId()])
+  return Promise.all([AsyncStorage.removeItem(STORAGE_KEY), wasOpen && forgetCompanyId(userId)])
 })
