@@ -5,7 +5,8 @@ import { program } from 'commander'
 import { version } from '../../../package.json'
 import { SetupError } from '../setup/SetupError'
 import { backup, restore } from './backups'
-import { addAdministrator } from './maintenance'
+import { demo } from './demo'
+import { addAdministrator, moveToFirstKey } from './maintenance'
 import { serve } from './serve'
 
 program
@@ -13,6 +14,10 @@ program
   .description('Vehicle credit simulations and finance proposals. Settings come from environment variables.')
   .version(version)
   .showHelpAfterError()
+
+program.command('demo')
+  .description('run on loopback with an invented dealer group (reads PORT, DATA_DIR, MONGODB_URI, DEMO_PASSWORD)')
+  .action(demo)
 
 program.command('serve')
   .description('run in production (needs MONGODB_URI, TOKEN_SECRET, ENCRYPTION_KEYS)')
@@ -33,6 +38,10 @@ program.command('restore')
   .description('load a backup into the empty database in MONGODB_URI')
   .argument('<file>', 'a file that backup wrote')
   .action(restore)
+
+program.command('rotate-key')
+  .description('move stored data to the first key in ENCRYPTION_KEYS (same settings as serve)')
+  .action(moveToFirstKey)
 
 const explain = (error: unknown) => {
   if (error instanceof ApiError) {
