@@ -14,6 +14,9 @@ import type { SimulationFormResult, SimulationFormValues } from '@/utils/simulat
 
 const COMMON_TERMS = [36, 48, 60, 72, 84, 96]
 
+/** On a narrower screen the last term would take a row of its own. */
+const ALL_TERMS_MIN_WIDTH = 344
+
 const AMOUNT_MIN_WIDTH = 140
 
 const EDITED = { shouldDirty: true, shouldValidate: true }
@@ -26,7 +29,9 @@ interface SimulationFieldsProps {
 /** In the order in which a sale is talked through. Only the vehicle and its price have no default. */
 const SimulationFields = ({ form: { control, setValue, setFocus, trigger }, onSubmit }: SimulationFieldsProps) => {
   const { t, percent } = useLocale()
-  const half = { flexGrow: 1, flexBasis: AMOUNT_MIN_WIDTH * useWindowDimensions().fontScale }
+  const { width, fontScale } = useWindowDimensions()
+  const half = { flexGrow: 1, flexBasis: AMOUNT_MIN_WIDTH * fontScale }
+  const terms = width < ALL_TERMS_MIN_WIDTH ? COMMON_TERMS.slice(0, -1) : COMMON_TERMS
   const [price, downPayment, termMonths, productType, balloon, customerType]
     = useWatch({ control, name: ['price', 'downPayment', 'termMonths', 'productType', 'balloon', 'customerType'] })
 
@@ -71,7 +76,7 @@ const SimulationFields = ({ form: { control, setValue, setFocus, trigger }, onSu
           label={t('SIMULATION_FORM_COMMON_TERMS')}
           hideLabel
           dense
-          options={COMMON_TERMS.map((count) => ({ value: String(count), label: String(count), accessibilityLabel: t('MONTHS', { count }) }))}
+          options={terms.map((count) => ({ value: String(count), label: String(count), accessibilityLabel: t('MONTHS', { count }) }))}
           value={termMonths}
           onChange={(value) => setValue('termMonths', value, EDITED)}
         />

@@ -10,7 +10,7 @@ interface StatsProps {
 const Stats = ({ stats }: StatsProps) => (
   <View style={styles.row}>
     {stats.map(({ label, value, testID }) => (
-      <View key={label} accessible style={styles.stat}>
+      <View key={label} accessible style={[styles.stat, stats.length === 4 && styles.half]}>
         <Text variant="label" color="muted">{label}</Text>
         <Text variant="strong" tabular testID={testID}>{value}</Text>
       </View>
@@ -21,6 +21,7 @@ const Stats = ({ stats }: StatsProps) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
   stat: { flexGrow: 1, minWidth: '24%' },
+  half: { flexBasis: '40%' },
 })
 
 export default Stats
