@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { emailSchema, idSchema } from './primitives'
+import { emailSchema, idSchema, uuidSchema } from './primitives'
 
 export const SESSION_SECONDS = 12 * 60 * 60
 export const DEVICE_CREDENTIAL_SECONDS = 30 * 24 * 60 * 60
@@ -18,7 +18,12 @@ export type User = z.infer<typeof userSchema>
 
 const secretSchema = z.string().min(1).max(512)
 
-export const passwordSignInSchema = z.object({ email: emailSchema, password: secretSchema })
+export const passwordSignInSchema = z.object({
+  email: emailSchema,
+  password: secretSchema,
+  /** Made once for each install. It ties a phone's sessions to its device credential, so that sign-out reaches both. */
+  deviceId: uuidSchema.optional(),
+})
 export const deviceSignInSchema = z.object({ deviceCredential: secretSchema })
 export type SignInInput = z.input<typeof passwordSignInSchema> | z.input<typeof deviceSignInSchema>
 
