@@ -79,6 +79,7 @@ export const listStages = () => [
   jest('backend', 'backend/jest.config.js', { needs: ['build:server'] }),
   check('lint', [...tool('eslint'), '.', '--max-warnings=0']),
   ...Object.keys(TARGETS).filter((target) => !SERVED.includes(target)).map(build),
+  jest('contract', 'mobile/__tests__/contract/jest.config.js', { needs: ['build:server'] }),
   jest('packages', 'packages/jest.config.js'),
   ...TYPED_FOLDERS.map(types),
 ]

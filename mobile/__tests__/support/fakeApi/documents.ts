@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { isCutOff } from '@credit/rules'
 import {
   ApiError, MAX_DOCUMENT_BYTES, MAX_DOCUMENTS, parseInput, pendingDocumentSchema,
   type DocumentMimeType, type DocumentUpload, type PendingDocument, type ProposalDocument, type User,
@@ -56,6 +57,9 @@ export const uploadDocument = async (user: User, proposalId: string, upload: Doc
   const bytes = await readContent(upload)
   assertFits(bytes.byteLength)
   const facts = { kind: upload.kind, fileName: upload.fileName, mimeType: typeOf(bytes), sizeBytes: bytes.byteLength }
+  if (typeof upload.content !== 'string' && isCutOff(new Uint8Array(bytes), facts.mimeType)) {
+    throw new ApiError('fileCutOff', 'The file is cut off.')
+  }
   const document = registerDocument(user, proposalId, upload.id ?? randomUUID(), facts)
   if (document.uploadState !== 'done') {
     asDraft(getProposal(user, proposalId))

@@ -1,0 +1,12 @@
+const { globalSetup, globalTeardown, testTimeout } = require('../../../backend/jest.config')
+
+const inBackend = (path) => path.replace('<rootDir>', '<rootDir>/../../../backend')
+
+module.exports = {
+  ...require('../../../jest.node'),
+  displayName: 'contract',
+  testMatch: ['<rootDir>/*.test.ts'],
+  globalSetup: inBackend(globalSetup),
+  globalTeardown: inBackend(globalTeardown),
+  testTimeout,
+}
