@@ -1,4 +1,4 @@
-import type { PasswordChange, SignInInput } from '@credit/types'
+import { parseInput, passwordSignInSchema, type PasswordChange } from '@credit/types'
 import * as ownAccess from '../services/access/ownAccess'
 import { refreshSession } from '../services/access/refresh'
 import { toUser } from '../services/access/sessions'
@@ -6,9 +6,9 @@ import * as signing from '../services/access/signIn'
 import { clientAddress } from '../utils/addresses'
 import type { Call, SellerCall } from './call'
 
-export const signIn = ({ body, req }: Call<{ body: SignInInput }>) => 'deviceCredential' in body
+export const signIn = ({ body, req }: Call<{ body: { deviceCredential?: string } }>) => body.deviceCredential
   ? signing.signInWithDevice(body.deviceCredential, clientAddress(req))
-  : signing.signInWithPassword('salesperson', body, clientAddress(req))
+  : signing.signInWithPassword('salesperson', parseInput(passwordSignInSchema, body), clientAddress(req))
 
 export const refresh = ({ body, req }: Call<{ body: { refreshToken: string } }>) => refreshSession(body.refreshToken, clientAddress(req))
 

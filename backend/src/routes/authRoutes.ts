@@ -1,18 +1,18 @@
 import {
   deviceGrantSchema, deviceSignInSchema, passwordChangeSchema, passwordSignInSchema, refreshInputSchema, sessionGrantSchema, userSchema,
 } from '@credit/types'
-import { z } from 'zod'
 import * as authController from '../controllers/authController'
 import { route } from './route'
 
-const signInSchema = z.union([passwordSignInSchema, deviceSignInSchema])
+/** The fields of both forms. A union would report a fault without naming its field. */
+const signInSchema = passwordSignInSchema.extend(deviceSignInSchema.shape).partial()
 
 export default [
   route({
     method: 'post',
     path: '/auth/sign-in',
     access: 'open',
-    summary: 'Start a 12-hour session, with a password or a device credential',
+    summary: 'Start a 12-hour session, with an email and a password or with a device credential',
     body: signInSchema,
     response: sessionGrantSchema,
     handler: authController.signIn,
