@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <link rel="icon" href="/icon.svg" />
-    <title>Back office</title>
   </head>
   <body>
     <div id="root"></div>

@@ -1,6 +1,5 @@
-import CssBaseline from '@mui/material/CssBaseline'
-import { ThemeProvider } from '@mui/material/styles'
+import { StrictMode } from 'react'
 import { createRoot } from 'react-dom/client'
-import { theme } from '@/config/theme'
+import App from '@/App'
 
-createRoot(document.getElementById('root') as HTMLElement).render(<ThemeProvider theme={theme}><CssBaseline /></ThemeProvider>)
+createRoot(document.getElementById('root') as HTMLElement).render(<StrictMode><App /></StrictMode>)

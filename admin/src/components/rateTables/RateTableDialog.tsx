@@ -1,0 +1,94 @@
+import { findCoverageProblems } from '@credit/engine'
+import { lisbonDay } from '@credit/rules'
+import { PRODUCT_TYPES, rateTableSchema, type Day, type RateTable } from '@credit/types'
+import Typography from '@mui/material/Typography'
+import Field from '@/components/form/Field'
+import FormDialog from '@/components/form/FormDialog'
+import Columns from '@/components/ui/Columns'
+import Note from '@/components/ui/Note'
+import { useLocale } from '@/context/LocaleProvider'
+import { useFinanciers, useRateTables } from '@/hooks/useCatalogue'
+import useEditor from '@/hooks/useEditor'
+import { namedOptions, optionsOf } from '@/models/options'
+import { blankRateTable, rateTableFormSchema, typeRateTable } from '@/models/rateTableForm'
+import { TERM_KINDS, type TermField } from '@/models/rateTableText'
+import { api } from '@/services/api'
+import CoverageAlert from './CoverageAlert'
+import SampleOffer from './SampleOffer'
+
+const NEW_ID = 'new'
+
+/** A new table takes over from earlier ones when it is saved, so it is not said to overlap them. */
+const findProblemsOf = (draft: RateTable, saved: RateTable[], today: Day) =>
+  findCoverageProblems([draft, ...saved.filter(({ id }) => id !== draft.id)], today)
+    .filter(({ tables }) => tables.includes(draft))
+    .filter(({ kind, tables }) => !(draft.id === NEW_ID && kind === 'overlap' && tables.some(({ validFrom }) => validFrom < draft.validFrom)))
+
+interface RateTableDialogProps {
+  /** The table to write a new version of. */
+  table?: RateTable
+  /** Without `table`, what a new one starts from. */
+  model?: RateTable
+  financierId?: string
+  onClose: () => void
+}
+
+const RateTableDialog = ({ table, model, financierId, onClose }: RateTableDialogProps) => {
+  const locale = useLocale()
+  const { t } = locale
+  const { data: financiers } = useFinanciers()
+  const today = lisbonDay(new Date())
+  const fresh = model ? { ...typeRateTable(model, locale), validFrom: '', validTo: '' } : blankRateTable(today, financierId)
+
+  const { control, watch, submission } = useEditor({
+    schema: rateTableFormSchema,
+    defaultValues: table ? typeRateTable(table, locale) : fresh,
+    save: (terms) => table ? api.updateRateTable(table.id, { ...terms, version: table.version }) : api.createRateTable(terms),
+    savedText: 'SAVED',
+    onSaved: onClose,
+  })
+
+  const typed = watch()
+  const terms = rateTableFormSchema.safeParse(typed).data
+  const draft = terms && { ...terms, id: table?.id ?? NEW_ID, version: 1 }
+  const { data: saved = [] } = useRateTables(typed.financierId ? { financierId: typed.financierId, period: 'open' } : null)
+
+  const units = { months: t('MONTHS_UNIT'), money: '€', percent: '%' }
+  const numberField = (name: Exclude<TermField, 'productType' | 'customerType' | 'validFrom' | 'validTo'>, hint?: string) =>
+    <Field control={control} name={name} label={t(`TABLE_FIELD.${name}`)} unit={units[TERM_KINDS[name]]} hint={hint} />
+
+  return (
+    <FormDialog title={table ? t('TABLE_EDIT', { version: table.version + 1 }) : t('TABLE_NEW')} width="md" submission={submission} onClose={onClose}>
+      <Note>{t(table ? 'TABLE_EDIT_INTRO' : 'TABLE_NEW_INTRO')}</Note>
+      <Columns least={240}>
+        <Field control={control} name="financierId" label={t('FINANCIER')} options={namedOptions(financiers)} disabled={Boolean(table)} />
+        <Field control={control} name="productType" label={t('PRODUCT_LABEL')} options={optionsOf(PRODUCT_TYPES, (type) => t(`PRODUCT.${type}`))} />
+        <Field control={control} name="customerType" label={t('CUSTOMER_TYPE_LABEL')} options={optionsOf(rateTableSchema.shape.customerType.options, (type) => t(`CUSTOMER_TYPE.${type}`))} />
+      </Columns>
+      <Typography variant="h3">{t('TABLE_LIMITS')}</Typography>
+      <Columns least={190}>
+        {numberField('minTermMonths')}
+        {numberField('maxTermMonths')}
+        {numberField('minAmount')}
+        {numberField('maxAmount')}
+        {numberField('maxFinancedPercent', t('OF_PRICE'))}
+        {numberField('maxBalloonPercent', t('OF_PRICE'))}
+        <Field control={control} name="validFrom" label={t('TABLE_FIELD.validFrom')} placeholder={t('DAY_PLACEHOLDER')} />
+        <Field control={control} name="validTo" label={t('TABLE_FIELD.validTo')} placeholder={t('DAY_PLACEHOLDER')} hint={t('TABLE_VALID_TO_HINT')} />
+      </Columns>
+      <Typography variant="h3">{t('TABLE_PRICING')}</Typography>
+      <Columns least={240}>
+        {numberField('tanPercent')}
+        {numberField('openingFee')}
+        {numberField('monthlyFee')}
+        {numberField('stampDutyPercent', t('TABLE_STAMP_DUTY_HINT'))}
+        {numberField('interestDutyPercent', t('TABLE_INTEREST_DUTY_HINT'))}
+        {numberField('commissionPercent', t('TABLE_COMMISSION_HINT'))}
+      </Columns>
+      <SampleOffer table={draft} />
+      {draft && <CoverageAlert problems={findProblemsOf(draft, saved, today)} />}
+    </FormDialog>
+  )
+}
+
+export default RateTableDialog

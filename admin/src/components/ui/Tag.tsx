@@ -1,0 +1,13 @@
+import Chip from '@mui/material/Chip'
+import { TONES, type Tone } from '@/config/theme'
+
+interface TagProps {
+  label: string
+  tone: Tone
+}
+
+const Tag = ({ label, tone }: TagProps) => <Chip label={label} sx={[styles.chip, TONES[tone]]} />
+
+const styles = { chip: { height: 28, fontWeight: 600 } }
+
+export default Tag

@@ -1,0 +1,17 @@
+export default {
+  COMPANY: 'Company',
+  COMPANIES: 'Companies',
+  COMPANIES_INTRO: 'The group’s brands and dealerships, each with its own look and financiers.',
+  COMPANIES_EMPTY: 'No companies yet. Create the first under Companies.',
+  COMPANY_NEW: 'New company',
+  COMPANY_EDIT: 'Edit company',
+  COMPANY_NO_FINANCIERS: 'No financiers yet, so its sellers get no offers.',
+  COMPANY_FINANCIERS_HINT: 'Its sellers compare the offers of these.',
+  BRAND_COLOR: { primaryColor: 'Main colour', secondaryColor: 'Second colour' },
+  BRAND_PICK: { primaryColor: 'Pick the main colour', secondaryColor: 'Pick the second colour' },
+  BRAND_PREVIEW: 'How the brand looks in the app',
+  BRAND_PREVIEW_BUTTON: 'New simulation',
+  LOGO_CHOOSE: 'Choose a logo',
+  LOGO_REMOVE: 'Remove the logo',
+  LOGO_HINT: 'PNG, JPG or WebP, up to %{size}.',
+}

@@ -1,0 +1,21 @@
+export default {
+  SIGN_IN: 'Sign in',
+  SIGN_IN_INTRO: 'For administrators. Sellers sign in on the app.',
+  SIGN_OUT_AS: 'Sign out (%{email})',
+  MY_ACCOUNT: 'Account of %{name}',
+  PASSWORD: 'Password',
+  PASSWORD_CHANGE: 'Change password',
+  PASSWORD_CHANGED: 'Password changed',
+  PASSWORD_FIRST: 'Choose your password',
+  PASSWORD_FIRST_INTRO: 'The one that you were given is temporary.',
+  PASSWORD_CURRENT: 'Current password',
+  PASSWORD_NEW: 'New password',
+  PASSWORD_REPEAT: 'Repeat the new password',
+  PASSWORD_WRONG: 'This is not your current password',
+  PASSWORD_MISMATCH: 'The two passwords differ',
+  PASSWORD_PROBLEM: {
+    passwordTooShort: 'At least %{least} characters',
+    passwordTooLong: 'At most %{most} characters, or fewer with accents',
+    passwordUnchanged: 'It must differ from the current one',
+  },
+}

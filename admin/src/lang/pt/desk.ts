@@ -1,0 +1,38 @@
+import type en from '../en/desk'
+
+export default {
+  DESK: 'Propostas',
+  DESK_INTRO: 'O que os vendedores submeteram, a começar pela mais recente. Os rascunhos ficam com o vendedor.',
+  DESK_EMPTY: 'Ainda não há propostas. Aparecem aqui quando um vendedor submete uma.',
+  DESK_SEARCH: 'Cliente ou veículo',
+  DESK_SUBMITTED_AT: 'Submetida em',
+  DESK_OUT_OF_DATE: 'Taxas desatualizadas',
+  DESK_OUT_OF_DATE_MESSAGE: 'A tabela desta oferta tinha mudado ou expirado quando foi submetida. Confirme os valores com a financeira.',
+  PROPOSAL_OF: 'Proposta de %{name}',
+  STATUS: {
+    draft: 'Rascunho',
+    submitted: 'Submetida',
+    underReview: 'Em análise',
+    approved: 'Aprovada',
+    rejected: 'Recusada',
+    cancelled: 'Cancelada',
+  },
+  MOVE: { underReview: 'Iniciar análise', approved: 'Aprovar', rejected: 'Recusar' },
+  MOVE_REVIEW_MESSAGE: 'O vendedor deixa de poder cancelar a proposta.',
+  MOVE_FINAL_MESSAGE: 'Esta decisão é definitiva.',
+  MOVE_NOTE: 'Nota para o vendedor',
+  MOVE_NOTE_HINT: 'Opcional. Aparece no histórico da proposta.',
+  MOVE_DONE: 'Estado alterado',
+  TIMELINE: 'Histórico',
+  DOCUMENTS: 'Documentos',
+  DOCUMENT: {
+    idCard: 'Documento de identificação',
+    proofOfAddress: 'Comprovativo de morada',
+    payslip: 'Recibo de vencimento',
+    taxReturn: 'Declaração de IRS',
+    pensionStatement: 'Comprovativo de pensão',
+    annualAccounts: 'Contas anuais (IES)',
+    bankStatement: 'Extrato bancário',
+    other: 'Outro documento',
+  },
+} satisfies typeof en

@@ -1,0 +1,30 @@
+import type en from '../en/forms'
+
+export default {
+  DAY_PLACEHOLDER: 'dd/mm/aaaa',
+  DISCARD: 'Descartar',
+  DISCARD_TITLE: 'Descartar as alterações?',
+  DISCARD_MESSAGE: 'Ainda não foram guardadas.',
+  KEEP_EDITING: 'Continuar a editar',
+  FIELD_AT_LEAST: 'No mínimo %{limit}',
+  FIELD_AT_MOST: 'No máximo %{limit}',
+  FIELD_TOO_SHORT: 'No mínimo %{limit} caracteres',
+  FIELD_TOO_LONG: 'No máximo %{limit} caracteres',
+  FIELD_EMAIL: 'Não é um endereço de email',
+  FIELD_COLOR: 'Uma cor como #1a2b3c',
+  FIELD_WHOLE: 'Um número inteiro',
+  FIELD_RANGE: 'É inferior ao início do intervalo',
+  FIELD_TAKEN: 'Já está em uso',
+  FIELD_REFUSED: 'Valor não aceite',
+  TYPED: {
+    empty: 'Obrigatório',
+    negative: 'Não pode ser negativo',
+    notANumber: 'Não é um número',
+    misplacedSeparator: 'Há um ponto ou uma vírgula fora do sítio',
+    tooManyDecimals: 'Demasiadas casas decimais',
+    tooLarge: 'Demasiado alto',
+    notADate: 'Uma data como 31/01/2027',
+    shortYear: 'Escreva o ano com quatro algarismos',
+    noSuchDay: 'Esse dia não existe',
+  },
+} satisfies typeof en
