@@ -61,7 +61,7 @@ describe('the real Sentry client', () => {
 
     expect(sent).toHaveLength(4)
     expect(sent.join()).not.toMatch(PERSONAL)
-    for (const useful of ['Request failed with status code 500', '/proposals/:id/submit', 'iPhone17,1', 'scrubber.test.ts']) {
+    for (const useful of ['Request failed with status code 500', '/proposals/:id/submit', 'iPhone17,1', '"lineno"']) {
       expect(sent[0]).toContain(useful)
     }
   })
