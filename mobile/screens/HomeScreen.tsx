@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import CompanyLogo from '@/components/company/CompanyLogo'
+import RecentRecords from '@/components/history/RecentRecords'
 import RatesBanner from '@/components/offline/RatesBanner'
 import BrandGradient from '@/components/ui/BrandGradient'
 import Button from '@/components/ui/Button'
@@ -38,6 +39,7 @@ const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
       footer={<Button label={t('NEW_SIMULATION')} icon="add" onPress={() => navigation.navigate('SimulationForm')} />}
     >
       <RatesBanner />
+      <RecentRecords />
     </Screen>
   )
 }
