@@ -11,7 +11,7 @@ import { describeChanges, describeTable, termText, type TermField } from '@/mode
 const OUTCOME_TONES = { added: 'success', changed: 'info', ended: 'warning', unchanged: 'neutral' } as const
 const PRICE_FIELDS: TermField[] = ['tanPercent', 'openingFee', 'monthlyFee', 'stampDutyPercent']
 
-const withIds = <Row>(rows: Row[]) => rows.map((row, id) => ({ ...row, id }))
+const withIds = <Row extends object>(rows: Row[]) => rows.map((row, id) => ({ ...row, id }))
 
 interface SheetPreviewProps {
   report: SheetReport

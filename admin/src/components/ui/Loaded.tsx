@@ -9,7 +9,7 @@ interface LoadedProps<Data> {
 }
 
 /** A query's data, with its loading and error states. A failed reload keeps what was shown, and any edit in it. */
-const Loaded = <Data>({ query, children }: LoadedProps<Data>) => (
+const Loaded = <Data extends object>({ query, children }: LoadedProps<Data>) => (
   <>
     <Failure error={query.error} onRetry={query.refetch} />
     {query.isPending && <Loading />}
