@@ -173,5 +173,8 @@ describe('a refusal names the row, the column and the cause', () => {
     const zip = (await JSZip.loadAsync(whole)).file('xl/worksheets/sheet1.xml', Buffer.alloc(40 * 1024 * 1024, ' '))
     const padded = await zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE', compressionOptions: { level: 1 } })
     expect((await read(padded)).faults).toEqual([{ cause: 'tooManyRows' }])
+
+    zip.file('xl/worksheets/sheet1.xml', `<row>${'<c><v>1</v></c>'.repeat(17)}</row>`.repeat(1 + 20_001))
+    expect((await read(await zip.generateAsync({ type: 'nodebuffer' }))).faults).toEqual([{ cause: 'tooManyRows' }])
   })
 })

@@ -1,3 +1,4 @@
+import { MAX_SHEET_ROWS } from '@credit/types/back-office'
 import ExcelJS from 'exceljs'
 import JSZip from 'jszip'
 import { SheetFault, type Cell, type Grid, type GridRow } from './grid'
@@ -5,20 +6,37 @@ import { SheetFault, type Cell, type Grid, type GridRow } from './grid'
 /** The most rows allowed unpack to about half of this. */
 const MAX_UNPACKED_BYTES = 32 * 1024 * 1024
 
-/** A small file can unpack to far more rows than are allowed, and ExcelJS would read them all first. */
-const assertUnpackedSize = async (bytes: Buffer) => {
+/** Fewer than any table has, and more than a title or a note. */
+const MIN_VALUES_IN_ROW = 10
+
+const unpack = (entry: JSZip.JSZipObject, maxBytes: number) => new Promise<Buffer>((resolve, reject) => {
+  const chunks: Buffer[] = []
   let size = 0
+  const stream = entry.nodeStream()
+  stream.on('end', () => resolve(Buffer.concat(chunks))).on('error', reject).on('data', (chunk: Buffer) => {
+    chunks.push(chunk)
+    size += chunk.length
+    if (size > maxBytes) {
+      stream.pause()
+      reject(new SheetFault({ cause: 'tooManyRows' }))
+    }
+  })
+})
+
+const countFullRows = (xml: Buffer) => xml.toString('latin1').split('</row>').filter((row) => row.split('</c>').length > MIN_VALUES_IN_ROW).length
+
+/** A small file can unpack to far more rows than are allowed, and ExcelJS would take seconds to read them all first. */
+const assertWithinLimits = async (bytes: Buffer) => {
+  let size = 0
+  let rows = 0
   for (const entry of Object.values((await JSZip.loadAsync(bytes)).files)) {
-    await new Promise((resolve, reject) => {
-      const stream = entry.nodeStream()
-      stream.on('end', resolve).on('error', reject).on('data', (chunk: Buffer) => {
-        size += chunk.length
-        if (size > MAX_UNPACKED_BYTES) {
-          stream.pause()
-          reject(new SheetFault({ cause: 'tooManyRows' }))
-        }
-      })
-    })
+    const content = await unpack(entry, MAX_UNPACKED_BYTES - size)
+    size += content.length
+    // One full row of each worksheet is its header.
+    rows += entry.name.startsWith('xl/worksheets/') ? Math.max(0, countFullRows(content) - 1) : 0
+  }
+  if (rows > MAX_SHEET_ROWS) {
+    throw new SheetFault({ cause: 'tooManyRows' })
   }
 }
 
@@ -64,7 +82,7 @@ const readWorksheet = (worksheet: ExcelJS.Worksheet): Grid => {
 export const readWorkbookGrids = async (bytes: Buffer) => {
   const workbook = new ExcelJS.Workbook()
   try {
-    await assertUnpackedSize(bytes)
+    await assertWithinLimits(bytes)
     // Validations and conditional formats often span whole columns, which ExcelJS expands cell by cell.
     await workbook.xlsx.load(bytes as unknown as ExcelJS.Buffer, { ignoreNodes: ['dataValidations', 'conditionalFormatting', 'drawing'] })
   } catch (error) {
