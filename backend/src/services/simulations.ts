@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { quoteDeal } from '@credit/engine'
-import { assertQuoteDay, changesPricing, dealOf, lisbonDay } from '@credit/rules'
+import { assertQuoteDay, changesPricing, dealOf, lisbonDay, simulationRow } from '@credit/rules'
 import {
   invalidInput, type newSimulationSchema, type Simulation, type simulationChangeSchema, type SimulationQuery,
 } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import type { z } from 'zod'
+import HistoryRows from '../models/HistoryRow'
 import Simulations, { type StoredSimulation } from '../models/Simulation'
+import { batched } from '../utils/batched'
 import { inTransaction, isDatabaseDown, rawCollection } from '../utils/database'
 import { orNotFound } from '../utils/notFound'
 import { findPage } from '../utils/paging'
@@ -14,7 +16,7 @@ import { nextRevision } from '../utils/revisions'
 import { withUnique } from '../utils/uniqueness'
 import type { Seller } from './actor'
 import { assertCompany } from './companies'
-import { removeHistoryRow, writeSimulationRow } from './history/historyRows'
+import { historyRowRecord, removeHistoryRow, writeSimulationRow } from './history/historyRows'
 import { getRateBook } from './rateBook/books'
 
 export type SimulationInput = z.output<typeof newSimulationSchema>
@@ -37,6 +39,13 @@ const price = async (input: Omit<SimulationInput, 'id'>, now: Date) => {
   return { ...quoteDeal(dealOf(input), book, { on: quotedOn, addOnIds, selectedFinancierId }), rateBookVersion: book.version, quotedOn }
 }
 
+/** A commit waits for the disks of a majority, which costs far more than pricing does. */
+const store = batched((simulations: StoredSimulation[]) => inTransaction(async (session) => {
+  const rows = simulations.map((stored) => historyRowRecord(simulationRow(toSimulation(stored)), stored))
+  await rawCollection(Simulations).insertMany(simulations, { session })
+  await rawCollection(HistoryRows).insertMany(rows, { session })
+}))
+
 const insert = async (seller: Seller, { id = randomUUID(), ...input }: SimulationInput, now: Date) => {
   const stored: StoredSimulation = {
     _id: id,
@@ -48,12 +57,8 @@ const insert = async (seller: Seller, { id = randomUUID(), ...input }: Simulatio
     createdAt: now,
     updatedAt: now,
   }
-  const simulation = toSimulation(stored)
-  await withUnique('id', inTransaction(async (session) => {
-    await rawCollection(Simulations).insertOne(stored, { session })
-    await writeSimulationRow(simulation, session)
-  }))
-  return simulation
+  await withUnique('id', store(stored))
+  return toSimulation(stored)
 }
 
 /** Sent again with the same `id`, it gives the simulation as it stands, even if the quote is by now too old to save. */
