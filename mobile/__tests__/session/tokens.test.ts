@@ -12,8 +12,6 @@ import { DAY, HOUR, MINUTE, passTime, skewClock, takeOverSystem } from '../suppo
 import { FAKE_PASSWORD, fakeBackend, resetFakeBackend } from '../support/fakeApi'
 import { closeApp, resetSession, signInForTest } from '../support/session'
 
-jest.mock('@/services/api/httpApi', () => ({ createHttpApi: (_url, link) => require('../support/fakeApi').createFakeApi(link) }))
-
 const PROMPT = { title: 'Prompt', cancel: 'Cancel' }
 const PIN = '482915'
 

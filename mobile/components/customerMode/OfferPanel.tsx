@@ -30,7 +30,7 @@ const OfferPanel = ({ offer, deal, width, paymentLength }: OfferPanelProps) => {
   const { height } = useWindowDimensions()
   const paymentSize = Math.floor(Math.min(MAX_PAYMENT_SIZE, height / 6, (width - 2 * PADDING) / (paymentLength * CHARACTER_WIDTH)))
   const charges = [
-    { label: t('CUSTOMER_MODE_FINANCED'), euros: offer.financedAmount },
+    { label: t('OFFER_FINANCED'), euros: offer.financedAmount },
     { label: t('CUSTOMER_MODE_OPENING_FEE'), euros: offer.openingFee },
     { label: t('CUSTOMER_MODE_MONTHLY_FEE'), euros: offer.monthlyFee },
     { label: t('CUSTOMER_MODE_STAMP_DUTY'), euros: offer.stampDuty },
@@ -52,8 +52,8 @@ const OfferPanel = ({ offer, deal, width, paymentLength }: OfferPanelProps) => {
         fontSize={width < ROOMY_WIDTH ? 20 : 26}
         facts={[
           { label: 'TAEG', value: percent(offer.taegPercent, 1) },
-          { label: 'TAN', value: percent(offer.tanPercent, 2) },
-          { label: t('CUSTOMER_MODE_TOTAL_DUE'), value: money(offer.totalDue) },
+          { label: t('OFFER_TAN'), value: percent(offer.tanPercent, 2) },
+          { label: t('OFFER_TOTAL_DUE'), value: money(offer.totalDue) },
         ]}
       />
       <Divider />

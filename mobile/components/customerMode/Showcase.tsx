@@ -55,8 +55,8 @@ const Showcase = ({ presentation: { company, vehicleDescription, quotedOn, deal,
             color="onGradient"
             fontSize={tablet ? 26 : 20}
             facts={[
-              { label: t('CUSTOMER_MODE_PRICE'), value: shortMoney(deal.price) },
-              { label: t('CUSTOMER_MODE_DOWN_PAYMENT'), value: shortMoney(deal.downPayment) },
+              { label: t('DEAL_PRICE'), value: shortMoney(deal.price) },
+              { label: t('DEAL_DOWN_PAYMENT'), value: shortMoney(deal.downPayment) },
             ]}
           />
           {beside && notice}
