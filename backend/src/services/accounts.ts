@@ -11,6 +11,7 @@ import { orNotFound } from '../utils/notFound'
 import { findPage } from '../utils/paging'
 import { assertRevision } from '../utils/revisions'
 import { withUnique } from '../utils/uniqueness'
+import { hasWords } from '../utils/wordSearch'
 import { hashNewPassword, newTemporaryPassword } from './access/passwords'
 import { lockAccount, revokeAccess, revokeDeviceCredentials } from './access/revocation'
 import { copyAccountToSessions } from './access/sessions'
@@ -42,12 +43,10 @@ const storedDetails = (role: AccountRole, { email, name, companyIds }: AccountDe
 
 export const getAccount = async (id: string) => toAccount(orNotFound(await Users.findById(id).lean(), 'account'))
 
-/** Compared as a range, so that no typed text is ever read as a pattern. */
-const startsAWord = (start: string) => ({ words: { $elemMatch: { $gte: start, $lt: `${start}\u{10FFFF}` } } })
-
-export const searchAccounts = (role: AccountRole, { text = '', companyId, active, cursor }: AccountSearch) => findPage(Users, {
+export const searchAccounts = (role: AccountRole, { text, companyId, active, cursor }: AccountSearch) => findPage(Users, {
   filter: {
-    $and: [{ role }, ...searchWords(text).map(startsAWord)],
+    role,
+    ...hasWords('words', text),
     ...companyId && { companyIds: companyId },
     ...active !== undefined && { active },
   },
