@@ -1,4 +1,4 @@
-import { isOfferCurrent } from '@credit/engine'
+import { isOfferCurrent, type OfferChange } from '@credit/engine'
 import { isQuoteTooOld } from '@credit/rules'
 import type { ErrorCode, Simulation } from '@credit/types'
 import { StackActions, useNavigation } from '@react-navigation/native'
@@ -8,7 +8,7 @@ import Banner from '@/components/ui/Banner'
 import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useLocale } from '@/hooks/useLocale'
 import { useUnsent } from '@/hooks/useUnsentSimulations'
-import { previewRequote, priceSimulation, type Rates } from '@/services/simulation/pricing'
+import { priceSimulation, requoteChanges, type Rates } from '@/services/simulation/pricing'
 import { closeQuote } from '@/services/simulation/quotes'
 import { saveAsNewSimulation, saveSimulation } from '@/services/simulation/simulations'
 import RequoteSheet from './RequoteSheet'
@@ -29,7 +29,7 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
   const rates = useTodaysRates()
   const unsent = useUnsent(simulation.id)
   // Held while the sheet is open, so that the seller accepts the very figures that it shows.
-  const [shown, setShown] = useState<Rates>()
+  const [shown, setShown] = useState<{ rates: Rates, changes: OfferChange[] }>()
   const saveAsNew = useMutation({
     mutationFn: () => saveAsNewSimulation(simulation),
     onSuccess: ({ id }) => {
@@ -38,12 +38,12 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
     },
   })
 
-  const requote = rates && { label: t('REQUOTE_ACTION'), onPress: () => setShown(rates) }
+  const requote = rates && { label: t('REQUOTE_ACTION'), onPress: () => setShown({ rates, changes: requoteChanges(simulation, rates) }) }
   const isNewer = rates !== undefined && rates.book.version >= simulation.rateBookVersion
     && (rates.book.version > simulation.rateBookVersion || rates.on > simulation.quotedOn)
   const hasChanged = isNewer && (
     simulation.offers.some((offer) => !isOfferCurrent(offer, rates.book, rates.on))
-    || previewRequote(simulation, rates).changes.some(({ change }) => change !== 'same')
+    || requoteChanges(simulation, rates).some(({ change }) => change !== 'same')
   )
   // Only new figures are dated: a late note or selection is taken at any age.
   const isTooOld = unsent?.writes.some(({ fields }) => fields.quotedOn) && rates && isQuoteTooOld(simulation.quotedOn, rates.on)
@@ -70,9 +70,9 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
       )}
       {shown && (
         <RequoteSheet
-          changes={previewRequote(simulation, shown).changes}
+          changes={shown.changes}
           selectedFinancierId={simulation.selectedFinancierId}
-          onAccept={() => onRequote(shown)}
+          onAccept={() => onRequote(shown.rates)}
           onClose={() => setShown(undefined)}
         />
       )}

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
-import { COLUMN_WIDTH, RADIUS, SPACE } from '@/config/theme'
+import { COLUMN_WIDTH, CONTROL_HEIGHT, RADIUS, SPACE } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
 import Icon from './Icon'
 import Text from './Text'
 
-/** Where `toast` shows its text: over the header, clear of the content, the main action and the keyboard. */
+/** Where `toast` shows its text: just above the main action. */
 const Toasts = () => {
   const { colors } = useTheme()
-  const { top } = useSafeAreaInsets()
+  const { bottom } = useSafeAreaInsets()
 
   return (
     <Toast
-      topOffset={top + SPACE.xs}
+      position="bottom"
+      bottomOffset={bottom + CONTROL_HEIGHT + 3 * SPACE.md}
       swipeable={false}
       config={{
         success: ({ text1, isVisible }) => isVisible && (
@@ -28,7 +29,7 @@ const Toasts = () => {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: COLUMN_WIDTH, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginHorizontal: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, pointerEvents: 'none' },
+  toast: { maxWidth: COLUMN_WIDTH, CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginHorizontal: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, pointerEvents: 'none' },
   text: { flexShrink: 1 },
 })
 

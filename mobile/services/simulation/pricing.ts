@@ -34,8 +34,5 @@ export const priceSimulation = (simulation: Omit<Simulation, 'offers' | 'tableVe
   quotedOn: on,
 })
 
-/** The same deal on other rates, and what that does to each offer. Nothing is saved. */
-export const previewRequote = (simulation: Simulation, rates: Rates) => {
-  const requoted = priceSimulation(simulation, rates)
-  return { requoted, changes: diffOffers(simulation.offers, requoted.offers) }
-}
+/** What other rates would do to each offer of a simulation. */
+export const requoteChanges = (simulation: Simulation, rates: Rates) => diffOffers(simulation.offers, priceSimulation(simulation, rates).offers)
