@@ -1,3 +1,4 @@
+import { contrastRatio, MIN_CONTRAST } from '@credit/rules'
 import type { Deal } from '@credit/types'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Divider from '@/components/ui/Divider'
@@ -29,6 +30,8 @@ const OfferPanel = ({ offer, deal, width, paymentLength }: OfferPanelProps) => {
   const { colors } = useTheme()
   const { height } = useWindowDimensions()
   const paymentSize = Math.floor(Math.min(MAX_PAYMENT_SIZE, height / 6, (width - 2 * PADDING) / (paymentLength * CHARACTER_WIDTH)))
+  // A brand colour that has to be darkened to be read turns muddy at this size.
+  const paymentColor = contrastRatio(colors.brand, colors.card) >= MIN_CONTRAST ? 'brandText' : 'text'
   const charges = [
     { label: t('OFFER_FINANCED'), euros: offer.financedAmount },
     { label: t('CUSTOMER_MODE_OPENING_FEE'), euros: offer.openingFee },
@@ -41,7 +44,7 @@ const OfferPanel = ({ offer, deal, width, paymentLength }: OfferPanelProps) => {
       <Text variant="title" role="heading" aria-level={2}>{offer.financierName}</Text>
       <View accessible>
         {/* Already as large as the panel allows, so the system's text size is not applied on top. */}
-        <Text variant="figure" color="brandText" allowFontScaling={false} style={{ fontSize: paymentSize, lineHeight: paymentSize * 1.15, letterSpacing: paymentSize / -40 }}>
+        <Text variant="figure" color={paymentColor} allowFontScaling={false} style={{ fontSize: paymentSize, lineHeight: paymentSize * 1.15, letterSpacing: paymentSize / -40 }}>
           {money(offer.monthlyPayment)}
         </Text>
         <Text color="muted" style={styles.term}>{t('CUSTOMER_MODE_PER_MONTH', { count: deal.termMonths })}</Text>
