@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: API_URL.startsWith('http:') },
     },
   },
