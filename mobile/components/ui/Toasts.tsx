@@ -29,7 +29,7 @@ const Toasts = () => {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: COLUMN_WIDTH, CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginHorizontal: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, pointerEvents: 'none' },
+  toast: { maxWidth: COLUMN_WIDTH, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginHorizontal: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, pointerEvents: 'none' },
   text: { flexShrink: 1 },
 })
 
