@@ -16,6 +16,8 @@ export interface RouteParams {
   TermGrid: { quoteId: string }
   SimulationDetail: { id: string }
   ProposalDetail: { id: string }
+  /** `PdfButton` opens it. */
+  PdfPreview: undefined
 }
 
 export type RouteName = keyof RouteParams
