@@ -1,16 +1,13 @@
 import { rankOffers, type OfferOrder } from '@credit/engine'
 import type { Simulation } from '@credit/types'
 import { useMemo, useState } from 'react'
-import Animated, { LinearTransition } from 'react-native-reanimated'
 import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
-import { MOTION_MS } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import IneligibleList, { type WaysToYes } from './IneligibleList'
+import Moving from './Moving'
 import OfferCard from './OfferCard'
-
-const MOVE = LinearTransition.duration(MOTION_MS)
 
 interface OfferListProps {
   simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
@@ -46,7 +43,7 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
         />
       )}
       {ranked.map(({ offer, extraPayment, extraTotal }) => (
-        <Animated.View key={offer.financierId} layout={MOVE}>
+        <Moving key={offer.financierId}>
           <OfferCard
             offer={offer}
             deal={deal}
@@ -56,7 +53,7 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
             onSelect={onSelect}
             onToggleAddOn={onToggleAddOn}
           />
-        </Animated.View>
+        </Moving>
       ))}
       {ranked.length > 0 && <Text variant="caption" color="muted">{t('OFFER_SMALL_PRINT')}</Text>}
       <IneligibleList offers={offers} waysToYes={waysToYes} />

@@ -41,3 +41,14 @@ test('every row, every column and the breakdown add up to the cent', () => {
       .toEqual(['interest', 'interestDuty', 'fees', 'addOns', 'rounding'].map(column))
   })
 })
+
+test('the worked example of docs/calculations.md', () => {
+  const { offer, breakdown, schedule } = explain(
+    makeDeal({ price: 32000, downPayment: 6400, termMonths: 48, balloon: 11200, productType: 'balloon' }),
+    { productType: 'balloon', tanPercent: 5.25, interestDutyPercent: 4, openingFee: 300, monthlyFee: 3, stampDutyPercent: 1.76 },
+    [{ id: 'life', pricing: 'percentOfFinanced', value: 0.055 }],
+  )
+  expect(offer).toMatchObject({ instalment: 395.56, monthlyPayment: 409.81, stampDuty: 455.84, totalDue: 31326.72, taegPercent: 7 })
+  expect(breakdown).toMatchObject({ capital: 14400, interest: 3983.65, interestDuty: 159.38, addOns: 684, rounding: -0.15 })
+  expect(schedule[47]).toMatchObject({ capital: 340.2, interest: 50.49, interestDuty: 2.02, balance: 11200 })
+})

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react'
+import Animated, { LinearTransition } from 'react-native-reanimated'
+import { MOTION_MS } from '@/config/theme'
+
+const MOVE = LinearTransition.duration(MOTION_MS)
+
+export interface MovingProps {
+  children: ReactNode
+}
+
+/** Slides to its new place when its list is sorted again. */
+const Moving = ({ children }: MovingProps) => <Animated.View layout={MOVE}>{children}</Animated.View>
+
+export default Moving
