@@ -9,13 +9,12 @@ import ErrorState from '@/components/ui/ErrorState'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
 import useUser from '@/hooks/session/useUser'
-import { useQuote } from '@/hooks/simulation/useQuote'
 import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useCompany } from '@/hooks/useCompany'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
-import { changeQuote, closeQuote, isUnsaved, prefills, startQuote } from '@/services/simulation/quotes'
+import { changeQuote, closeQuote, isUnsaved, prefills, startQuote, useQuotes } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
 import { ERROR_DELAY_MS, simulationResolver, toFormValues } from '@/utils/simulationForm'
 
@@ -27,24 +26,32 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   const { error, refetch } = useRateBook()
   const rates = useTodaysRates()
   const [prefill] = useState(() => prefills.get(route.params?.prefillId ?? '') ?? {})
-  const [quoteId, setQuoteId] = useState<string>()
-  const quote = useQuote(quoteId)
-  const start = quote?.input ?? prefill
+  const [quoteId, setQuoteId] = useState('')
+  // Not the whole quote: this screen stays mounted under Comparison, and would be redrawn on each keystroke there.
+  const hasUnsaved = useQuotes(({ [quoteId]: quote }) => quote !== undefined && isUnsaved(quote))
+  const addOnIds = useQuotes(({ [quoteId]: quote }) => (quote?.input ?? prefill).addOnIds)
 
   const form = useForm({ defaultValues: toFormValues(prefill, locale), resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
   const { isDirty } = form.formState
 
-  useLeaveGuard(isDirty || (quote !== undefined && isUnsaved(quote)), { message: t('SIMULATION_UNSAVED_MESSAGE') })
+  useLeaveGuard(isDirty || hasUnsaved, { message: t('SIMULATION_UNSAVED_MESSAGE') })
 
-  useEffect(() => quoteId === undefined ? undefined : () => closeQuote(quoteId), [quoteId])
+  useEffect(() => quoteId ? () => closeQuote(quoteId) : undefined, [quoteId])
 
   // Comparison can change the deal too.
-  useEffect(() => navigation.addListener('focus', () => quote && form.reset(toFormValues(quote.input, locale))), [navigation, quote, form, locale])
+  useEffect(() => navigation.addListener('focus', () => {
+    const quote = useQuotes.getState()[quoteId]
+    if (quote) {
+      form.reset(toFormValues(quote.input, locale))
+    }
+  }), [navigation, quoteId, form, locale])
 
   const compare = form.handleSubmit((typed) => {
     if (!rates) {
       return
     }
+    const quote = useQuotes.getState()[quoteId]
+    const start = quote?.input ?? prefill
     let id = quoteId
     // Editing the form after a save starts another simulation, so the one that the customer was given stays as it is.
     if (id && !(quote?.saved && isDirty)) {
@@ -67,7 +74,7 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
       testID="simulation-form"
       footer={(
         <>
-          <OfferPreview control={form.control} rates={rates} addOnIds={start.addOnIds} />
+          <OfferPreview control={form.control} rates={rates} addOnIds={addOnIds} />
           <Button label={t('SIMULATION_FORM_COMPARE')} onPress={compare} />
         </>
       )}

@@ -67,7 +67,7 @@ test('a cell of the grid gives the figure that it showed, also after the rates h
   await screen.findByText('Requote with today’s rates')
 
   await press('Term grid')
-  await press('72 months, €2,000 down: €250.00 a month with Plain Credit')
+  await press('72 months, €2,000 down: monthly payment €250.00, Plain Credit')
   expect(paymentOf('Plain Credit')).toHaveTextContent('€250.00')
 })
 

@@ -1,6 +1,6 @@
 import { rankOffers, type OfferOrder } from '@credit/engine'
 import type { Simulation } from '@credit/types'
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
@@ -8,6 +8,9 @@ import { useLocale } from '@/hooks/useLocale'
 import IneligibleList, { type WaysToYes } from './IneligibleList'
 import Moving from './Moving'
 import OfferCard from './OfferCard'
+
+/** As many cards as a phone shows at once. */
+const CARDS_IN_VIEW = 2
 
 interface OfferListProps {
   simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
@@ -21,9 +24,15 @@ interface OfferListProps {
 const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: OfferListProps) => {
   const { t } = useLocale()
   const { offers, downPayment, termMonths, balloon, selectedFinancierId } = simulation
-  const deal = useMemo(() => ({ downPayment, termMonths, balloon }), [downPayment, termMonths, balloon])
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
-  const ranked = rankOffers(offers, order)
+  const ranked = useMemo(() => {
+    const deal = { downPayment, termMonths, balloon }
+    return rankOffers(offers, order).map((card) => ({ ...card, deal }))
+  }, [offers, order, downPayment, termMonths, balloon])
+  // The first cards follow a keystroke at once, and React redraws the rest straight after, without holding up the next.
+  const settled = useDeferredValue(ranked)
+  const first = ranked.slice(0, CARDS_IN_VIEW)
+  const cards = [...first, ...settled.filter(({ offer }) => !first.some((card) => card.offer.financierId === offer.financierId))]
   const hasRivals = ranked.length > 1
 
   return (
@@ -42,7 +51,7 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
           }}
         />
       )}
-      {ranked.map(({ offer, extraPayment, extraTotal }) => (
+      {cards.map(({ offer, deal, extraPayment, extraTotal }) => (
         <Moving key={offer.financierId}>
           <OfferCard
             offer={offer}

@@ -12,6 +12,9 @@ import { changeQuote } from '@/services/simulation/quotes'
 import { ERROR_DELAY_MS, readDeal, simulationResolver, toFormValues } from '@/utils/simulationForm'
 import TermStepper from './TermStepper'
 
+/** Paper replays a field's label animation on each keystroke, which would compete with the cards. */
+const STILL = { animation: { scale: 0 } }
+
 interface AdjustPanelProps {
   /** An open quote's. */
   simulation: Simulation
@@ -43,7 +46,7 @@ const AdjustPanel = ({ simulation, onDone }: AdjustPanelProps) => {
         changeQuote(id, { downPayment: deal.downPayment, balloon: deal.balloon })
       }
     }
-    const shared = { control, returnKeyType: 'done', onChangeText: applyAmounts, style: styles.field } as const
+    const shared = { control, returnKeyType: 'done', onChangeText: applyAmounts, theme: STILL, style: styles.field } as const
     return [
       <MoneyField key="downPayment" {...shared} name="downPayment" label={locale.t('DEAL_DOWN_PAYMENT')} rules={{ deps: ['balloon'] }} />,
       <MoneyField key="balloon" {...shared} name="balloon" label={locale.t('DEAL_BALLOON')} />,

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { SPACE, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -35,4 +36,4 @@ const styles = StyleSheet.create({
   target: { maxWidth: '100%', justifyContent: 'center' },
 })
 
-export default Chip
+export default memo(Chip)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -7,4 +8,4 @@ const styles = StyleSheet.create({
   line: { height: 1 },
 })
 
-export default Divider
+export default memo(Divider)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -16,4 +17,4 @@ const Icon = ({ name, size = 24, color }: IconProps) => {
   return <MaterialIcons name={name} size={size} color={color ?? colors.muted} aria-hidden />
 }
 
-export default Icon
+export default memo(Icon)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 import { TYPE, type TextColor } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -20,4 +21,5 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
 })
 
-export default Text
+// Most texts on a screen are labels, which stay the same while the figures beside them change.
+export default memo(Text)

@@ -30,7 +30,7 @@ export default {
   GRID_SMALLER: 'Smaller down payments',
   GRID_LARGER: 'Larger down payments',
   GRID_CELL: '%{term}, %{downPayment} down: %{offer}',
-  GRID_OFFER: '%{payment} a month with %{financier}',
+  GRID_OFFER: 'monthly payment %{payment}, %{financier}',
   GRID_NO_OFFER: 'no offer',
   BREAKDOWN: 'Breakdown and schedule',
   BREAKDOWN_CHART: 'The total due, in parts: %{parts}',

@@ -32,7 +32,7 @@ export default {
   GRID_SMALLER: 'Entradas mais baixas',
   GRID_LARGER: 'Entradas mais altas',
   GRID_CELL: '%{term}, %{downPayment} de entrada: %{offer}',
-  GRID_OFFER: '%{payment} por mês, %{financier}',
+  GRID_OFFER: 'prestação %{payment}, %{financier}',
   GRID_NO_OFFER: 'sem oferta',
   BREAKDOWN: 'Custos e plano financeiro',
   BREAKDOWN_CHART: 'O total a pagar, por parcelas: %{parts}',
