@@ -10,6 +10,7 @@ import AdjustPanel from '@/components/dealTools/AdjustPanel'
 import ToolBar from '@/components/dealTools/ToolBar'
 import RatesBanner from '@/components/offline/RatesBanner'
 import SimulationNotices from '@/components/offline/SimulationNotices'
+import PdfButton from '@/components/pdf/PdfButton'
 import DealSummary from '@/components/simulation/DealSummary'
 import IconButton from '@/components/ui/IconButton'
 import Screen, { type ScreenScroll } from '@/components/ui/Screen'
@@ -64,6 +65,7 @@ const ComparisonScreen = ({ navigation, route }: ScreenProps<'Comparison'>) => {
       actions={(
         <>
           <CustomerModeButton as="icon" simulation={asShown} />
+          <PdfButton as="icon" record={asShown} />
           <IconButton icon="home" label={t('COMPARISON_HOME')} onPress={() => navigation.popToTop()} />
         </>
       )}
