@@ -28,24 +28,24 @@ const Desk = () => {
   const columns: Column<DeskRow>[] = [
     {
       title: t('CUSTOMER'),
-      width: 220,
+      width: 200,
       cell: (row) => <TwoLines first={<Link component={RouterLink} to={row.id} sx={styles.link}>{row.customerName}</Link>} second={row.vehicleDescription} />,
     },
     { title: t('STATE'), width: 130, cell: (row) => <StatusTag status={row.status} /> },
     { title: t('FINANCIER'), width: 170, cell: (row) => <TwoLines first={row.financierName} second={row.quoteOutOfDate && t('DESK_OUT_OF_DATE')} /> },
     {
       title: t('MONTHLY_PAYMENT'),
-      width: 140,
+      width: 155,
       align: 'right',
       cell: (row) => <TwoLines first={money(row.monthlyPayment)} second={t('MONTHS', { count: row.termMonths })} />,
     },
-    { title: t('SELLER'), width: 170, cell: (row) => <TwoLines first={row.sellerName} second={row.companyName} /> },
+    { title: t('SELLER'), width: 185, cell: (row) => <TwoLines first={row.sellerName} second={row.companyName} /> },
     { title: t('DESK_SUBMITTED_AT'), width: 150, cell: (row) => formatInstant(row.submittedAt) },
   ]
 
   return (
     <Page title={t('DESK')} intro={t('DESK_INTRO')}>
-      <Columns least={170}>
+      <Columns least={164}>
         <TextFilter label={t('DESK_SEARCH')} {...bind('text')} />
         <SelectFilter label={t('STATE')} options={optionsOf(DESK_STATUSES, (status) => t(`STATUS.${status}`))} {...bind('status')} />
         <SelectFilter label={t('COMPANY')} options={namedOptions(companies)} {...bind('companyId')} />

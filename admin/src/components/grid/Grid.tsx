@@ -4,6 +4,7 @@ import { DataGrid, type DataGridProps, type GridColDef, type GridValidRowModel }
 import { enUS, ptPT } from '@mui/x-data-grid/locales'
 import type { ReactNode } from 'react'
 import Empty from '@/components/ui/Empty'
+import { theme } from '@/config/theme'
 import { useLocale } from '@/context/LocaleProvider'
 
 export interface Column<Row> {
@@ -69,8 +70,10 @@ const autoHeight = () => 'auto' as const
 const styles = {
   frame: { display: 'flex', flexDirection: 'column' },
   grid: {
+    borderColor: 'divider',
+    '--DataGrid-rowBorderColor': theme.palette.divider,
     '& .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 52, py: 0.5, overflowWrap: 'anywhere' },
-    '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 600 },
+    '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 600, whiteSpace: 'normal', lineHeight: 1.2 },
     '& .MuiDataGrid-columnSeparator': { display: 'none' },
   },
 }
