@@ -7,6 +7,8 @@ export interface HistoryRowRecord extends Omit<Row, 'id' | 'createdAt'> {
   ownerId: string
   companyId: string
   createdAt: Date
+  /** Its type, status and financier, from `facetsOf`. */
+  facets: string
   /** The words of the customer's name and the vehicle, from `joinWords`. */
   searchText: string
   /** The words of the people named, for finding a customer across sellers. Absent when nobody is. */
@@ -27,19 +29,16 @@ const schema = new Schema<HistoryRowRecord>({
   financierName: String,
   monthlyPayment: Number,
   createdAt: Date,
+  facets: String,
   searchText: String,
   nameWords: { type: [String], default: undefined },
 }, { versionKey: false })
 
 /** Holds every filter, so that a search reads only the rows that it returns. */
 export const HISTORY_INDEX = 'history'
-export const STATUS_INDEX = 'statuses'
 
-schema.index(
-  { ownerId: 1, companyId: 1, createdAt: -1, _id: -1, type: 1, status: 1, financierId: 1, searchText: 1 },
-  { name: HISTORY_INDEX },
-)
-schema.index({ ownerId: 1, companyId: 1, status: 1 }, { name: STATUS_INDEX, partialFilterExpression: { type: 'proposal' } })
+schema.index({ ownerId: 1, companyId: 1, createdAt: -1, _id: -1, facets: 1, searchText: 1 }, { name: HISTORY_INDEX })
+schema.index({ ownerId: 1, companyId: 1, status: 1 }, { partialFilterExpression: { type: 'proposal' } })
 schema.index({ nameWords: 1 }, { sparse: true })
 
 export default model('HistoryRow', schema, 'historyRows')

@@ -52,8 +52,10 @@ const schema = new Schema<StoredProposal>({
 export const ON_DESK = { submittedAt: { $exists: true } }
 
 schema.index({ ownerId: 1, companyId: 1, createdAt: -1, _id: -1, simulationId: 1 })
-schema.index({ submittedAt: -1, _id: -1, status: 1, companyId: 1, 'offer.financierId': 1 }, { partialFilterExpression: ON_DESK })
-schema.index({ status: 1, submittedAt: -1, _id: -1 }, { partialFilterExpression: ON_DESK })
+schema.index({ submittedAt: -1, _id: -1 }, { partialFilterExpression: ON_DESK })
+for (const filter of ['status', 'companyId', 'offer.financierId']) {
+  schema.index({ [filter]: 1, submittedAt: -1, _id: -1 }, { partialFilterExpression: ON_DESK })
+}
 schema.index({ deskWords: 1 }, { sparse: true })
 schema.index({ documentIds: 1 }, { unique: true, sparse: true })
 schema.index({ taxIdHash: 1 }, { sparse: true })

@@ -12,9 +12,10 @@ export const hasWords = (field: string, text = '') =>
 /** `searchWords` as one string, with a space before each. Unlike an array, it can be matched inside an index that sorts. */
 export const joinWords = (text: string) => ['', ...searchWords(text)].join(' ')
 
-/** Escapes by code point, since MongoDB's patterns cannot hold a NUL as it stands. */
-const literally = (word: string) => word.replace(/[^\p{L}\p{N}]/gu, (sign) => `\\x{${sign.codePointAt(0)?.toString(16)}}`)
+/** A pattern for that very text. It escapes by code point, since MongoDB's patterns cannot hold a NUL or half a character. */
+export const literally = (text: string) =>
+  text.replace(/\p{Cs}/gu, '\ufffd').replace(/[^\p{L}\p{N}]/gu, (sign) => `\\x{${sign.codePointAt(0)?.toString(16)}}`)
 
 /** As `hasWords`, for a `field` that `joinWords` made. */
 export const hasJoinedWords = (field: string, text = '') =>
-  allOf(text.replace(/\p{Cs}/gu, '\ufffd'), (start) => ({ [field]: { $regex: ` ${literally(start)}` } }))
+  allOf(text, (start) => ({ [field]: { $regex: ` ${literally(start)}` } }))

@@ -5,6 +5,7 @@ import HistoryRows, { type HistoryRowRecord } from '../../models/HistoryRow'
 import { rawCollection } from '../../utils/database'
 import { withUnique } from '../../utils/uniqueness'
 import { joinWords } from '../../utils/wordSearch'
+import { facetsOf } from './facets'
 
 type Owned = Pick<HistoryRowRecord, 'ownerId' | 'companyId'>
 
@@ -18,6 +19,7 @@ export const historyRowRecord = (row: Row, { ownerId, companyId }: Owned, names 
     companyId,
     ...columns,
     createdAt: new Date(createdAt),
+    facets: facetsOf(row),
     searchText: joinWords(searchableText(row)),
     ...(nameWords.length > 0 && { nameWords }),
   }
