@@ -64,7 +64,7 @@ const browser = {
   ),
 }
 
-const TYPED_FOLDERS = ['mobile', 'admin', 'backend', 'bench', ...readdirSync(join(ROOT, 'packages')).map((name) => `packages/${name}`)]
+const TYPED_FOLDERS = ['mobile', 'admin', 'backend', ...readdirSync(join(ROOT, 'packages')).map((name) => `packages/${name}`)]
   .filter((folder) => existsSync(join(ROOT, folder, 'tsconfig.json')))
 
 const types = (folder) => check(`types:${basename(folder)}`, [
