@@ -1,5 +1,5 @@
 import { contrastRatio, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
-import type { Company } from '@credit/types'
+import type { Company, ProposalStatus } from '@credit/types'
 import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper'
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
@@ -63,6 +63,15 @@ const DARK: typeof LIGHT = {
 }
 
 export type Tone = keyof typeof LIGHT.tones
+
+export const STATUS_TONES: Record<ProposalStatus, Tone> = {
+  draft: 'neutral',
+  submitted: 'info',
+  underReview: 'warning',
+  approved: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+}
 
 /** Logos are drawn for white paper, so they sit on it in dark mode too. */
 export const LOGO_GROUND = '#ffffff'

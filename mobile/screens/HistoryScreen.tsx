@@ -1,43 +1,87 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
-import { FlatList } from 'react-native'
+import { ApiError } from '@credit/types'
+import { useCallback, useState } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import FilterPanel from '@/components/history/FilterPanel'
 import RecordRow from '@/components/history/RecordRow'
+import SearchField from '@/components/history/SearchField'
+import Banner from '@/components/ui/Banner'
 import EmptyState from '@/components/ui/EmptyState'
 import ErrorState from '@/components/ui/ErrorState'
+import IconButton from '@/components/ui/IconButton'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
-import { COLUMN } from '@/config/theme'
-import { useCompany } from '@/hooks/useCompany'
+import { COLUMN, SPACE } from '@/config/theme'
+import { useHistory } from '@/hooks/useHistory'
 import { useLocale } from '@/hooks/useLocale'
-import { useRowsWithUnsent } from '@/hooks/useUnsentSimulations'
-import { api } from '@/services/api'
-import { queryKeys } from '@/services/queryKeys'
+import { useOnline } from '@/hooks/useOnline'
+import { useRefresh } from '@/hooks/useRefresh'
+import { hasFilters, type HistoryFilters } from '@/services/history'
 import type { ScreenProps } from '@/utils/routes'
 
-const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
-  const { t } = useLocale()
-  const companyId = useCompany().id
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = useInfiniteQuery({
-    queryKey: queryKeys.history({ companyId }),
-    queryFn: ({ pageParam }) => api.searchHistory({ companyId, cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  })
-  const rows = useRowsWithUnsent(data?.pages.flatMap((page) => page.items))
-  const pending = error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />
+const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
+  const { t, errorText } = useLocale()
+  const online = useOnline()
+  const [filters, setFilters] = useState<HistoryFilters>({ status: route.params?.status })
+  // The fields hold their own text, so clearing mounts them afresh.
+  const [timesCleared, setTimesCleared] = useState(0)
+  const { rows, query: { error, isPending, isFetching, isFetchingNextPage, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } } = useHistory(filters)
+  const refresh = useRefresh(refetch)
+  const change = useCallback((changed: HistoryFilters) => setFilters((current) => ({ ...current, ...changed })), [])
+  const search = useCallback((text: string | undefined) => change({ text }), [change])
+  const isFiltered = hasFilters(filters)
+  const offline = !online || (error instanceof ApiError && error.status === 0)
+
+  const clear = () => {
+    setFilters({})
+    setTimesCleared(timesCleared + 1)
+  }
+
+  const nothingToList = () => {
+    if (isPending) {
+      return <LoadingState />
+    }
+    if (error && !(offline && isFiltered)) {
+      return <ErrorState error={error} onRetry={refetch} />
+    }
+    return isFiltered
+      ? <EmptyState icon="search-off" title={t('HISTORY_NO_MATCH_TITLE')} text={t('HISTORY_NO_MATCH_TEXT')} action={{ label: t('HISTORY_CLEAR'), onPress: clear }} />
+      : <EmptyState icon="history" title={t('HISTORY_EMPTY_TITLE')} text={t('HISTORY_EMPTY_TEXT')} action={{ label: t('NEW_SIMULATION'), onPress: () => navigation.navigate('SimulationForm') }} />
+  }
+
+  const failure = (retry: () => unknown) => <Banner tone="danger" text={errorText(error)} action={{ label: t('RETRY'), onPress: retry }} />
 
   return (
-    <Screen title={t('HOME_HISTORY')} scroll={false}>
+    <Screen testID="history" title={t('HOME_HISTORY')} scroll={false} actions={<IconButton icon="refresh" label={t('HISTORY_REFRESH')} onPress={refresh.onRefresh} />}>
       <FlatList
+        {...refresh}
+        testID="history-list"
         data={rows}
         renderItem={({ item }) => <RecordRow row={item} />}
-        onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-        contentContainerStyle={COLUMN}
-        ListEmptyComponent={data
-          ? <EmptyState icon="history" title={t('HISTORY_EMPTY')} action={{ label: t('NEW_SIMULATION'), onPress: () => navigation.navigate('SimulationForm') }} />
-          : pending}
+        onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        // On Android, clipping the header takes the focus from its fields.
+        removeClippedSubviews={false}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={(isFiltered || rows.length > 0 || timesCleared > 0) ? (
+          <View key={timesCleared} style={styles.header}>
+            {offline && <Banner tone="warning" icon="cloud-off" title={t('OFFLINE_TITLE')} text={t('HISTORY_OFFLINE')} />}
+            {error && !offline && !isFetchNextPageError && rows.length > 0 && failure(refetch)}
+            <SearchField onSearch={search} />
+            <FilterPanel filters={filters} onChange={change} onClear={clear} />
+          </View>
+        ) : null}
+        ListEmptyComponent={nothingToList()}
+        ListFooterComponent={isFetchingNextPage ? <LoadingState /> : isFetchNextPageError ? failure(fetchNextPage) : null}
       />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { ...COLUMN, flexGrow: 1 },
+  header: { gap: SPACE.md },
+})
 
 export default HistoryScreen

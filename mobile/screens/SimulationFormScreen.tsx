@@ -14,7 +14,7 @@ import { useCompany } from '@/hooks/useCompany'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
-import { changeQuote, closeQuote, isUnsaved, prefills, startQuote, useQuotes } from '@/services/simulation/quotes'
+import { changeQuote, closeQuote, isUnsaved, prefills, startQuote, useQuotes, type Prefill } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
 import { ERROR_DELAY_MS, simulationResolver, toFormValues } from '@/utils/simulationForm'
 
@@ -25,7 +25,8 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   const owner = { ownerId: useUser().id, companyId: useCompany().id }
   const { error, refetch } = useRateBook()
   const rates = useTodaysRates()
-  const [prefill] = useState(() => prefills.get(route.params?.prefillId ?? '') ?? {})
+  const [{ input: prefill, editing }] = useState<Prefill>(() => prefills.get(route.params?.prefillId ?? '') ?? { input: {} })
+  const title = t(editing ? 'SIMULATION_EDIT_TITLE' : 'NEW_SIMULATION')
   const [quoteId, setQuoteId] = useState('')
   // Not the whole quote: this screen stays mounted under Comparison, and would be redrawn on each keystroke there.
   const hasUnsaved = useQuotes(({ [quoteId]: quote }) => quote !== undefined && isUnsaved(quote))
@@ -51,13 +52,13 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
       return
     }
     const quote = useQuotes.getState()[quoteId]
-    const start = quote?.input ?? prefill
     let id = quoteId
     // Editing the form after a save starts another simulation, so the one that the customer was given stays as it is.
-    if (id && !(quote?.saved && isDirty)) {
+    if (quote && (editing || !quote.saved || !isDirty)) {
       changeQuote(id, typed)
     } else {
-      id = startQuote({ addOnIds: start.addOnIds ?? [], selectedFinancierId: start.selectedFinancierId ?? null, sellerNotes: null, ...typed }, owner, rates)
+      const { addOnIds = [], selectedFinancierId = null } = quote?.input ?? prefill
+      id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: editing?.sellerNotes ?? null, ...typed }, owner, rates, editing)
       setQuoteId(id)
     }
     form.reset(toFormValues(typed, locale))
@@ -66,11 +67,11 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   })
 
   if (!rates) {
-    return <Screen title={t('NEW_SIMULATION')}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+    return <Screen title={title}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
   }
   return (
     <Screen
-      title={t('NEW_SIMULATION')}
+      title={title}
       testID="simulation-form"
       footer={(
         <>

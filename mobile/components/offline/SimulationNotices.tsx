@@ -1,4 +1,4 @@
-import { isOfferCurrent, type OfferChange } from '@credit/engine'
+import type { OfferChange } from '@credit/engine'
 import { isQuoteTooOld } from '@credit/rules'
 import type { ErrorCode, Simulation } from '@credit/types'
 import { StackActions, useNavigation } from '@react-navigation/native'
@@ -8,7 +8,7 @@ import Banner from '@/components/ui/Banner'
 import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useLocale } from '@/hooks/useLocale'
 import { useUnsent } from '@/hooks/useUnsentSimulations'
-import { priceSimulation, requoteChanges, type Rates } from '@/services/simulation/pricing'
+import { haveRatesChanged, priceSimulation, requoteChanges, type Rates } from '@/services/simulation/pricing'
 import { closeQuote } from '@/services/simulation/quotes'
 import { saveAsNewSimulation, saveSimulation } from '@/services/simulation/simulations'
 import RequoteSheet from './RequoteSheet'
@@ -39,12 +39,7 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
   })
 
   const requote = rates && { label: t('REQUOTE_ACTION'), onPress: () => setShown({ rates, changes: requoteChanges(simulation, rates) }) }
-  const isNewer = rates !== undefined && rates.book.version >= simulation.rateBookVersion
-    && (rates.book.version > simulation.rateBookVersion || rates.on > simulation.quotedOn)
-  const hasChanged = isNewer && (
-    simulation.offers.some((offer) => !isOfferCurrent(offer, rates.book, rates.on))
-    || requoteChanges(simulation, rates).some(({ change }) => change !== 'same')
-  )
+  const hasChanged = rates !== undefined && haveRatesChanged(simulation, rates)
   // Only new figures are dated: a late note or selection is taken at any age.
   const isTooOld = unsent?.writes.some(({ fields }) => fields.quotedOn) && rates && isQuoteTooOld(simulation.quotedOn, rates.on)
   const isConflict = CONFLICTS.includes(unsent?.refusal)

@@ -15,6 +15,8 @@ export default {
   UNSAVED_TITLE: 'Leave without saving?',
   UNSAVED_MESSAGE: 'What you have not saved will be lost.',
   MONTHS: { one: '1 month', other: '%{count} months' },
+  DAY_PATTERN: 'DD/MM/YYYY',
+  DAY_PICK: '%{label}: open the calendar',
   PRODUCT_LOAN: 'Standard loan',
   PRODUCT_BALLOON: 'Balloon loan',
   PRODUCT_LEASING: 'Leasing',

@@ -17,6 +17,8 @@ export default {
   UNSAVED_TITLE: 'Sair sem guardar?',
   UNSAVED_MESSAGE: 'O que não foi guardado perde-se.',
   MONTHS: { one: '1 mês', other: '%{count} meses' },
+  DAY_PATTERN: 'DD/MM/AAAA',
+  DAY_PICK: '%{label}: abrir o calendário',
   PRODUCT_LOAN: 'Crédito clássico',
   PRODUCT_BALLOON: 'Crédito com residual',
   PRODUCT_LEASING: 'Leasing',

@@ -1,4 +1,4 @@
-import { diffOffers, requoteDeal } from '@credit/engine'
+import { diffOffers, isOfferCurrent, requoteDeal } from '@credit/engine'
 import { dealOf, lisbonDay } from '@credit/rules'
 import type { Day, Deal, PublishedRateBook, Simulation } from '@credit/types'
 import { rateBookQuery } from '../companies'
@@ -36,3 +36,14 @@ export const priceSimulation = (simulation: Omit<Simulation, 'offers' | 'tableVe
 
 /** What other rates would do to each offer of a simulation. */
 export const requoteChanges = (simulation: Simulation, rates: Rates) => diffOffers(simulation.offers, priceSimulation(simulation, rates).offers)
+
+/** Whether a table behind an offer has changed or expired since, or `rates` would give a different offer. */
+export const haveRatesChanged = (simulation: Simulation, rates: Rates) => {
+  const { book, on } = rates
+  // A cache that is older than the simulation knows less than it does.
+  const isNewer = book.version > simulation.rateBookVersion || (book.version === simulation.rateBookVersion && on > simulation.quotedOn)
+  return isNewer && (
+    simulation.offers.some((offer) => !isOfferCurrent(offer, book, on))
+    || requoteChanges(simulation, rates).some(({ change }) => change !== 'same')
+  )
+}

@@ -20,8 +20,14 @@ export interface Quote {
 
 export const useQuotes = create<Record<string, Quote | undefined>>(() => ({}))
 
+export interface Prefill {
+  input: Partial<QuoteInput>
+  /** The saved simulation that the quote is to replace. */
+  editing?: Simulation
+}
+
 /** What a simulation form starts from, by the id in its route. */
-export const prefills = new Map<string, Partial<QuoteInput>>()
+export const prefills = new Map<string, Prefill>()
 
 const putQuote = (quote: Quote) => useQuotes.setState({ [quote.simulation.id]: quote })
 
@@ -38,11 +44,11 @@ const tidy = (input: QuoteInput): QuoteInput =>
   ({ ...input, customerName: input.customerName?.trim() || null, sellerNotes: input.sellerNotes?.trim() || null })
 
 /** Prices a deal that is within the limits, and gives the quote's id. */
-export const startQuote = (input: QuoteInput, owner: Pick<Simulation, 'ownerId' | 'companyId'>, rates: Rates) => {
-  const id = newId()
+export const startQuote = (input: QuoteInput, owner: Pick<Simulation, 'ownerId' | 'companyId'>, rates: Rates, editing?: Simulation) => {
+  const id = editing?.id ?? newId()
   const createdAt = new Date().toISOString()
-  const simulation = priceSimulation({ ...tidy(input), ...owner, id, revision: 0, createdAt, updatedAt: createdAt }, rates)
-  putQuote({ simulation, input, rates, saved: null })
+  const simulation = priceSimulation({ revision: 0, createdAt, updatedAt: createdAt, ...editing, ...tidy(input), ...owner, id }, rates)
+  putQuote({ simulation, input, rates, saved: editing ?? null })
   return id
 }
 

@@ -1,0 +1,26 @@
+import { proposalRow } from '@credit/rules'
+import type { HistorySearch } from '@credit/types'
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
+import { api } from './api'
+import { queryKeys } from './queryKeys'
+
+export type HistoryFilters = Omit<HistorySearch, 'companyId' | 'cursor'>
+
+export const hasFilters = (filters: HistoryFilters) => Object.values(filters).some(Boolean)
+
+export const homeQuery = (companyId: string) => queryOptions({ queryKey: queryKeys.home(companyId), queryFn: () => api.getHomeSummary(companyId) })
+
+/** A search is forgotten as soon as it leaves the screen. The unfiltered list stays, for use offline. */
+export const historyQuery = (companyId: string, filters: HistoryFilters = {}) => infiniteQueryOptions({
+  queryKey: queryKeys.history({ companyId, ...filters }),
+  queryFn: ({ pageParam }) => api.searchHistory({ companyId, ...filters, cursor: pageParam ?? undefined }),
+  initialPageParam: null as string | null,
+  getNextPageParam: (page) => page.nextCursor,
+  gcTime: hasFilters(filters) ? 0 : Infinity,
+})
+
+/** The latest proposals that were made from a simulation, as rows. */
+export const proposalsOfQuery = (companyId: string, simulationId: string) => queryOptions({
+  queryKey: queryKeys.proposalsOf(simulationId),
+  queryFn: async () => (await api.listProposals({ companyId, simulationId })).items.map(proposalRow),
+})
