@@ -29,7 +29,7 @@ const Page = ({ title, intro, actions, children }: PageProps) => {
 }
 
 const styles = {
-  head: { alignItems: 'center', flexWrap: 'wrap', gap: 1, mb: 0.5 },
+  head: { alignItems: 'center', flexWrap: 'wrap', gap: 1, mb: 0.5, '& > button': { flexGrow: { xs: 1, sm: 0 } } },
   words: { flex: '1 1 280px', display: 'grid', gap: 0.5 },
 }
 

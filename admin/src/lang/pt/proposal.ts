@@ -3,7 +3,7 @@ import type en from '../en/proposal'
 export default {
   CUSTOMER: 'Cliente',
   CUSTOMER_TYPE_LABEL: 'Tipo de cliente',
-  CUSTOMER_TYPE: { private: 'Particular', company: 'Empresa', any: 'Qualquer cliente' },
+  CUSTOMER_TYPE: { private: 'Particular', company: 'Empresa', any: 'Todos' },
   TAX_ID: 'NIF',
   REPRESENTATIVE: 'Representante',
   ID_NUMBER: 'N.º de identificação',

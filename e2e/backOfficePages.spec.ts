@@ -1,0 +1,149 @@
+import { readFile } from 'node:fs/promises'
+import type { Page } from '@playwright/test'
+import { localeFor } from '../admin/src/lang/i18n'
+import { expectAccessible } from './support/accessibility'
+import { act, choose, fillIn, goTo, openBackOffice, press, save } from './support/backOffice'
+import { DEMO_PASSWORD, expect, test } from './support/fixtures'
+import { screenshot } from './support/screenshot'
+
+const PAGES = ['RATE_TABLES', 'FINANCIERS', 'COMPANIES', 'ACCOUNTS.salesperson', 'ACCOUNTS.administrator', 'CUSTOMERS', 'SETTINGS', 'AUDIT', 'DESK'] as const
+
+const rows = (page: Page) => page.getByRole('row').filter({ has: page.getByRole('gridcell') })
+
+test('every page of the back office reads in both languages, and passes axe', async ({ page }) => {
+  await openBackOffice(page)
+
+  for (const language of ['en', 'pt'] as const) {
+    const { t } = localeFor(language)
+    const look = async (name: string) => {
+      await expect(page.getByRole('progressbar')).toHaveCount(0)
+      await expect(page.locator('body')).not.toContainText(/\[missing|%\{/)
+      await screenshot(page, `admin-${language}-${name}`)
+      if (language === 'en') {
+        await expectAccessible(page)
+      }
+    }
+
+    for (const key of PAGES) {
+      await goTo(page, t(key))
+      await look(key)
+    }
+    await rows(page).first().getByRole('link').click()
+    await expect(page.getByRole('region', { name: t('OFFER') })).toBeVisible()
+    await look('proposal')
+    await press(page, t('CLOSE'))
+
+    if (language === 'en') {
+      await press(page, 'Language')
+      await page.getByRole('menuitem', { name: 'Português' }).click()
+    }
+  }
+
+  await page.setViewportSize({ width: 320, height: 640 })
+  await page.reload()
+  await press(page, 'Menu')
+  await page.getByRole('link', { name: 'Tabelas de taxas' }).click()
+  await expect(rows(page).first()).toBeVisible()
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320)
+  await screenshot(page, 'admin-pt-narrow')
+})
+
+test('edits are guarded, lists are paged, and a customer is exported and erased', async ({ page, request }) => {
+  await openBackOffice(page)
+
+  await test.step('an edit is neither lost nor laid over a newer one', async () => {
+    await goTo(page, 'Financiers')
+    await page.getByRole('button', { name: /^Edit / }).first().click()
+    await fillIn(page, { Name: 'Meu Banco' })
+    await press(page, 'Cancel')
+    await press(page, 'Keep editing')
+    await page.evaluate(() => history.back())
+    await press(page, 'Keep editing')
+
+    const [{ id, revision }] = await (await page.request.get('/back-office/financiers')).json()
+    await expect(await page.request.put(`/back-office/financiers/${id}`, { data: { name: 'Outro Banco', active: true, revision } })).toBeOK()
+    await press(page, 'Save')
+    await expect(page.getByRole('alert')).toContainText('Someone else changed this')
+    await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Meu Banco')
+    await press(page, 'Cancel')
+    await press(page, 'Discard')
+    await expect(page.getByRole('heading', { name: 'Outro Banco' })).toBeVisible()
+  })
+
+  await test.step('the server pages a long list, and a filter starts it again', async () => {
+    const company = { logoUrl: '', primaryColor: '#000000', secondaryColor: '#ffffff', financierIds: [] }
+    for (let number = 1; number <= 21; number += 1) {
+      await expect(await page.request.post('/back-office/companies', { data: { ...company, name: `Stand ${number}.` } })).toBeOK()
+    }
+    await goTo(page, 'Audit trail')
+    await expect(rows(page)).toHaveCount(20)
+    await press(page, 'Go to next page')
+    await expect(rows(page).first()).toContainText('Stand 1.')
+    await choose(page, 'Action', 'Created a company')
+    await expect(rows(page).first()).toContainText('Stand 21.')
+    await press(page, 'Go to next page')
+    await expect(rows(page)).toContainText(['Stand 1.', 'Vela', 'Aura'])
+    await expect(page.getByRole('button', { name: 'Go to next page' })).toBeDisabled()
+  })
+
+  await test.step('retention says what would go, and asks before it is set', async () => {
+    await goTo(page, 'Privacy')
+    await fillIn(page, { Drafts: '1,5', Simulations: '1.825' })
+    await press(page, 'Save')
+    await expect(page.getByText('A whole number')).toBeVisible()
+    await fillIn(page, { Drafts: '' })
+    await expect(page.getByText('None would go now')).toBeVisible()
+    await press(page, 'Save')
+    await expect(page.getByLabel('Simulations')).toHaveValue('1825')
+  })
+
+  await test.step('a customer is found, exported and erased', async () => {
+    await goTo(page, 'Proposals')
+    const name = await rows(page).first().getByRole('link').innerText()
+    await goTo(page, 'Customer data')
+    await fillIn(page, { 'Tax ID or name': name })
+    await press(page, 'Search')
+    await expect(page.getByRole('button', { name: 'Erase' })).toBeDisabled()
+    await page.getByRole('checkbox', { name: 'Select all rows' }).check()
+    await expectAccessible(page)
+    await screenshot(page, 'admin-en-customer')
+
+    const download = page.waitForEvent('download')
+    await press(page, 'Export')
+    expect((await download).suggestedFilename()).toMatch(/\.zip$/)
+    expect((await readFile(await (await download).path())).toString('latin1', 0, 2)).toBe('PK')
+
+    await press(page, 'Erase')
+    await expect(page.getByRole('alertdialog')).toContainText(name)
+    await press(page.getByRole('alertdialog'), 'Erase')
+    await expect(page.getByText('Nothing is held under that search')).toBeVisible()
+    await goTo(page, 'Proposals')
+    await expect(page.getByRole('link', { name })).toHaveCount(0)
+  })
+
+  await test.step('a table is copied and ended, with its overlap pointed out meanwhile', async () => {
+    await goTo(page, 'Rate tables')
+    await act(page, '', 'Copy to a new table')
+    await fillIn(page, { 'Valid from': '1.1.2099' })
+    await save(page)
+    await act(page, '', 'Copy to a new table')
+    await fillIn(page, { 'Valid from': '01/01/2099', 'Shortest term': '24', 'Longest term': '36' })
+    await expect(page.getByRole('dialog')).toContainText('these tables overlap')
+    await save(page)
+    await expect(page.getByText('1 overlap or gap')).toBeVisible()
+    await screenshot(page, 'admin-en-overlap')
+    await page.getByRole('button', { name: /24–36 months.*2099/ }).click()
+    await page.getByRole('menuitem', { name: 'End' }).click()
+    await save(page, 'End table')
+    await expect(page.getByText('1 overlap or gap')).toBeHidden()
+  })
+
+  await test.step('a session that the server ends leads back to sign-in', async () => {
+    const { id } = await (await request.post('/back-office/sign-in', { data: { email: 'admin@demo.example', password: DEMO_PASSWORD } })).json()
+    await expect(await request.delete(`/back-office/administrators/${id}/sessions`)).toBeOK()
+    await page.getByRole('link', { name: 'Sellers' }).click()
+    await expect(page.getByRole('alert')).toHaveText('Your session has ended. Sign in again.')
+    await expectAccessible(page)
+    await screenshot(page, 'admin-en-sign-in')
+  })
+})
