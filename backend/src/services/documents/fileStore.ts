@@ -11,7 +11,6 @@ import { logFailure } from '../../utils/logger'
 /** How long an unattached file outlives its writer's last sign of life. Far more than any clock skew between servers. */
 const LEASE_MS = 15 * 60_000
 const RENEW_AFTER_MS = 60_000
-const CHUNKS_PER_READ = 4
 
 /** All that is needed to read a file. Only its proposals keep the key, so a file that none holds is already unreadable. */
 export interface FileRef {
@@ -91,8 +90,9 @@ export const writeFile = async (content: AsyncIterable<Buffer>): Promise<FileRef
   return { id, key: key.toString('base64') }
 }
 
+/** One chunk a round trip: larger batches take more memory, and keep other requests waiting while they are decrypted. */
 async function* readChunks(id: string) {
-  for await (const { data } of chunks().find({ files_id: id }, { sort: { n: 1 }, batchSize: CHUNKS_PER_READ })) {
+  for await (const { data } of chunks().find({ files_id: id }, { sort: { n: 1 }, batchSize: 1 })) {
     yield Buffer.from(data.buffer.buffer, data.buffer.byteOffset, data.length())
   }
 }
