@@ -35,5 +35,6 @@ const schema = new Schema<StoredSimulation>({
 }, { versionKey: false, minimize: false })
 
 schema.index({ ownerId: 1, companyId: 1, createdAt: -1, _id: -1 })
+schema.index({ updatedAt: 1 })
 
 export default model('Simulation', schema, 'simulations')
