@@ -5,8 +5,8 @@ import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
 import { useLocale } from '@/hooks/useLocale'
+import CardSlot from './CardSlot'
 import IneligibleList, { type WaysToYes } from './IneligibleList'
-import Moving from './Moving'
 import OfferCard from './OfferCard'
 
 /** As many cards as a phone shows at once. */
@@ -35,24 +35,26 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
   const cards = [...first, ...settled.filter(({ offer }) => !first.some((card) => card.offer.financierId === offer.financierId))]
   const hasRivals = ranked.length > 1
 
+  const sorter = useMemo(() => (
+    <Choice
+      label={t('COMPARISON_SORT')}
+      options={[{ value: 'monthlyPayment', label: t('OFFER_MONTHLY_PAYMENT') }, { value: 'totalDue', label: t('OFFER_TOTAL_DUE') }]}
+      value={order}
+      onChange={(value) => {
+        setOrder(value)
+        onSort?.(value)
+      }}
+    />
+  ), [t, order, onSort])
+
   return (
     <>
       {ranked.length === 0 && (
         <Banner tone="info" title={t('COMPARISON_NO_OFFER_TITLE')} text={t(offers.length > 0 ? 'COMPARISON_NO_OFFER_TEXT' : 'COMPARISON_NO_FINANCIER_TEXT')} />
       )}
-      {hasRivals && (
-        <Choice
-          label={t('COMPARISON_SORT')}
-          options={[{ value: 'monthlyPayment', label: t('OFFER_MONTHLY_PAYMENT') }, { value: 'totalDue', label: t('OFFER_TOTAL_DUE') }]}
-          value={order}
-          onChange={(value) => {
-            setOrder(value)
-            onSort?.(value)
-          }}
-        />
-      )}
+      {hasRivals && sorter}
       {cards.map(({ offer, deal, extraPayment, extraTotal }) => (
-        <Moving key={offer.financierId}>
+        <CardSlot key={offer.financierId}>
           <OfferCard
             offer={offer}
             deal={deal}
@@ -62,7 +64,7 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
             onSelect={onSelect}
             onToggleAddOn={onToggleAddOn}
           />
-        </Moving>
+        </CardSlot>
       ))}
       {ranked.length > 0 && <Text variant="caption" color="muted">{t('OFFER_SMALL_PRINT')}</Text>}
       <IneligibleList offers={offers} waysToYes={waysToYes} />

@@ -4,11 +4,11 @@ import { MOTION_MS } from '@/config/theme'
 
 const MOVE = LinearTransition.duration(MOTION_MS)
 
-export interface MovingProps {
+export interface CardSlotProps {
   children: ReactNode
 }
 
 /** Slides to its new place when its list is sorted again. */
-const Moving = ({ children }: MovingProps) => <Animated.View layout={MOVE}>{children}</Animated.View>
+const CardSlot = ({ children }: CardSlotProps) => <Animated.View layout={MOVE}>{children}</Animated.View>
 
-export default Moving
+export default CardSlot
