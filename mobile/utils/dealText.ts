@@ -1,5 +1,5 @@
-import type { DealField, DealProblem } from '@credit/engine'
-import type { IneligibleOffer } from '@credit/types'
+import { type DealField, type DealProblem, rankOffers } from '@credit/engine'
+import type { IneligibleOffer, Offer } from '@credit/types'
 import type { Locale } from '@/lang/i18n'
 
 /** Why a financier does not take the deal, with its limit. */
@@ -38,6 +38,12 @@ export const dealProblemText = (field: DealField, { problem, limit }: DealProble
     case 'notAllowed':
       return t('DEAL_BALLOON_NOT_ALLOWED')
   }
+}
+
+/** How many financiers take a deal, and from what payment. */
+export const offersText = (offers: Offer[], { t, money }: Locale) => {
+  const ranked = rankOffers(offers, 'monthlyPayment')
+  return ranked[0] ? t('SIMULATION_FORM_FROM', { count: ranked.length, payment: money(ranked[0].offer.monthlyPayment) }) : t('SIMULATION_FORM_NO_OFFER')
 }
 
 /** A difference in euros, with its sign. */

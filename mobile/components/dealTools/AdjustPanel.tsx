@@ -1,4 +1,4 @@
-import { allowsBalloon, rankOffers } from '@credit/engine'
+import { allowsBalloon } from '@credit/engine'
 import type { Simulation } from '@credit/types'
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
@@ -9,6 +9,7 @@ import Text from '@/components/ui/Text'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { changeQuote } from '@/services/simulation/quotes'
+import { offersText } from '@/utils/dealText'
 import { ERROR_DELAY_MS, readDeal, simulationResolver, toFormValues } from '@/utils/simulationForm'
 import TermStepper from './TermStepper'
 
@@ -24,7 +25,7 @@ interface AdjustPanelProps {
 /** Each valid keystroke reprices the quote. It sits at the foot of the screen, so the offers stay in view above it. */
 const AdjustPanel = ({ simulation, onDone }: AdjustPanelProps) => {
   const locale = useLocale()
-  const { t, money } = locale
+  const { t } = locale
   const { id, downPayment, balloon, productType } = simulation
   const [defaultValues] = useState(() => toFormValues(simulation, locale))
   const { control, getValues, reset, formState: { errors } } = useForm({ defaultValues, resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
@@ -53,14 +54,10 @@ const AdjustPanel = ({ simulation, onDone }: AdjustPanelProps) => {
     ]
   }, [control, getValues, id, locale])
 
-  const ranked = rankOffers(simulation.offers, 'monthlyPayment')
-  const [lowest] = ranked
-  const outcome = lowest ? t('SIMULATION_FORM_FROM', { count: ranked.length, payment: money(lowest.offer.monthlyPayment) }) : t('SIMULATION_FORM_NO_OFFER')
-
   return (
     <View role="group" aria-label={t('ADJUST')} testID="adjust" style={styles.panel}>
       <View style={styles.head}>
-        <Text variant="strong" aria-live="polite" style={styles.outcome}>{errors.downPayment || errors.balloon ? t('ADJUST_NOT_APPLIED') : outcome}</Text>
+        <Text variant="strong" aria-live="polite" style={styles.outcome}>{errors.downPayment || errors.balloon ? t('ADJUST_NOT_APPLIED') : offersText(simulation.offers, locale)}</Text>
         <Button label={t('ADJUST_DONE')} compact onPress={onDone} />
       </View>
       <View style={styles.fields}>

@@ -1,9 +1,10 @@
-import { compareOffers, rankOffers } from '@credit/engine'
+import { compareOffers, isEligible } from '@credit/engine'
 import { useWatch, type Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import Text from '@/components/ui/Text'
 import { useLocale } from '@/hooks/useLocale'
 import type { Rates } from '@/services/simulation/pricing'
+import { offersText } from '@/utils/dealText'
 import { readDeal, type SimulationFormResult, type SimulationFormValues } from '@/utils/simulationForm'
 
 interface OfferPreviewProps {
@@ -19,14 +20,9 @@ const OfferPreview = ({ control, rates: { book, on }, addOnIds }: OfferPreviewPr
   if (!isValid) {
     return null
   }
-  const ranked = rankOffers(compareOffers(deal, book, { on, addOnIds }), 'monthlyPayment')
-  const [lowest] = ranked
+  const offers = compareOffers(deal, book, { on, addOnIds })
 
-  return (
-    <Text variant="strong" color={lowest ? 'text' : 'muted'} style={styles.preview}>
-      {lowest ? locale.t('SIMULATION_FORM_FROM', { count: ranked.length, payment: locale.money(lowest.offer.monthlyPayment) }) : locale.t('SIMULATION_FORM_NO_OFFER')}
-    </Text>
-  )
+  return <Text variant="strong" color={offers.some(isEligible) ? 'text' : 'muted'} style={styles.preview}>{offersText(offers, locale)}</Text>
 }
 
 const styles = StyleSheet.create({
