@@ -81,5 +81,6 @@ export const listStages = () => [
   ...Object.keys(TARGETS).filter((target) => !SERVED.includes(target)).map(build),
   jest('contract', 'mobile/__tests__/contract/jest.config.js', { needs: ['build:server'] }),
   jest('packages', 'packages/jest.config.js'),
+  jest('admin', 'admin/jest.config.cjs'),
   ...TYPED_FOLDERS.map(types),
 ]

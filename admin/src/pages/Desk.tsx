@@ -31,7 +31,7 @@ const Desk = () => {
       width: 200,
       cell: (row) => <TwoLines first={<Link component={RouterLink} to={row.id} sx={styles.link}>{row.customerName}</Link>} second={row.vehicleDescription} />,
     },
-    { title: t('STATE'), width: 130, cell: (row) => <StatusTag status={row.status} /> },
+    { title: t('STATE'), width: 145, cell: (row) => <StatusTag status={row.status} /> },
     { title: t('FINANCIER'), width: 170, cell: (row) => <TwoLines first={row.financierName} second={row.quoteOutOfDate && t('DESK_OUT_OF_DATE')} /> },
     {
       title: t('MONTHLY_PAYMENT'),
