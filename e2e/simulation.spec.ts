@@ -90,7 +90,7 @@ test('Acceptance check 5: Add-on toggle', async ({ page }) => {
 test.describe('on a small phone, in Portuguese and in the dark', () => {
   test.use({ viewport: { width: 320, height: 640 }, locale: 'pt-PT', colorScheme: 'dark' })
 
-  test('the form and the comparison fit, and are accessible', async ({ page }) => {
+  test('the screens of a simulation fit, and are accessible', async ({ page }) => {
     const expectToFit = async (name: string) => {
       await expectAccessible(page)
       const overflowing = await page.locator('[dir="auto"]:visible').evaluateAll((texts) =>
@@ -103,6 +103,8 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
     await signIn(page)
     await button(page, 'Agora não').click()
     await button(page, 'Vela Automóveis Demo').click()
+    await expect(page.getByTestId('record').first()).toBeVisible()
+    await expectToFit('small-home')
     await button(page, 'Nova simulação').click()
     await page.getByRole('textbox', { name: 'Viatura' }).fill('Mercedes-Benz GLE 350 de 4MATIC Coupé AMG Line Premium Plus')
     await page.getByRole('textbox', { name: 'Preço com IVA' }).fill('135.900')
@@ -115,5 +117,15 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
     await button(page, 'Comparar ofertas').click()
     await expect(page.getByTestId('monthly-payment').first()).toHaveText(/^2\s?\d{3},\d\d\s€$/)
     await expectToFit('small-comparison')
+
+    await button(page, 'Guardar').click()
+    await expect(button(page, 'Guardada')).toBeVisible()
+    await button(page, 'Início').click()
+    await button(page, 'Histórico').click()
+    await button(page, 'Filtros').click()
+    await expectToFit('small-history')
+    await page.getByRole('button', { name: /^Mercedes/ }).click()
+    await expect(button(page, 'Duplicar')).toBeVisible()
+    await expectToFit('small-detail')
   })
 })
