@@ -18,3 +18,4 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 jest.mock('@/services/api/httpApi', () => ({ createHttpApi: (_url, link) => require('./fakeApi').createFakeApi(link) }))
 
 export {}
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')

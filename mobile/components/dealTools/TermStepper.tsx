@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import IconButton from '@/components/ui/IconButton'
 import Text from '@/components/ui/Text'
-import { CONTROL_HEIGHT, RADIUS } from '@/config/theme'
+import { RADIUS } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { useTheme } from '@/hooks/useTheme'
 
@@ -26,8 +26,8 @@ const TermStepper = ({ termMonths, onChange }: TermStepperProps) => {
 }
 
 const styles = StyleSheet.create({
-  // The margin matches the room that an input keeps for its floating label.
-  stepper: { minHeight: CONTROL_HEIGHT + 1, marginTop: 6, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
+  // In line with the outline of an input, which keeps room above it for its floating label.
+  stepper: { minHeight: 50, marginTop: 6, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
   term: { flex: 1, textAlign: 'center' },
 })
 
