@@ -7,6 +7,7 @@ export const queryKeys = {
   privacyNotice: () => ['privacyNotice'] as const,
   simulation: (id: string) => ['simulation', id] as const,
   proposal: (id: string) => ['proposal', id] as const,
+  thumbnail: (documentId: string) => ['thumbnail', documentId] as const,
   lists: () => ['list'] as const,
   home: (companyId: string) => ['list', 'home', companyId] as const,
   history: (search: Omit<HistorySearch, 'cursor'>) => ['list', 'history', search] as const,

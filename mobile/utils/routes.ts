@@ -1,4 +1,4 @@
-import type { ProposalStatus } from '@credit/types'
+import type { DocumentKind, ProposalStatus } from '@credit/types'
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 
@@ -16,6 +16,10 @@ export interface RouteParams {
   TermGrid: { quoteId: string }
   SimulationDetail: { id: string }
   ProposalDetail: { id: string }
+  ProposalForm: { id: string }
+  ProposalReview: { id: string }
+  Camera: { proposalId: string, kind: DocumentKind }
+  Document: { proposalId: string, id: string }
   /** `PdfButton` opens it. */
   PdfPreview: undefined
 }

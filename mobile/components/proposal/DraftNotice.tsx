@@ -1,0 +1,57 @@
+import type { Proposal } from '@credit/types'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import Banner from '@/components/ui/Banner'
+import { useDraft } from '@/hooks/proposal/useProposal'
+import { useConfirm } from '@/hooks/useConfirm'
+import { useLocale } from '@/hooks/useLocale'
+import { useOnline } from '@/hooks/useOnline'
+import { saveDraft } from '@/services/proposals/autosave'
+import { discardDraft } from '@/services/proposals/draftEdits'
+import { type Draft, isCreated } from '@/services/proposals/draftStore'
+import ConflictSheet from './ConflictSheet'
+
+interface DraftNoticeProps {
+  proposal: Proposal
+}
+
+/** Says why a draft is not saved, and offers the cure. */
+const DraftNotice = ({ proposal }: DraftNoticeProps) => {
+  const { t, errorText } = useLocale()
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const online = useOnline()
+  const draft = useDraft(proposal.id)
+  const [compared, setCompared] = useState<Proposal>()
+
+  const discard = async (refused: Draft) => {
+    if (await confirm({ title: t('PROPOSAL_DISCARD_CHANGES'), message: t('UNSAVED_MESSAGE'), confirmLabel: t('DISCARD'), destructive: true })) {
+      discardDraft(proposal.id)
+      if (!isCreated(refused)) {
+        navigation.goBack()
+      }
+    }
+  }
+
+  if (draft?.theirs) {
+    const { theirs } = draft
+    return (
+      <>
+        <Banner tone="danger" icon="sync-problem" text={t('CONFLICT_TITLE')} action={{ label: t('CONFLICT_REVIEW'), onPress: () => setCompared(theirs) }} />
+        {compared === theirs && <ConflictSheet draft={draft} mine={proposal} theirs={theirs} onClose={() => setCompared(undefined)} />}
+      </>
+    )
+  }
+  if (!online) {
+    return <Banner tone="warning" icon="cloud-off" text={t('PROPOSAL_KEEP_OPEN')} />
+  }
+  if (draft?.error) {
+    const action = draft.error.isTransient
+      ? { label: t('RETRY'), onPress: () => saveDraft(proposal.id) }
+      : { label: t('PROPOSAL_DISCARD_CHANGES'), onPress: () => discard(draft) }
+    return <Banner tone={draft.error.isTransient ? 'warning' : 'danger'} title={t('PROPOSAL_SAVE_FAILED')} text={errorText(draft.error)} action={action} />
+  }
+  return draft?.offerDiffers && <Banner tone="warning" text={t('PROPOSAL_OFFER_DIFFERS')} />
+}
+
+export default DraftNotice

@@ -1,0 +1,22 @@
+import type { ObstaclePath, Obstacles } from '@credit/rules'
+import type { Proposal } from '@credit/types'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import Banner from '@/components/ui/Banner'
+import { useLocale } from '@/hooks/useLocale'
+import { obstacleSubjectKey } from '@/lang/proposalLabels'
+
+interface ObstacleSummaryProps {
+  proposal: Proposal
+  obstacles: Obstacles
+}
+
+/** Names all that blocks submission. It makes way for the keyboard. */
+const ObstacleSummary = ({ proposal, obstacles }: ObstacleSummaryProps) => {
+  const { t } = useLocale()
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible)
+  const subjects = (Object.keys(obstacles) as ObstaclePath[]).map((path) => t(obstacleSubjectKey(path, proposal)))
+  return subjects.length > 0 && !typing
+    && <Banner testID="obstacles" tone="danger" title={t('OBSTACLE_COUNT', { count: subjects.length })} text={subjects.join(', ')} />
+}
+
+export default ObstacleSummary

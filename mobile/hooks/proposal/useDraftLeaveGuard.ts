@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useConfirm } from '@/hooks/useConfirm'
+import { useLocale } from '@/hooks/useLocale'
+import { saveDraft } from '@/services/proposals/autosave'
+import { draftOf, isUnsaved, useDraftStore } from '@/services/proposals/draftStore'
+
+const PATIENCE_MILLIS = 1500
+
+/** Leaving just after typing saves and goes. It asks only when the save does not get through. */
+export const useDraftLeaveGuard = (id: string) => {
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const { t } = useLocale()
+
+  const mayLeave = async () => {
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, PATIENCE_MILLIS)
+      void saveDraft(id).then(resolve).finally(() => clearTimeout(timer))
+    })
+    return !isUnsaved(draftOf(id))
+      || confirm({ title: t('PROPOSAL_LEAVE_TITLE'), message: t('PROPOSAL_LEAVE_MESSAGE'), confirmLabel: t('PROPOSAL_LEAVE'), cancelLabel: t('KEEP_EDITING') })
+  }
+
+  usePreventRemove(useDraftStore((drafts) => isUnsaved(drafts[id])), ({ data }) => {
+    void mayLeave().then((leave) => leave && navigation.dispatch(data.action))
+  })
+}

@@ -1,0 +1,18 @@
+export default {
+  NOTICE_TITLE: 'Privacy notice',
+  NOTICE_READ: 'Read the privacy notice',
+  NOTICE_WHO_TITLE: 'Who is responsible',
+  NOTICE_WHO: '%{group} is responsible for processing your personal data.',
+  NOTICE_WHAT_TITLE: 'What is collected',
+  NOTICE_WHAT: 'Your name, tax ID, ID number, date of birth, address, employment and income, and the documents that prove them. This includes a copy of your citizen card or other ID, which is made only with your consent.',
+  NOTICE_WHY_TITLE: 'What it is for',
+  NOTICE_WHY: 'To prepare this finance proposal and have it assessed, on the basis of your consent. You are free to refuse, but the proposal cannot then be made.',
+  NOTICE_RECIPIENTS_TITLE: 'Who sees it',
+  NOTICE_RECIPIENTS: 'Your salesperson, the group’s back office and the finance company of this offer, %{financier}.',
+  NOTICE_RETENTION_TITLE: 'How long it is kept',
+  NOTICE_RETENTION: 'For as long as the proposal is being handled, and then for the period that the law or the group’s retention policy sets.',
+  NOTICE_RIGHTS_TITLE: 'Your rights',
+  NOTICE_RIGHTS: 'You may withdraw consent at any time, which does not affect what was done before. You may ask to see, correct, erase, restrict or receive your data, and complain to the Comissão Nacional de Proteção de Dados (CNPD).',
+  NOTICE_CONTACT_TITLE: 'Contact',
+  NOTICE_CONTACT_SELLER: 'Ask your salesperson.',
+}

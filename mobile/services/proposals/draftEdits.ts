@@ -1,0 +1,131 @@
+import { dealOf, detailsOf, EMPTY_CUSTOMER } from '@credit/rules'
+import { ApiError, type CustomerDetails, type Proposal, type Simulation } from '@credit/types'
+import { dropUploads } from '@/services/documents/uploadQueue'
+import { newId } from '@/services/ids'
+import { saveDraft, saveDraftSoon } from './autosave'
+import { allDrafts, currentProposal, type Draft, type DraftChange, draftOf, forgetDraft, isCreated, patchDraft, putDraft, type Quote, UNCREATED } from './draftStore'
+import { cachedProposal, cacheProposal, refreshProposal } from './proposalCache'
+
+const quoteOf = (simulation: Simulation): Quote => {
+  const { id, offers, selectedFinancierId, vehicleDescription, rateBookVersion, quotedOn } = simulation
+  const offer = offers.find(({ financierId }) => financierId === selectedFinancierId)
+  if (!offer?.eligible) {
+    throw new ApiError('noOfferSelected', 'A proposal starts from a selected offer.')
+  }
+  return { simulationId: id, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
+}
+
+const openDraft = (simulation: Simulation, known: Pick<Draft, 'prefill' | 'original'>) => {
+  const now = new Date().toISOString()
+  const base: Proposal = {
+    ...quoteOf(simulation),
+    id: newId(),
+    ownerId: simulation.ownerId,
+    companyId: simulation.companyId,
+    status: 'draft',
+    quoteOutOfDate: false,
+    customer: EMPTY_CUSTOMER,
+    documents: [],
+    statusHistory: [],
+    revision: UNCREATED,
+    createdAt: now,
+    updatedAt: now,
+    submittedAt: null,
+  }
+  putDraft({ ...known, base, changes: [{ mutationId: newId() }] })
+  void saveDraft(base.id)
+  return base.id
+}
+
+/** The first of a run of changes is made on the proposal that the seller is looking at. */
+const rewriteChanges = (id: string, rewrite: (changes: DraftChange[], draft: Draft) => DraftChange[]) => {
+  const held = draftOf(id)
+  const base = held?.changes.length ? held.base : currentProposal(id)
+  if (base) {
+    const draft = { changes: [], ...held, base }
+    putDraft({ ...draft, changes: rewrite(draft.changes, draft) })
+  }
+}
+
+/** Joins the last change, unless that one is on its way or is a withdrawal, which must erase before more is added. */
+const addChange = (id: string, { customer, quote }: Omit<DraftChange, 'mutationId'>) => rewriteChanges(id, (changes) => {
+  const last = changes.at(-1)
+  if (!last || last.sent || last.customer?.consent === false) {
+    return [...changes, { mutationId: newId(), customer, quote }]
+  }
+  const joined = { mutationId: newId(), customer: customer ? { ...last.customer, ...customer } : last.customer, quote: quote ?? last.quote }
+  return [...changes.slice(0, -1), joined]
+})
+
+/** Puts the simulation's deal and selected offer on the draft, which keeps its details and documents. */
+export const changeOffer = (id: string, simulation: Simulation) => {
+  addChange(id, { quote: quoteOf(simulation) })
+  void saveDraft(id)
+}
+
+/**
+ * Gives the id of a draft on the simulation's selected offer, at once and with or without a network.
+ * A second tap, or a return to the same simulation, carries on the draft that it already began.
+ */
+export const startDraft = (simulation: Simulation) => {
+  const begun = allDrafts()
+    .map(({ base }) => currentProposal(base.id))
+    .find((proposal) => proposal?.status === 'draft' && proposal.simulationId === simulation.id)
+  if (!begun) {
+    return openDraft(simulation, { prefill: { fullName: simulation.customerName ?? '' } })
+  }
+  changeOffer(begun.id, simulation)
+  return begun.id
+}
+
+/** As `startDraft`, but the original's details and documents follow once the customer consents again. */
+export const startDuplicate = (original: Proposal, simulation: Simulation) =>
+  original.customer.consent ? openDraft(simulation, { original, prefill: detailsOf(original.customer) }) : startDraft(simulation)
+
+export const editCustomer = (id: string, details: Partial<CustomerDetails>) => {
+  if (currentProposal(id)?.customer.consent) {
+    addChange(id, { customer: details })
+    saveDraftSoon(id)
+  }
+}
+
+export const giveConsent = (id: string) => {
+  addChange(id, { customer: { ...draftOf(id)?.prefill, consent: true } })
+  void saveDraft(id)
+}
+
+/** Erases the details and files. Those that have not left the phone never do. */
+export const withdrawConsent = (id: string) => {
+  dropUploads(id)
+  rewriteChanges(id, (changes, draft) => {
+    const sent = changes.filter((change) => change.sent)
+    const quote = changes.findLast((change) => !change.sent && change.quote)?.quote
+    const serverMayHoldData = isCreated(draft) || sent.length > 0
+    return [...sent, { mutationId: newId(), quote, customer: serverMayHoldData ? { consent: false } : undefined }]
+  })
+  patchDraft(id, (draft) => isCreated(draft) ? { prefill: undefined } : {})
+  void saveDraft(id)
+}
+
+/** Edits cannot be put back on a draft whose consent was withdrawn elsewhere. */
+export const canKeepMine = ({ base, theirs }: Draft) => !base.customer.consent || !!theirs?.customer.consent
+
+/** Ends a conflict. With `mine`, only the fields that were edited here overwrite theirs. */
+export const resolveConflict = (id: string, keep: 'mine' | 'theirs') => {
+  const theirs = draftOf(id)?.theirs
+  if (theirs) {
+    cacheProposal(theirs)
+    patchDraft(id, ({ changes }) => ({ base: theirs, theirs: undefined, changes: keep === 'mine' ? changes : [] }))
+    void saveDraft(id)
+    void refreshProposal(id)
+  }
+}
+
+/** Gives up the changes that the server refuses, and the files that were waiting on them. */
+export const discardDraft = (id: string) => {
+  dropUploads(id)
+  forgetDraft(id)
+  if (cachedProposal(id)) {
+    void refreshProposal(id)
+  }
+}
