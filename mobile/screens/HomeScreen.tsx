@@ -5,6 +5,7 @@ import CompanyLogo from '@/components/company/CompanyLogo'
 import RecordRow from '@/components/history/RecordRow'
 import StatusCounts from '@/components/history/StatusCounts'
 import RatesBanner from '@/components/offline/RatesBanner'
+import UnsentProposals from '@/components/proposal/UnsentProposals'
 import BrandGradient from '@/components/ui/BrandGradient'
 import Button from '@/components/ui/Button'
 import EmptyState from '@/components/ui/EmptyState'
@@ -56,6 +57,7 @@ const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
       footer={<Button label={t('NEW_SIMULATION')} icon="add" onPress={() => navigation.navigate('SimulationForm')} />}
     >
       <RatesBanner />
+      <UnsentProposals />
       {data && rows.length > 0 && (
         <>
           <Text variant="title" role="heading" aria-level={2} style={styles.heading}>{t('HOME_PROPOSALS')}</Text>

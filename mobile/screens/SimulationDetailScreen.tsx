@@ -10,6 +10,7 @@ import SimulationActions from '@/components/history/SimulationActions'
 import SimulationProposals from '@/components/history/SimulationProposals'
 import SimulationNotices from '@/components/offline/SimulationNotices'
 import PdfButton from '@/components/pdf/PdfButton'
+import ProposalButton from '@/components/proposal/ProposalButton'
 import DealSummary from '@/components/simulation/DealSummary'
 import Accordion from '@/components/ui/Accordion'
 import Banner from '@/components/ui/Banner'
@@ -75,6 +76,7 @@ const Detail = ({ simulation }: DetailProps) => {
         </>
       )}
       banner={failure && <Banner tone="danger" text={errorText(failure)} />}
+      footer={<ProposalButton save={() => saveSimulation(simulation)} disabled={!simulation.selectedFinancierId} />}
     >
       <SimulationNotices simulation={simulation} />
       <DealSummary deal={simulation}>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { StyleSheet, View } from 'react-native'
+import ProposalButton from '@/components/proposal/ProposalButton'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import { SPACE } from '@/config/theme'
@@ -34,14 +35,16 @@ const QuoteActions = ({ quote }: QuoteActionsProps) => {
           onPress={save.mutate}
           style={styles.action}
         />
+        <ProposalButton save={() => saveQuote(quoteId)} disabled={!quote.simulation.selectedFinancierId} style={styles.main} />
       </View>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.sm },
+  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   action: { flexGrow: 1 },
+  main: { flexGrow: 2, flexShrink: 1 },
 })
 
 export default QuoteActions

@@ -2,11 +2,10 @@ import type { StatusEvent } from '@credit/types'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/ui/Card'
 import Text from '@/components/ui/Text'
-import { SPACE } from '@/config/theme'
+import { SPACE, STATUS_TONES } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { useTheme } from '@/hooks/useTheme'
 import { STATUS_KEYS } from '@/lang/proposalLabels'
-import { STATUS_TONES } from './StatusChip'
 
 interface StatusTimelineProps {
   /** Oldest first, as the server keeps them. */

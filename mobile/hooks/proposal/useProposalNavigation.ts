@@ -40,11 +40,12 @@ export const useProposalNavigation = () => {
     },
 
     /** Ends on the detail, from which Back leads to where the sale began and not through its forms. */
-    showDetail: (id: string) => navigation.dispatch((state) => {
-      const start = state.routes.findIndex(({ name }) => SALE_ROUTES.includes(name as RouteName))
-      const kept = state.routes.slice(0, start)
-      const detail = state.routes.find((route) => route.name === 'ProposalDetail' && idOf(route) === id)
-      return CommonActions.reset({ index: kept.length, routes: [...kept, detail ?? { name: 'ProposalDetail', params: { id } }] })
-    }),
+    showDetail: (id: string) => {
+      const start = routes().findIndex(({ name }) => SALE_ROUTES.includes(name as RouteName))
+      const kept = routes().slice(0, start)
+      const detail = routes().find((route) => route.name === 'ProposalDetail' && idOf(route) === id)
+      const next = [...kept, detail ?? { key: undefined, name: 'ProposalDetail', params: { id } }].map(({ key, name, params }) => ({ key, name, params }))
+      navigation.dispatch(CommonActions.reset({ index: kept.length, routes: next }))
+    },
   }
 }

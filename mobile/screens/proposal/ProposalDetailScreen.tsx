@@ -3,11 +3,11 @@ import type { Proposal } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { StyleSheet, View } from 'react-native'
+import StatusChip from '@/components/history/StatusChip'
 import PdfButton from '@/components/pdf/PdfButton'
 import DraftNotice from '@/components/proposal/DraftNotice'
 import ProposalLoader from '@/components/proposal/ProposalLoader'
 import ProposalSummary from '@/components/proposal/ProposalSummary'
-import StatusChip from '@/components/proposal/StatusChip'
 import StatusTimeline from '@/components/proposal/StatusTimeline'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
@@ -17,6 +17,7 @@ import { SPACE } from '@/config/theme'
 import { useProposalNavigation } from '@/hooks/proposal/useProposalNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLocale } from '@/hooks/useLocale'
+import { useRefresh } from '@/hooks/useRefresh'
 import { cancelProposal, deleteDraft } from '@/services/proposals/lifeCycle'
 import { refreshProposal } from '@/services/proposals/proposalCache'
 import { toast } from '@/services/toast'
@@ -40,7 +41,7 @@ const Detail = ({ proposal, stale }: DetailProps) => {
   const confirm = useConfirm()
   const { chooseOffer } = useProposalNavigation()
   const isDraft = status === 'draft'
-  const refreshing = useMutation({ mutationFn: () => refreshProposal(id) })
+  const refresh = useRefresh(() => refreshProposal(id))
   const ending = useMutation({
     mutationFn: (kind: keyof typeof ENDINGS) => ENDINGS[kind].act(id),
     onSuccess: (_, kind) => {
@@ -77,15 +78,14 @@ const Detail = ({ proposal, stale }: DetailProps) => {
       title={t('PROPOSAL_TITLE')}
       actions={(isDraft || status === 'rejected') && <PdfButton as="icon" record={proposal} />}
       footer={footer}
-      onRefresh={refreshing.mutate}
-      refreshing={refreshing.isPending}
+      {...refresh}
     >
       <View style={styles.head}>
         <Text variant="heading" style={styles.name}>{customer.fullName || proposal.vehicleDescription}</Text>
         <StatusChip status={status} />
       </View>
       {isDraft && <DraftNotice proposal={proposal} />}
-      {stale && <Banner tone="warning" text={t('PROPOSAL_NOT_REFRESHED')} action={{ label: t('RETRY'), onPress: refreshing.mutate }} />}
+      {stale && <Banner tone="warning" text={t('PROPOSAL_NOT_REFRESHED')} action={{ label: t('RETRY'), onPress: refresh.onRefresh }} />}
       {proposal.quoteOutOfDate && <Banner tone="warning" text={t('OUTDATED_AT_SUBMISSION')} />}
       <StatusTimeline events={proposal.statusHistory} />
       <ProposalSummary proposal={proposal} />

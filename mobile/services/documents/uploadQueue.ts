@@ -1,7 +1,7 @@
 import { ApiError, type DocumentKind } from '@credit/types'
 import { isOnline, onReconnect } from '@/services/connectivity'
 import type { LocalFile } from '@/services/device/filePicker'
-import { deleteTemporaryFile } from '@/services/device/temporaryFiles'
+import { deleteTemporaryFile, wipeTemporaryFiles } from '@/services/device/temporaryFiles'
 import { newId } from '@/services/ids'
 import { backOffMillis } from '@/services/proposals/backOff'
 import { currentProposal, takesDocuments, useDraftStore } from '@/services/proposals/draftStore'
@@ -201,3 +201,4 @@ onReconnect(() => {
 useDraftStore.subscribe(advance)
 trackUnsentWork(() => allUploads().filter(({ status }) => status !== 'refused').length)
 onSessionEnd(() => allUploads().forEach(drop))
+onSessionEnd(wipeTemporaryFiles)
