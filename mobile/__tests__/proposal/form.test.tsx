@@ -62,7 +62,9 @@ test('Acceptance check 11: Deleting a draft', async () => {
   await screen.findByTestId('proposal-detail')
   await press('Back')
   await goTo('History')
+  await screen.findByText(/Maria Inventada/)
   await press(/Maria Inventada/)
+  await screen.findByTestId('proposal-detail')
   expect(Object.keys(fakeBackend.files)).toHaveLength(1)
 
   await press('Delete draft')
