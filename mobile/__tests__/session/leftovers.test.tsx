@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { signOut } from '@/services/session/account'
 import { choosePin, launch, PIN, turnBiometricsOn, typePin, typeSignIn } from '../support/access'
+import { files } from '../support/device/fileSystem'
 import { phone } from '../support/device/phone'
 import { HOUR, stayAway, takeOverSystem } from '../support/device/system'
 import { FAKE_PASSWORD, fakeBackend } from '../support/fakeApi'
+import { addFiles, fillProposal, PDF } from '../support/proposal'
 import { goTo, reachHome, setOffline } from '../support/renderApp'
 import { press, simulate, type } from '../support/simulate'
 
@@ -32,8 +34,15 @@ it('leaves no secret and no customer in storage or in a log, at any moment of a 
   await turnBiometricsOn()
   await reachHome()
   await saveSimulation('Renault Clio')
+  await press('Make proposal')
+  await screen.findByTestId('proposal-form')
+  await fillProposal(['ID card'])
+  await setOffline(true)
+  await addFiles('Payslip', [{ name: 'recibo-Albuquerque.pdf', bytes: PDF }])
+  const filesKept = JSON.stringify([...files].map(([uri, bytes]) => [uri, Buffer.from(bytes).toString()]))
+  await setOffline(false)
   await goTo('History')
-  await screen.findByText(new RegExp(CUSTOMER))
+  await screen.findAllByText(new RegExp(CUSTOMER))
   await waitFor(async () => expect(await plainStorage()).toContain('Renault Clio'), { timeout: 10_000 })
 
   phone.answers = ['cancel']
@@ -47,15 +56,16 @@ it('leaves no secret and no customer in storage or in a log, at any moment of a 
   const secureStorage = JSON.stringify([...phone.keychain])
   await act(() => signOut({ discardWork: true }))
 
-  const typed = [FAKE_PASSWORD, `"${PIN}`, 'Albuquerque', NOTE]
+  const typed = [FAKE_PASSWORD, `"${PIN}`, 'Albuquerque', NOTE, 'Inventada', '123456789', '123 456 789', 'P1234567', '1990-01-31', '31/01/1990']
   const issued = [
     ...fakeBackend.sessions.flatMap(({ refreshTokens, accessExpiries }) => [...refreshTokens, ...Object.keys(accessExpiries)]),
     fakeBackend.deviceCredentials[0].credential,
   ]
-  const written = JSON.stringify([writes, ...logs].map((spy) => spy.mock.calls))
+  const written = JSON.stringify([writes, ...logs].map((spy) => spy.mock.calls)) + filesKept
 
-  expect(written).toContain('Dacia Sandero')
+  expect(written).toMatch(/Dacia Sandero.*%PDF/)
   expect([...typed, ...issued].filter((secret) => written.includes(secret))).toEqual([])
   expect(typed.filter((secret) => secureStorage.includes(secret))).toEqual([])
   expect(await plainStorage()).not.toMatch(/Clio|Sandero|Plain Credit/)
+  expect([...files.keys()]).toEqual([])
 })
