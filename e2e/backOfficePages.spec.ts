@@ -88,10 +88,16 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
 
   await test.step('retention says what would go, and asks before it is set', async () => {
     await goTo(page, 'Privacy')
-    await fillIn(page, { Drafts: '1,5', Simulations: '1.825' })
+    await fillIn(page, { Drafts: '1,5' })
     await press(page, 'Save')
     await expect(page.getByText('A whole number')).toBeVisible()
-    await fillIn(page, { Drafts: '' })
+    await fillIn(page, { Drafts: '', Simulations: '10' })
+    await expect(page.getByText('4 would go now')).toBeVisible()
+    await press(page, 'Save')
+    await expect(page.getByRole('alertdialog')).toContainText('4 records are already past their period')
+    await press(page, 'Cancel')
+    expect((await (await page.request.get('/back-office/settings')).json()).retention.simulations).toBeNull()
+    await fillIn(page, { Simulations: '1.825' })
     await expect(page.getByText('None would go now')).toBeVisible()
     await press(page, 'Save')
     await expect(page.getByLabel('Simulations')).toHaveValue('1825')
