@@ -32,7 +32,7 @@ const CLEAN_ROWS = CLEAN.trim().split('\n').map((line) => line.split(','))
 const PORTUGUESE = [
   'FINANCEIRA;Produto;tipo de cliente;Prazo mín.;Prazo Máximo (meses);Montante mínimo (€);Montante máximo;TAN (%);Comissão de abertura;Comissão mensal;Imposto de Selo;Imposto do selo s/ juros;Comissão;Financiamento máx.;Valor residual máximo;Válido de;Válido até',
   'CRÉDITO ALIANÇA;Crédito clássico;Particular;12;48 meses;1.000,00 €;50.000,00 €;6,25%;250,00 €;2,5;1,76;4%;1,5;100%;0;31/01/2027;13/12/2027',
-  'Credito Alianca;Crédito com valor residual;Todos;54;84;2 500,50;75.000;0,99;1.000,00 €;0,00 €;1,76 %;4;-;110;35%;31-01-2027;',
+  'Credito Alianca;Crédito com residual;Qualquer cliente;54;84;2 500,50;75.000;0,99;1.000,00 €;0,00 €;1,76 %;4;-;110;35%;31-01-2027;',
   'Banco Inventado;Locação financeira;Empresas;24;96;10000;250 000 €;4,125;300;3,75;0;;2;90;20;14.02.2027 00:00;',
 ].join('\r\n')
 

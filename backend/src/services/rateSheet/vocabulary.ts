@@ -55,13 +55,13 @@ export type ChoiceField = 'productType' | 'customerType'
 export const CHOICES: { [Field in ChoiceField]: Record<SheetTerms[Field], Names> } = {
   productType: {
     loan: { en: ['Loan', 'Standard loan'], pt: ['Crédito', 'Crédito clássico', 'Crédito automóvel', 'Crédito normal'] },
-    balloon: { en: ['Balloon', 'Balloon loan'], pt: ['Crédito com valor residual', 'Valor residual', 'Crédito balão', 'Balão'] },
+    balloon: { en: ['Balloon', 'Balloon loan'], pt: ['Crédito com valor residual', 'Crédito com residual', 'Valor residual', 'Crédito balão', 'Balão'] },
     leasing: { en: ['Leasing', 'Lease'], pt: ['Leasing', 'Locação financeira'] },
   },
   customerType: {
     private: { en: ['Private'], pt: ['Particular', 'Particulares'] },
     company: { en: ['Company'], pt: ['Empresa', 'Empresas'] },
-    any: { en: ['Any', 'All', 'Both'], pt: ['Todos', 'Qualquer', 'Ambos'] },
+    any: { en: ['Any', 'Any customer', 'All', 'Both'], pt: ['Todos', 'Qualquer', 'Qualquer cliente', 'Ambos'] },
   },
 }
 
