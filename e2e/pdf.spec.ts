@@ -3,13 +3,14 @@ import { extractText, getDocumentProxy } from 'unpdf'
 import { expectAccessible } from './support/accessibility'
 import { expect, test } from './support/fixtures'
 import { screenshot } from './support/screenshot'
+import { signIn } from './support/signIn'
 import { button, offerOf, openHome, simulate } from './support/simulate'
 
 const previewFrame = (page) => page.getByTestId('pdf-preview').locator('iframe')
 
 /** Opens the preview, and has Chromium print its page as a phone's web view would. */
 const printPdf = async (page, name) => {
-  await button(page, 'Share PDF').last().click()
+  await button(page, /^(Share|Partilhar) PDF$/).last().click()
   const content = await previewFrame(page).evaluate(async (frame) => (await fetch(frame.src)).text())
   const printer = await page.context().newPage()
   await printer.setContent(content)
@@ -67,4 +68,21 @@ test('twelve offers on the dearest car fit the page', async ({ page }) => {
   expect(totals).toHaveLength(12)
   totals.forEach((total) => expect(text).toContain(total))
   expect(text).toContain(`${names[2]} Selected`)
+})
+
+test.describe('in Portuguese', () => {
+  test.use({ locale: 'pt-PT' })
+
+  test('Acceptance check 10: Proposal PDF', async ({ page }) => {
+    await signIn(page)
+    await button(page, 'Agora não').click()
+    await button(page, 'Vela Automóveis Demo').click()
+    await page.getByTestId('record').filter({ hasText: 'Submetida' }).click()
+
+    const text = await printPdf(page, 'pdf-proposal')
+    for (const expected of ['Proposta de financiamento', 'Vela Automóveis Demo', 'Tiago Exemplo', '••••••045', 'Ponte Auto Demo', '38 900,00 €']) {
+      expect(text).toContain(expected)
+    }
+    expect(text).not.toMatch(/100000045|DEMO000000|1985|1850|Rua Inventada/)
+  })
 })

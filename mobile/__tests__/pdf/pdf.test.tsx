@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { files } from '../support/device/fileSystem'
+import { phone } from '../support/device/phone'
 import { printToFileAsync, shareSheet } from '../support/device/printing'
+import { fakeBackend } from '../support/fakeApi'
+import { fillProposal, openProposal, submitProposal } from '../support/proposal'
 import { renderApp, setOffline } from '../support/renderApp'
 import { press, simulate } from '../support/simulate'
 
@@ -31,4 +34,22 @@ test('a simulation is shared offline as A4, under a name with no customer in it,
   await act(async () => shareSheet.close())
   await press('Back')
   await waitFor(() => expect([...files.keys()]).toEqual([]))
+})
+
+test('Acceptance check 10: Proposal PDF', async () => {
+  await renderApp()
+  await openProposal()
+  await fillProposal()
+  await submitProposal()
+  await screen.findByTestId('proposal-detail')
+  await press('Share PDF')
+
+  const page = await share()
+  const [{ name, primaryColor, logoUrl }] = fakeBackend.companies
+  expect(shareSheet.options).toMatchObject({ mimeType: 'application/pdf' })
+  for (const expected of [name, primaryColor, logoUrl, 'Maria Inventada', '••••••789', 'Submitted', '€386.66']) {
+    expect(page).toContain(expected)
+  }
+  expect(page).not.toMatch(/123 ?456|1990|Rua Inventada|1,500/)
+  expect(phone.captureBlocked).toBe(true)
 })
