@@ -12,11 +12,31 @@ const raisePlainRate = async (request, origin: string) => {
   await expect(await request.put(`/back-office/rate-tables/${id}`, { headers, data: { ...plain, tanPercent: 7 } })).toBeOK()
 }
 
-test('a simulation saved offline arrives with the figures that were quoted, and is requoted only when asked', async ({ page, context, request, server }) => {
+test.beforeEach(async ({ page, context }) => {
   const fetched = page.waitForResponse(/rate-tables/)
   await openHome(page)
   await (await fetched).finished()
   await context.setOffline(true)
+})
+
+test('Acceptance check 8: Offline submission', async ({ page, context }) => {
+  await simulate(page)
+  await expect(page.getByTestId('comparison').getByTestId('rates-banner')).toContainText('may be out of date')
+  await expect(offerOf(page, 'Farol Crédito Demo').getByTestId('monthly-payment')).toHaveText('€386.66')
+  await page.getByRole('radio', { name: 'Farol Crédito Demo' }).click()
+  await screenshot(page, 'comparison-offline')
+  await button(page, 'Make proposal').click()
+  await page.getByRole('switch', { name: /The customer consents/ }).click()
+  await button(page, 'Submit').click()
+  await expect(page.getByText('You are offline. A proposal can only be submitted with a connection.')).toBeVisible()
+  await screenshot(page, 'submit-offline')
+
+  const created = page.waitForResponse(/\/proposals$/)
+  await context.setOffline(false)
+  expect(await (await created).json()).toMatchObject({ status: 'draft', offer: { monthlyPayment: 386.66 } })
+})
+
+test('a simulation saved offline arrives with the figures that were quoted, and is requoted only when asked', async ({ page, context, request, server }) => {
   await simulate(page, { 'Customer name (optional)': 'Ana Reis' })
   await page.getByRole('radio', { name: 'Farol Crédito Demo' }).click()
   await button(page, 'Save').click()

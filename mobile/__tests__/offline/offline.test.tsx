@@ -8,6 +8,7 @@ import { queryClient } from '@/services/queryClient'
 import { queryKeys } from '@/services/queryKeys'
 import { countUnsentWork } from '@/services/session/sessionEnd'
 import { fakeBackend, publishFakeRates } from '../support/fakeApi'
+import { toggleConsent } from '../support/proposal'
 import { goTo, reachHome, renderApp, restartApp, setOffline } from '../support/renderApp'
 import { signInForTest } from '../support/session'
 import { offerOf, press, simulate, type } from '../support/simulate'
@@ -31,6 +32,26 @@ const raisePlainRate = () => publishFakeRates((book) => Object.assign(book.rateT
 const plainPayment = () => offerOf('Plain Credit').getByTestId('monthly-payment')
 
 const unsentId = () => Object.keys(useOutbox.getState().unsent)[0]
+
+test('Acceptance check 8: Offline submission, after a restart while offline', async () => {
+  await renderApp()
+  await setOffline(true)
+  await restartApp()
+  await simulate()
+  expect(screen.getByText(/^Using the rate tables of .+, which may be out of date/)).toBeOnTheScreen()
+  expect(plainPayment()).toHaveTextContent('€386.66')
+
+  await press('Plain Credit', 'radio')
+  await press('Make proposal')
+  await screen.findByTestId('proposal-form')
+  await toggleConsent()
+  await press('Submit')
+  expect(screen.getByText('You are offline. A proposal can only be submitted with a connection.')).toBeOnTheScreen()
+
+  await setOffline(false)
+  await waitFor(() => expect(fakeBackend.proposals).toMatchObject([{ status: 'draft', offer: { monthlyPayment: 386.66 } }]))
+  expect(fakeBackend.calls.filter((call) => /^(create|submit)/.test(call))).toEqual(['createSimulation', 'createProposal'])
+})
 
 test('a simulation saved offline outlives a restart, and arrives once, on the rates that it was quoted on', async () => {
   await renderApp()

@@ -2,9 +2,11 @@ import type { Language } from '@credit/rules'
 import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
 import { rememberCompanyId } from '@/services/companies'
+import { useUploadStore } from '@/services/documents/uploadStore'
 import { setLanguage } from '@/services/language'
 import { navigationRef } from '@/services/navigationRef'
 import { useOutbox } from '@/services/offline/outboxStore'
+import { useDraftStore } from '@/services/proposals/draftStore'
 import { queryClient, useServerSilent } from '@/services/queryClient'
 import { unlock } from '@/services/session/lock'
 import { useSessionStore } from '@/services/session/sessionStore'
@@ -49,7 +51,7 @@ export const restartApp = async () => {
   await cleanupAsync()
   closeApp()
   queryClient.clear()
-  for (const store of [useOutbox, useQuotes, useServerSilent]) {
+  for (const store of [useOutbox, useQuotes, useServerSilent, useDraftStore, useUploadStore]) {
     store.setState(store.getInitialState(), true)
   }
   render(<App />)
