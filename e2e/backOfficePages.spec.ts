@@ -31,6 +31,9 @@ test('every page of the back office reads in both languages, and passes axe', as
     await rows(page).first().getByRole('link').click()
     await expect(page.getByRole('region', { name: t('OFFER') })).toBeVisible()
     await look('proposal')
+    await press(page, new RegExp(`^${t('DOCUMENT.payslip')}`))
+    await expect.poll(() => page.getByRole('dialog').getByRole('img').evaluate((picture: HTMLImageElement) => picture.naturalWidth)).toBeGreaterThan(0)
+    await press(page, t('CLOSE'))
     await press(page, t('CLOSE'))
 
     if (language === 'en') {
@@ -38,6 +41,12 @@ test('every page of the back office reads in both languages, and passes axe', as
       await page.getByRole('menuitem', { name: 'Português' }).click()
     }
   }
+
+  await goTo(page, 'Tabelas de taxas')
+  await press(page, 'Nova tabela')
+  await press(page, 'Guardar')
+  await expect(page.getByText('Obrigatório')).toHaveCount(9)
+  await screenshot(page, 'admin-pt-table')
 
   await page.setViewportSize({ width: 320, height: 640 })
   await page.reload()
@@ -134,7 +143,8 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
     await save(page)
     await act(page, '', 'Copy to a new table')
     await fillIn(page, { 'Valid from': '01/01/2099', 'Shortest term': '24', 'Longest term': '36' })
-    await expect(page.getByRole('dialog')).toContainText('these tables overlap')
+    await expect(page.getByText('these tables overlap')).toBeInViewport()
+    await screenshot(page, 'admin-en-table-overlap')
     await save(page)
     await expect(page.getByText('1 overlap or gap')).toBeVisible()
     await screenshot(page, 'admin-en-overlap')

@@ -16,7 +16,7 @@ const BrandPreview = ({ name, logoUrl, primaryColor, secondaryColor }: BrandPrev
   return (
     <Box role="img" aria-label={t('BRAND_PREVIEW')} sx={styles.frame}>
       <Box sx={[styles.header, filled]}>{name}</Box>
-      <Box sx={[styles.hero, { background: `linear-gradient(135deg, ${primaryColor}, ${secondaryColor})` }]}>
+      <Box sx={[styles.hero, { background: `linear-gradient(${primaryColor}, ${secondaryColor})` }]}>
         {logoUrl && <Box component="img" src={logoUrl} alt="" sx={styles.logo} />}
       </Box>
       <Box sx={styles.offer}>

@@ -30,6 +30,8 @@ const Field = <Typed extends FieldValues, Value>({ control, name, hint, unit, op
       helperText={error?.message ?? hint}
       slotProps={{
         input: { endAdornment: suffix && <InputAdornment position="end">{suffix}</InputAdornment> },
+        // A long label would run into the unit.
+        inputLabel: suffix ? { shrink: true } : undefined,
         htmlInput: { inputMode: unit && 'decimal' },
       }}
     >

@@ -1,6 +1,8 @@
 import { findCoverageProblems } from '@credit/engine'
 import { lisbonDay } from '@credit/rules'
 import { PRODUCT_TYPES, rateTableSchema, type Day, type RateTable } from '@credit/types'
+import Box from '@mui/material/Box'
+import Stack from '@mui/material/Stack'
 import Typography from '@mui/material/Typography'
 import Field from '@/components/form/Field'
 import FormDialog from '@/components/form/FormDialog'
@@ -58,37 +60,45 @@ const RateTableDialog = ({ table, model, financierId, onClose }: RateTableDialog
     <Field control={control} name={name} label={t(`TABLE_FIELD.${name}`)} unit={units[TERM_KINDS[name]]} hint={hint} />
 
   return (
-    <FormDialog title={table ? t('TABLE_EDIT', { version: table.version + 1 }) : t('TABLE_NEW')} width="md" submission={submission} onClose={onClose}>
+    <FormDialog title={table ? t('TABLE_EDIT', { version: table.version + 1 }) : t('TABLE_NEW')} width="lg" submission={submission} onClose={onClose}>
       <Note>{t(table ? 'TABLE_EDIT_INTRO' : 'TABLE_NEW_INTRO')}</Note>
-      <Columns least={240}>
-        <Field control={control} name="financierId" label={t('FINANCIER')} options={namedOptions(financiers)} disabled={Boolean(table)} />
-        <Field control={control} name="productType" label={t('PRODUCT_LABEL')} options={optionsOf(PRODUCT_TYPES, (type) => t(`PRODUCT.${type}`))} />
-        <Field control={control} name="customerType" label={t('CUSTOMER_TYPE_LABEL')} options={optionsOf(rateTableSchema.shape.customerType.options, (type) => t(`CUSTOMER_TYPE.${type}`))} />
-      </Columns>
-      <Typography variant="h3">{t('TABLE_LIMITS')}</Typography>
-      <Columns least={190}>
-        {numberField('minTermMonths')}
-        {numberField('maxTermMonths')}
-        {numberField('minAmount')}
-        {numberField('maxAmount')}
-        {numberField('maxFinancedPercent', t('OF_PRICE'))}
-        {numberField('maxBalloonPercent', t('OF_PRICE'))}
-        <Field control={control} name="validFrom" label={t('TABLE_FIELD.validFrom')} placeholder={t('DAY_PLACEHOLDER')} />
-        <Field control={control} name="validTo" label={t('TABLE_FIELD.validTo')} placeholder={t('DAY_PLACEHOLDER')} hint={t('TABLE_VALID_TO_HINT')} />
-      </Columns>
-      <Typography variant="h3">{t('TABLE_PRICING')}</Typography>
-      <Columns least={240}>
-        {numberField('tanPercent')}
-        {numberField('openingFee')}
-        {numberField('monthlyFee')}
-        {numberField('stampDutyPercent', t('TABLE_STAMP_DUTY_HINT'))}
-        {numberField('interestDutyPercent', t('TABLE_INTEREST_DUTY_HINT'))}
-        {numberField('commissionPercent', t('TABLE_COMMISSION_HINT'))}
-      </Columns>
-      <SampleOffer table={draft} />
-      {draft && <CoverageAlert problems={findProblemsOf(draft, saved, today)} />}
+      <Box sx={styles.layout}>
+        <Stack spacing={2}>
+          <Columns least={220}>
+            <Field control={control} name="financierId" label={t('FINANCIER')} options={namedOptions(financiers)} disabled={Boolean(table)} />
+            <Field control={control} name="productType" label={t('PRODUCT_LABEL')} options={optionsOf(PRODUCT_TYPES, (type) => t(`PRODUCT.${type}`))} />
+            <Field control={control} name="customerType" label={t('CUSTOMER_TYPE_LABEL')} options={optionsOf(rateTableSchema.shape.customerType.options, (type) => t(`CUSTOMER_TYPE.${type}`))} />
+          </Columns>
+          <Typography variant="h3">{t('TABLE_LIMITS')}</Typography>
+          <Columns least={220}>
+            {numberField('minTermMonths')}
+            {numberField('maxTermMonths')}
+            {numberField('maxBalloonPercent', t('OF_PRICE'))}
+            {numberField('minAmount')}
+            {numberField('maxAmount')}
+            {numberField('maxFinancedPercent', t('OF_PRICE'))}
+            <Field control={control} name="validFrom" label={t('TABLE_FIELD.validFrom')} placeholder={t('DAY_PLACEHOLDER')} />
+            <Field control={control} name="validTo" label={t('TABLE_FIELD.validTo')} placeholder={t('DAY_PLACEHOLDER')} hint={t('TABLE_VALID_TO_HINT')} />
+          </Columns>
+          <Typography variant="h3">{t('TABLE_PRICING')}</Typography>
+          <Columns least={220}>
+            {numberField('tanPercent')}
+            {numberField('openingFee')}
+            {numberField('monthlyFee')}
+            {numberField('stampDutyPercent', t('TABLE_STAMP_DUTY_HINT'))}
+            {numberField('interestDutyPercent', t('TABLE_INTEREST_DUTY_HINT'))}
+            {numberField('commissionPercent', t('TABLE_COMMISSION_HINT'))}
+          </Columns>
+        </Stack>
+        <Stack spacing={2}>
+          {draft && <CoverageAlert problems={findProblemsOf(draft, saved, today)} />}
+          <SampleOffer table={draft} />
+        </Stack>
+      </Box>
     </FormDialog>
   )
 }
+
+const styles = { layout: { display: 'grid', gap: 3, gridTemplateColumns: { md: '1fr 360px' } } }
 
 export default RateTableDialog

@@ -37,7 +37,7 @@ export default {
     commissionPercent: 'Seller’s commission',
   },
   TABLE_VALID_TO_HINT: 'Empty for no end',
-  TABLE_STAMP_DUTY_HINT: 'Of the financed amount, paid at signing',
+  TABLE_STAMP_DUTY_HINT: 'Of the amount financed',
   TABLE_INTEREST_DUTY_HINT: 'Optional. 4% on consumer credit',
   TABLE_COMMISSION_HINT: 'Optional. Customers never see it',
   OF_PRICE: 'Of the vehicle’s price',
@@ -54,7 +54,7 @@ export default {
     dateGap: 'no table covers the days between these',
   },
   SAMPLE: 'Sample offer',
-  SAMPLE_WAITING: 'It shows once every field above is filled in correctly.',
+  SAMPLE_WAITING: 'It shows once every field is filled in correctly.',
   SAMPLE_PROBLEM: {
     notANumber: 'Not a number',
     tooLow: 'At least %{limit}',

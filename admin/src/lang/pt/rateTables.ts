@@ -39,7 +39,7 @@ export default {
     commissionPercent: 'Comissão do vendedor',
   },
   TABLE_VALID_TO_HINT: 'Em branco se não tiver fim',
-  TABLE_STAMP_DUTY_HINT: 'Do montante financiado, pago na assinatura',
+  TABLE_STAMP_DUTY_HINT: 'Do montante financiado',
   TABLE_INTEREST_DUTY_HINT: 'Opcional. 4% no crédito ao consumo',
   TABLE_COMMISSION_HINT: 'Opcional. O cliente nunca a vê',
   OF_PRICE: 'Do preço do veículo',
@@ -56,7 +56,7 @@ export default {
     dateGap: 'nenhuma tabela cobre os dias entre estas',
   },
   SAMPLE: 'Oferta de exemplo',
-  SAMPLE_WAITING: 'Aparece quando todos os campos acima estiverem bem preenchidos.',
+  SAMPLE_WAITING: 'Aparece quando todos os campos estiverem bem preenchidos.',
   SAMPLE_PROBLEM: {
     notANumber: 'Não é um número',
     tooLow: 'No mínimo %{limit}',
