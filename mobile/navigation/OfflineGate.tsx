@@ -1,11 +1,11 @@
-import { focusManager, useQueries } from '@tanstack/react-query'
+import { focusManager, useQueries, useQuery } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
 import useUser from '@/hooks/session/useUser'
 import { useCompanies } from '@/hooks/useCompanies'
 import { useLocale } from '@/hooks/useLocale'
-import { rateBookQuery } from '@/services/companies'
+import { privacyNoticeQuery, rateBookQuery } from '@/services/companies'
 import { onReconnect } from '@/services/connectivity'
 import { openOutbox, sendUnsent } from '@/services/offline/outbox'
 import { openPersistedCache } from '@/services/offline/persistedCache'
@@ -14,11 +14,12 @@ import { retryFailedReads, useServerSilent } from '@/services/queryClient'
 /** For failures that no change of network will announce the end of. */
 const RETRY_MS = 15_000
 
-/** Keeps every company's rate book fresh, so that switching works offline, and sends the queue at each chance. */
+/** Keeps every company's rate book and the privacy notice at hand for use offline, and sends the queue at each chance. */
 const Synchronizer = () => {
   const { data: companies = [] } = useCompanies()
   const silent = useServerSilent()
   useQueries({ queries: companies.map(({ id }) => rateBookQuery(id)) })
+  useQuery(privacyNoticeQuery)
 
   useEffect(() => {
     if (!silent) {

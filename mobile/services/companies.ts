@@ -16,6 +16,8 @@ export const companiesQuery = queryOptions({ ...REFRESHED, queryKey: queryKeys.c
 export const rateBookQuery = (companyId: string) =>
   queryOptions({ ...REFRESHED, queryKey: queryKeys.rateBook(companyId), queryFn: () => api.getRateBook(companyId) })
 
+export const privacyNoticeQuery = queryOptions({ ...REFRESHED, queryKey: queryKeys.privacyNotice(), queryFn: () => api.getPrivacyNotice() })
+
 export const readLastCompanyId = () => preferences.get(lastCompanyKey())
 
 export const rememberCompanyId = (companyId: string) => preferences.set(lastCompanyKey(), companyId)

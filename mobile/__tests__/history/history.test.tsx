@@ -7,8 +7,6 @@ import { goTo, renderApp, restartApp, setOffline } from '../support/renderApp'
 import { signInForTest } from '../support/session'
 import { offerOf, press, type } from '../support/simulate'
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
-
 const DEAL = { companyId: 'blue', price: 20000, downPayment: 0, termMonths: 60, customerType: 'private', productType: 'loan', selectedFinancierId: 'plain' }
 
 const addSimulation = (fields = {}) => api.createSimulation({ ...DEAL, vehicleDescription: 'Renault Clio', ...fields })

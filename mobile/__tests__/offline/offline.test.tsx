@@ -92,8 +92,8 @@ test('the cache holds no names, survives failed refreshes, and leaves the phone 
   // One good answer among failures writes the whole cache again.
   await setOffline(true)
   await returnToForeground()
-  await act(async () => queryClient.setQueryData(queryKeys.privacyNotice(), fakeBackend.privacyNotice))
-  await waitFor(async () => expect(await storage()).toContain('Invented Group'))
+  await act(async () => queryClient.setQueryData(queryKeys.privacyNotice(), (notice) => ({ ...notice, groupName: `${notice.groupName}, renamed` })))
+  await waitFor(async () => expect(await storage()).toContain('Invented Group, renamed'))
   expect(await storage()).not.toMatch(/Ana/)
 
   await restartApp()
