@@ -107,6 +107,7 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await button(page, 'Back').click()
   await button(page, /Declaração nº 1\.pdf.*Uploaded/).click()
   await expect(page.getByTitle('Declaração nº 1.pdf')).toBeVisible()
+  await expect.poll(() => page.frames().length, 'the browser’s viewer starts').toBeGreaterThan(2)
   await screenshot(page, 'proposal-pdf')
   await button(page, 'Back').click()
 
@@ -131,10 +132,10 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   expect(red - green).toBeGreaterThan(200)
 
   await button(page, 'Duplicate').click()
-  await screenshot(page, 'proposal-detail-end')
   await field(page, 'Term in months').fill('48')
   await button(page, 'Compare offers').click()
-  await button(page, 'Duplicate onto this offer').click()
+  await button(page, 'Duplicate proposal').click()
+  await expect(page.getByText(/files of the original proposal/)).toBeVisible()
   await screenshot(page, 'proposal-duplicate')
   await page.getByRole('switch', { name: 'The customer consents' }).click()
   await expect(field(page, 'Full name')).toHaveValue('Maria Inventada')

@@ -5,6 +5,7 @@ const inBackend = (path) => path.replace('<rootDir>', '<rootDir>/../../../backen
 module.exports = {
   ...require('../../../jest.node'),
   displayName: 'contract',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/../../$1' },
   testMatch: ['<rootDir>/*.test.ts'],
   globalSetup: inBackend(globalSetup),
   globalTeardown: inBackend(globalTeardown),

@@ -29,6 +29,7 @@ const DocumentRow = ({ proposalId, document, removable }: DocumentRowProps) => {
   const { id, fileName: name, mimeType, uploadState, upload } = document
   const state = describeUpload(document, useOnline(), locale)
   const viewable = uploadState === 'done' || Boolean(mimeType && upload?.uri)
+  const failed = uploadState === 'failed'
   const progress = Math.round((upload?.progress ?? 0) * 100)
 
   const remove = async () => {
@@ -43,7 +44,7 @@ const DocumentRow = ({ proposalId, document, removable }: DocumentRowProps) => {
       <Thumbnail document={document} />
       <View style={styles.texts}>
         <Text numberOfLines={1} ellipsizeMode="middle">{name}</Text>
-        <Text variant="label" color={uploadState === 'failed' ? 'error' : 'muted'}>{state}</Text>
+        <Text variant="label" color={failed ? 'error' : 'muted'}>{failed ? t('UPLOAD_FAILED') : state}</Text>
       </View>
     </>
   )
@@ -61,6 +62,7 @@ const DocumentRow = ({ proposalId, document, removable }: DocumentRowProps) => {
           <View style={[styles.track, { width: `${progress}%`, backgroundColor: colors.brandText }]} />
         </View>
       )}
+      {failed && <Text variant="label" color="error" role="alert">{state}</Text>}
       {upload?.status === 'failed' && (
         <Button compact variant="danger" icon="refresh" label={t('RETRY')} accessibilityLabel={t('DOCUMENT_RETRY_NAMED', { name })} onPress={() => retryUpload(id)} />
       )}

@@ -15,7 +15,7 @@ export const describeUpload = ({ upload, uploadState, sizeBytes, problem = 'inte
     return cause
   }
   if (upload.status === 'failed') {
-    return t(upload.step === 'remove' ? 'UPLOAD_REMOVE_FAILED' : 'UPLOAD_FAILED', { cause })
+    return upload.step === 'remove' ? t('UPLOAD_REMOVE_FAILED', { cause }) : cause
   }
   if (upload.step === 'remove') {
     return t(online ? 'UPLOAD_REMOVING' : 'UPLOAD_REMOVE_WAITING')

@@ -15,7 +15,7 @@ interface OfferStripProps {
 
 /** The offer in two lines, small enough to stay in view above the keyboard. */
 const OfferStrip = ({ proposal }: OfferStripProps) => {
-  const { t, money, percent } = useLocale()
+  const { t, money } = useLocale()
   const { chooseOffer } = useProposalNavigation()
   const { offer, deal, vehicleDescription } = proposal
 
@@ -24,7 +24,7 @@ const OfferStrip = ({ proposal }: OfferStripProps) => {
       <View accessible style={styles.texts}>
         <Text variant="label" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           <Text variant="heading" color="brandText" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>{money(offer.monthlyPayment)}</Text>
-          {` × ${deal.termMonths} · ${t('OFFER_TAEG')} ${percent(offer.taegPercent, 1)}`}
+          {` × ${t('MONTHS', { count: deal.termMonths })}`}
         </Text>
         {deal.balloon > 0 && <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>{t('OFFER_FINAL_PAYMENT', { amount: money(deal.balloon) })}</Text>}
         <Text variant="label" color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{offer.financierName} · {vehicleDescription}</Text>
@@ -35,7 +35,7 @@ const OfferStrip = ({ proposal }: OfferStripProps) => {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: 0, marginBottom: SPACE.xs, paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
   texts: { flex: 1 },
 })
 

@@ -29,7 +29,7 @@ export default {
   UPLOAD_SENDING: 'Uploading, %{percent}',
   UPLOAD_RETRYING: 'Failed. Retry %{retry} of %{retries}…',
   UPLOAD_DONE: 'Uploaded, %{size}',
-  UPLOAD_FAILED: 'Upload failed. %{cause}',
+  UPLOAD_FAILED: 'Failed',
   UPLOAD_REMOVING: 'Removing…',
   UPLOAD_REMOVE_WAITING: 'To be removed once connected',
   UPLOAD_REMOVE_FAILED: 'Not removed. %{cause}',

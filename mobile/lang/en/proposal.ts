@@ -9,7 +9,7 @@ export default {
   PROPOSAL_TITLE: 'Proposal',
   PROPOSAL_MAKE: 'Make proposal',
   PROPOSAL_USE_OFFER: 'Use this offer',
-  PROPOSAL_DUPLICATE_ONTO: 'Duplicate onto this offer',
+  PROPOSAL_DUPLICATE_ONTO: 'Duplicate proposal',
   PROPOSAL_CHANGE_OFFER: 'Change the deal or offer',
   PROPOSAL_SAVE_DRAFT: 'Save draft',
   PROPOSAL_SUBMIT: 'Submit',

@@ -31,7 +31,7 @@ export default {
   UPLOAD_SENDING: 'A enviar, %{percent}',
   UPLOAD_RETRYING: 'Falhou. Nova tentativa, %{retry} de %{retries}…',
   UPLOAD_DONE: 'Enviado, %{size}',
-  UPLOAD_FAILED: 'O envio falhou. %{cause}',
+  UPLOAD_FAILED: 'Falhou',
   UPLOAD_REMOVING: 'A remover…',
   UPLOAD_REMOVE_WAITING: 'Será removido quando houver ligação',
   UPLOAD_REMOVE_FAILED: 'Não foi removido. %{cause}',

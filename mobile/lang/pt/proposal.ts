@@ -11,7 +11,7 @@ export default {
   PROPOSAL_TITLE: 'Proposta',
   PROPOSAL_MAKE: 'Criar proposta',
   PROPOSAL_USE_OFFER: 'Usar esta oferta',
-  PROPOSAL_DUPLICATE_ONTO: 'Duplicar com esta oferta',
+  PROPOSAL_DUPLICATE_ONTO: 'Duplicar proposta',
   PROPOSAL_CHANGE_OFFER: 'Alterar o negócio ou a oferta',
   PROPOSAL_SAVE_DRAFT: 'Guardar rascunho',
   PROPOSAL_SUBMIT: 'Submeter',

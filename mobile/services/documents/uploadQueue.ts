@@ -170,7 +170,13 @@ export const nextPhotoName = (proposalId: string, kind: DocumentKind, title: str
   return `${title} ${page}.jpg`
 }
 
-export const retryUpload = (id: string) => wake(id, FRESH)
+/** Starts afresh on a file that has failed or is between retries. A second tap does nothing. */
+export const retryUpload = (id: string) => {
+  const status = uploadOf(id)?.status
+  if (status === 'failed' || status === 'backingOff') {
+    wake(id, FRESH)
+  }
+}
 
 /** Stops the document's upload, and removes it from the server as soon as that can be reached. */
 export const removeDocument = (proposalId: string, id: string) => {
@@ -195,7 +201,7 @@ export const dropUploads = (proposalId: string) => allUploads().filter((upload) 
 
 // Retries may have been spent before the phone noticed that it was offline.
 onReconnect(() => {
-  allUploads().filter(({ status }) => status === 'failed' || status === 'backingOff').forEach(({ id }) => retryUpload(id))
+  allUploads().forEach(({ id }) => retryUpload(id))
   advance()
 })
 useDraftStore.subscribe(advance)
