@@ -141,6 +141,14 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await expect(field(page, 'Full name')).toHaveValue('Maria Inventada')
   await expect(page.getByTestId('proposal-form').getByText(/^Uploaded/)).toHaveCount(5)
   await expect(page.getByTestId('offer-strip')).toContainText('× 48')
+
+  await button(page, 'Change the deal or offer').click()
+  await field(page, 'Term in months').fill('72')
+  await button(page, 'Compare offers').click()
+  await button(page, 'Use this offer').click()
+  await expect(page.getByTestId('offer-strip')).toContainText('× 72')
+  await expect(page.getByTestId('save-status')).toHaveText('Saved')
+  await expect(field(page, 'Full name')).toHaveValue('Maria Inventada')
 })
 
 test('a failed upload and a conflict on a small, dark phone', async ({ page }) => {

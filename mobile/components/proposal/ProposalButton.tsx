@@ -1,6 +1,6 @@
 import type { Simulation } from '@credit/types'
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { type StyleProp, View, type ViewStyle } from 'react-native'
 import Button from '@/components/ui/Button'
 import FieldMessage from '@/components/ui/FieldMessage'
@@ -21,7 +21,15 @@ const ProposalButton = ({ save, disabled, style }: ProposalButtonProps) => {
   const { t, errorText } = useLocale()
   const { findOrigin, takeOffer } = useProposalNavigation()
   const [purpose] = useState(() => findOrigin()?.purpose ?? 'start' as const)
-  const taking = useMutation({ mutationFn: async () => takeOffer(await save()) })
+  const taking = useMutation({ mutationFn: save })
+  const take = useEffectEvent(takeOffer)
+
+  // Only once the save has been drawn: until then, the screens that this closes would ask about unsaved work.
+  useEffect(() => {
+    if (taking.data) {
+      take(taking.data)
+    }
+  }, [taking.data, taking.submittedAt])
 
   return (
     <View style={style}>
