@@ -1,5 +1,5 @@
 import { MAX_SHEET_BYTES } from '@credit/types/back-office'
-import { makeAdmin, makeFinancier } from '../support/factories'
+import { makeAdmin, makeCompany, makeFinancier, makeSeller, makeSimulation } from '../support/factories'
 import { serveForTests } from '../support/testServer'
 
 serveForTests()
@@ -79,6 +79,38 @@ test('one sheet holds two months and a campaign, and imports twice the same', as
   await sendRows('import', rows).expect(200)
   expect(await periods()).toEqual(['12 2027-01-01 2027-02-28', '24 2027-02-01 2027-02-14', '12 2027-03-01 null'])
   expect(await outcomesOf('import', rows)).toEqual(['unchanged', 'unchanged', 'unchanged'])
+})
+
+test('a campaign added to an imported sheet lies on top of its standing rate, as in a first import', async () => {
+  await sendRows('import', [row()]).expect(200)
+  expect(await outcomesOf('import', [row(), row({ terms: '24;36', from: '01/02/2027', to: '14/02/2027' })])).toEqual(['unchanged', 'added'])
+  expect(await periods()).toEqual(['12 2027-01-01 null', '24 2027-02-01 2027-02-14'])
+})
+
+test('an old sheet with a campaign cannot reopen the standing rate that other bands replaced', async () => {
+  const january = [row(), row({ terms: '24;36', from: '01/02/2027', to: '14/02/2027' })]
+  await sendRows('import', january).expect(200)
+  await sendRows('import', [row({ terms: '12;84', from: '01/03/2027' })]).expect(200)
+
+  expect(await outcomesOf('import', january)).toEqual(['unchanged', 'unchanged'])
+  expect(await periods()).toContain('12 2027-01-01 2027-02-28')
+})
+
+test('a sheet corrected with other bands withdraws the mistaken table of the same day, whose lower rate would win', async () => {
+  const company = await makeCompany([financier])
+  const seller = await makeSeller([company.id])
+  await sendRows('import', [row({ amounts: '0;50.000', tan: '3', from: '01/01/2021' })]).expect(200)
+
+  const corrected = [row({ amounts: '0;60.000', from: '01/01/2021' })]
+  const outcomes = await outcomesOf('import', corrected)
+  expect((await makeSimulation(seller, company)).offers[0].monthlyPayment).toBe(386.66)
+  expect(outcomes).toEqual(['added', 'ended'])
+  expect(await outcomesOf('import', corrected)).toEqual(['unchanged'])
+})
+
+test('a campaign that starts with a standing rate does not withdraw it', async () => {
+  await sendRows('import', [row()]).expect(200)
+  expect(await outcomesOf('import', [row({ terms: '24;36', to: '14/01/2027' })])).toEqual(['added'])
 })
 
 test.each([['csv', 'pt'], ['csv', 'en'], ['xlsx', 'pt'], ['xlsx', 'en']])('an export as %s in %s imports back unchanged', async (format, language) => {

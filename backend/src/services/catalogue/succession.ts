@@ -15,7 +15,7 @@ export const identityOf = (table: Scope) =>
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
 /** Whether a later table of the same shelf takes an earlier one's place. */
-export type Replaces = (later: Scope, earlier: Scope) => boolean
+export type Replaces = (later: SheetTerms, earlier: SheetTerms) => boolean
 
 export const coversBands: Replaces = (later, earlier) =>
   later.minTermMonths <= earlier.minTermMonths && later.maxTermMonths >= earlier.maxTermMonths
@@ -52,5 +52,18 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
       }
     }
     return replacedOn ? addDays(replacedOn, -1) : table.validTo
+  }
+}
+
+/** One that stops sooner is a campaign on top, and no correction. */
+const lastsAsLong: Replaces = (later, earlier) => later.validTo === null || (earlier.validTo !== null && later.validTo >= earlier.validTo)
+
+/** Indexes new tables. The result says whether one takes a table's place from its very first day, under other bands. */
+export const correctedAmong = (newTables: SheetTerms[]) => {
+  const lastDay = lastDayAmong(newTables, (later, earlier) => overlapsBands(later, earlier) && lastsAsLong(later, earlier))
+
+  return (table: SheetTerms) => {
+    const eve = addDays(table.validFrom, -1)
+    return lastDay({ ...table, validFrom: eve }) === eve
   }
 }

@@ -1,6 +1,7 @@
+import { addDays } from '@credit/rules'
 import type { RateTable } from '@credit/types'
 import type { SheetEntry, SheetTerms } from '@credit/types/back-office'
-import { coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands } from '../catalogue/succession'
+import { correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands } from '../catalogue/succession'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 
@@ -28,26 +29,29 @@ export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Planned
   })
   const newTables = listed.filter(({ isNew }) => isNew).map(({ terms }) => terms)
 
-  const lastDayUnderNew = lastDayAmong(newTables, overlapsBands)
   const lastDayUnderStored = lastDayAmong(storedTables, overlapsBands)
-  // Only a table that covers it whole ends a new one, so a sheet can hold a standing rate and a campaign on top.
+  const lastDayUnderNew = lastDayAmong(newTables, overlapsBands)
+  // A listed table is ended only by one that covers it whole, so a sheet can hold a standing rate and a campaign on top.
   const lastDayOfNew = lastDayAmong([...storedTables, ...newTables], coversBands)
-  const lastDayUnderCovering = lastDayAmong(storedTables, coversBands)
+  const lastDayUnderCovering = lastDayAmong(newTables, coversBands)
+  const isCorrected = correctedAmong(newTables)
 
-  const lastDayOfStored = (terms: SheetTerms, stored: RateTable) => {
-    // An old sheet, sent again, must not reopen a table that its successor ended.
-    const wasReplaced = [lastDayUnderStored, lastDayUnderCovering].some((lastDay) => lastDay(terms) === stored.validTo)
-    return lastDayUnderNew(wasReplaced ? { ...terms, validTo: stored.validTo } : terms)
+  const lastDayOfListed = (terms: SheetTerms, { validTo }: RateTable) => {
+    // An old sheet, sent again, must not reopen a table whose successor starts the day after its end.
+    const wasReplaced = validTo !== null && lastDayUnderStored({ ...terms, validFrom: validTo }) === validTo
+    return lastDayUnderCovering(wasReplaced ? { ...terms, validTo } : terms)
   }
+  const lastDayOfUnlisted = (table: RateTable) => isCorrected(table) ? addDays(table.validFrom, -1) : lastDayUnderNew(table)
 
   const entries = listed.map(({ number, stored, isNew, terms }): PlannedEntry => {
-    const validTo = stored && !isNew ? lastDayOfStored(terms, stored) : lastDayOfNew(terms)
+    const validTo = stored && !isNew ? lastDayOfListed(terms, stored) : lastDayOfNew(terms)
     return stored ? compare(stored, { ...terms, validTo }, number) : { outcome: 'added', row: number, terms: { ...terms, validTo }, previous: {} }
   })
 
   const inSheet = new Set(listed.map(({ stored }) => stored))
-  const ended = storedTables
-    .filter((table) => !inSheet.has(table) && lastDayUnderNew(table) !== table.validTo)
-    .map((table) => compare(table, { ...termsOf(table), validTo: lastDayUnderNew(table) }, null))
+  const ended = storedTables.filter((table) => !inSheet.has(table)).flatMap((table) => {
+    const validTo = lastDayOfUnlisted(table)
+    return validTo === table.validTo ? [] : [compare(table, { ...termsOf(table), validTo }, null)]
+  })
   return [...entries, ...ended]
 }
