@@ -120,3 +120,11 @@ test.each([
 
   expect((await admin.get(`/back-office/proposals/${draft.id}`)).body).toMatchObject({ quoteOutOfDate: true, offer: { monthlyPayment: 386.66 } })
 })
+
+test('publishing next month\'s rates leaves this month\'s drafts up to date', async () => {
+  const { completeDraft, submit, company } = await makeSales()
+  const draft = await completeDraft()
+  await admin.post('/back-office/rate-tables').send({ ...company.financier.table, tanPercent: 7, validFrom: addDays(lisbonDay(new Date()), 10) }).expect(201)
+
+  expect((await submit(draft.id).expect(200)).body.quoteOutOfDate).toBe(false)
+})

@@ -85,7 +85,7 @@ const Review = ({ proposal }: ReviewProps) => {
   return (
     <Screen testID="proposal-review" title={t('REVIEW_TITLE')} footer={footer}>
       {online && <DraftNotice proposal={proposal} />}
-      {rates && !isOfferCurrent(proposal.offer, rates.book, rates.on) && <Banner tone="warning" text={t('OUTDATED_NOTICE')} />}
+      {rates && !isOfferCurrent(proposal.offer, proposal.deal, rates.book, rates.on) && <Banner tone="warning" text={t('OUTDATED_NOTICE')} />}
       <Text color="muted">{t('REVIEW_INTRO')}</Text>
       <ProposalSummary proposal={proposal} />
       {requoted && (

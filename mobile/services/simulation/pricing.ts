@@ -43,7 +43,7 @@ export const haveRatesChanged = (simulation: Simulation, rates: Rates) => {
   // A cache that is older than the simulation knows less than it does.
   const isNewer = book.version > simulation.rateBookVersion || (book.version === simulation.rateBookVersion && on > simulation.quotedOn)
   return isNewer && (
-    simulation.offers.some((offer) => !isOfferCurrent(offer, book, on))
+    simulation.offers.some((offer) => !isOfferCurrent(offer, simulation, book, on))
     || requoteChanges(simulation, rates).some(({ change }) => change !== 'same')
   )
 }

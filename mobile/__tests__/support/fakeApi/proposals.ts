@@ -118,7 +118,7 @@ export const submitProposal = (user: User, id: string, { revision, keepOutOfDate
   if (Object.keys(fields).length > 0) {
     throw new ApiError('proposalIncomplete', 'The proposal is incomplete.', { fields })
   }
-  const quoteOutOfDate = !isOfferCurrent(proposal.offer, rateBookOf(user, proposal.companyId), today())
+  const quoteOutOfDate = !isOfferCurrent(proposal.offer, proposal.deal, rateBookOf(user, proposal.companyId), today())
   if (quoteOutOfDate && !keepOutOfDateQuote) {
     throw new ApiError('quoteOutOfDate', 'The offer\'s table has changed or expired.')
   }

@@ -1,10 +1,8 @@
 import { type Day, type Deal, type EligibleOffer, invalidInput, type Offer, type RateBook, type Simulation } from '@credit/types'
 import { describeDealProblems } from '../dealLimits'
-import { toCents } from '../pricing/money'
-import { addOnPrice } from '../pricing/priceOffer'
 import { compareOffers } from './compareOffers'
 import { isEligible } from './ranking'
-import { type CompareOptions, isInForce } from './shelves'
+import type { CompareOptions } from './shelves'
 
 export interface QuoteOptions extends CompareOptions {
   selectedFinancierId?: string | null
@@ -44,16 +42,24 @@ export const quoteDeal = (deal: Deal, book: RateBook, options: QuoteOptions): Qu
   return quote
 }
 
-const hasCurrentAddOns = (offer: EligibleOffer, book: RateBook) =>
-  offer.addOns.filter(({ id }) => offer.addOnIds.includes(id)).every(({ id, monthlyPrice }) =>
-    book.addOns.some((addOn) => addOn.id === id && addOnPrice(addOn, toCents(offer.financedAmount)) === toCents(monthlyPrice)))
+const OFFER_TERMS = [
+  'financedAmount', 'instalment', 'monthlyPayment', 'tanPercent', 'taegPercent', 'totalDue',
+  'openingFee', 'monthlyFee', 'stampDuty', 'interestDutyPercent', 'commission',
+] as const satisfies (keyof EligibleOffer)[]
+
+const chosenPrices = ({ addOns, addOnIds }: EligibleOffer) =>
+  addOns.filter(({ id }) => addOnIds.includes(id)).map(({ id, monthlyPrice }) => `${id} ${monthlyPrice}`).sort().join()
 
 /**
- * Whether a saved offer still stands: its financier is active, its table is unchanged and in force, and its chosen
- * add-ons cost the same. An ineligible offer promised nothing, so it always does.
+ * Whether a saved offer still stands: its own table is in force and gives the deal the same terms, chosen add-ons included.
+ * A new version alone is no change, since publishing next month's rates gives every table one, for its last day.
+ * An ineligible offer promised nothing, so it always stands.
  */
-export const isOfferCurrent = (offer: Offer, book: RateBook, on: Day) => !offer.eligible || (
-  book.financiers.some((financier) => financier.id === offer.financierId && financier.active)
-  && book.rateTables.some((table) => table.id === offer.tableId && table.version === offer.tableVersion && isInForce(table, on))
-  && hasCurrentAddOns(offer, book)
-)
+export const isOfferCurrent = (offer: Offer, deal: Deal, book: RateBook, on: Day) => {
+  if (!offer.eligible) {
+    return true
+  }
+  const rateTables = book.rateTables.filter(({ id }) => id === offer.tableId)
+  const today = compareOffers(deal, { ...book, rateTables }, { on, addOnIds: offer.addOnIds }).find(isEligible)
+  return today !== undefined && OFFER_TERMS.every((term) => today[term] === offer[term]) && chosenPrices(today) === chosenPrices(offer)
+}
