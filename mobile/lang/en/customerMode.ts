@@ -4,7 +4,7 @@ export default {
   CUSTOMER_MODE_LEAVE_TEXT: 'Please hand the device back to the seller.',
   CUSTOMER_MODE_NEEDS_PIN: 'Set a PIN first. You will type it to leave customer mode, so that the customer sees nothing else.',
   CUSTOMER_MODE_PER_MONTH: 'a month for %{count} months',
-  CUSTOMER_MODE_WITH_BALLOON: 'plus a final payment of %{amount}',
+  CUSTOMER_MODE_WITH_BALLOON: 'plus a residual value of %{amount} at the end',
   CUSTOMER_MODE_OPENING_FEE: 'Opening fee, financed',
   CUSTOMER_MODE_MONTHLY_FEE: 'Monthly fee, included',
   CUSTOMER_MODE_STAMP_DUTY: 'Stamp duty, at signing',

@@ -23,7 +23,7 @@ export default {
   SIMULATION_FORM_NO_OFFER: 'No finance company takes this deal',
   SIMULATION_FORM_COMPARE: 'Compare offers',
   SIMULATION_SAVED: 'Simulation saved',
-  SIMULATION_SAVED_ON_PHONE: 'Saved on this phone. Any name and notes are lost if the app closes before it is sent.',
+  SIMULATION_SAVED_ON_PHONE: 'Saved on this device. Any name and notes are lost if the app closes before it is sent.',
   SIMULATION_UNSAVED_MESSAGE: 'This simulation has changes that are not saved.',
   OFFER_MONTHLY_PAYMENT: 'Monthly payment',
   OFFER_PER_MONTH: '/month',

@@ -7,7 +7,7 @@ export default {
   ERROR_HTTPS_REQUIRED: 'O servidor só aceita ligações seguras. Avise o administrador.',
   ERROR_WRONG_CREDENTIALS: 'Email ou palavra-passe incorretos.',
   ERROR_SESSION_ENDED: 'A sessão terminou. Inicie sessão de novo.',
-  ERROR_ACCOUNT_DEACTIVATED: 'Esta conta está desativada. Contacte o administrador.',
+  ERROR_ACCOUNT_DEACTIVATED: 'Esta conta está desativada. Fale com o administrador.',
   ERROR_NOT_FOUND: 'Este registo já não existe, ou deixou de ter acesso a ele.',
   ERROR_STALE_REVISION: 'Este registo foi alterado noutro dispositivo. Abra-o de novo para ver a última versão.',
   ERROR_ALREADY_EXISTS: 'Este registo já existe.',

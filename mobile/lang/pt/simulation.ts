@@ -25,7 +25,7 @@ export default {
   SIMULATION_FORM_NO_OFFER: 'Nenhuma financeira aceita estas condições',
   SIMULATION_FORM_COMPARE: 'Comparar ofertas',
   SIMULATION_SAVED: 'Simulação guardada',
-  SIMULATION_SAVED_ON_PHONE: 'Guardada neste telemóvel. O nome e as notas perdem-se se a aplicação fechar antes do envio.',
+  SIMULATION_SAVED_ON_PHONE: 'Guardada neste dispositivo. O nome e as notas perdem-se se a aplicação fechar antes do envio.',
   SIMULATION_UNSAVED_MESSAGE: 'Esta simulação tem alterações por guardar.',
   OFFER_MONTHLY_PAYMENT: 'Prestação mensal',
   OFFER_PER_MONTH: '/mês',

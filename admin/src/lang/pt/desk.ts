@@ -4,7 +4,7 @@ export default {
   DESK: 'Propostas',
   DESK_INTRO: 'O que os vendedores submeteram, a começar pela mais recente. Os rascunhos ficam com o vendedor.',
   DESK_EMPTY: 'Ainda não há propostas. Aparecem aqui quando um vendedor submete uma.',
-  DESK_SEARCH: 'Cliente ou veículo',
+  DESK_SEARCH: 'Cliente ou viatura',
   DESK_SUBMITTED_AT: 'Submetida em',
   DESK_OUT_OF_DATE: 'Taxas desatualizadas',
   DESK_OUT_OF_DATE_MESSAGE: 'A tabela desta oferta tinha mudado ou expirado quando foi submetida. Confirme os valores com a financeira.',

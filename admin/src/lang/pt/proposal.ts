@@ -16,7 +16,7 @@ export default {
   CONSENT: 'Consentimento',
   CONSENT_GIVEN: '%{at}, aviso %{version}',
   DEAL: 'Negócio',
-  VEHICLE: 'Veículo',
+  VEHICLE: 'Viatura',
   PRODUCT_LABEL: 'Produto',
   PRODUCT: { loan: 'Crédito clássico', balloon: 'Crédito com residual', leasing: 'Leasing' },
   PRICE: 'Preço com IVA',

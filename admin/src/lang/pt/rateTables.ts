@@ -42,7 +42,7 @@ export default {
   TABLE_STAMP_DUTY_HINT: 'Do montante financiado',
   TABLE_INTEREST_DUTY_HINT: 'Opcional. 4% no crédito ao consumo',
   TABLE_COMMISSION_HINT: 'Opcional. O cliente nunca a vê',
-  OF_PRICE: 'Do preço do veículo',
+  OF_PRICE: 'Do preço da viatura',
   MONTHS_UNIT: 'meses',
   MONTH_RANGE: '%{min}–%{max} meses',
   SINCE: 'Desde %{day}',
