@@ -70,7 +70,7 @@ const ProposalForm = ({ proposal }: ProposalFormProps) => {
 
   const footer = (
     <>
-      {attempted && !online && <Banner tone="danger" icon="cloud-off" text={t('PROPOSAL_SUBMIT_OFFLINE')} />}
+      {attempted && !online && <Banner tone="danger" icon="cloud-off" title={t('PROPOSAL_SUBMIT_OFFLINE')} text={t('PROPOSAL_KEEP_OPEN_SHORT')} />}
       {attempted && <ObstacleSummary proposal={proposal} obstacles={obstacles} />}
       {!attempted && saving.isSuccess && hasChanges && !online && <Banner tone="warning" title={t('PROPOSAL_SAVE_FAILED')} text={t('ERROR_NETWORK')} />}
       <View style={styles.actions}>

@@ -18,6 +18,7 @@ export default {
   PROPOSAL_SAVED: 'Saved',
   PROPOSAL_NOT_SAVED: 'Not saved',
   PROPOSAL_KEEP_OPEN: 'Offline. Keep the app open: changes and files are sent when the connection is back.',
+  PROPOSAL_KEEP_OPEN_SHORT: 'Keep the app open until then.',
   PROPOSAL_SAVE_FAILED: 'The draft is not saved',
   PROPOSAL_DISCARD_CHANGES: 'Discard my changes',
   PROPOSAL_OFFER_DIFFERS: 'The simulation changed before this draft was sent. Check the offer with the customer.',

@@ -20,6 +20,7 @@ export default {
   PROPOSAL_SAVED: 'Guardada',
   PROPOSAL_NOT_SAVED: 'Por guardar',
   PROPOSAL_KEEP_OPEN: 'Sem ligação. Mantenha a aplicação aberta: as alterações e os ficheiros seguem quando houver rede.',
+  PROPOSAL_KEEP_OPEN_SHORT: 'Até lá, mantenha a aplicação aberta.',
   PROPOSAL_SAVE_FAILED: 'O rascunho não está guardado',
   PROPOSAL_DISCARD_CHANGES: 'Descartar as minhas alterações',
   PROPOSAL_OFFER_DIFFERS: 'A simulação mudou antes de este rascunho ser enviado. Confirme a oferta com o cliente.',
@@ -77,7 +78,7 @@ export default {
   HINT_TAX_ID_NOT_PERSONAL: 'Este NIF parece ser de uma entidade, e não de uma pessoa singular.',
   HINT_CITIZEN_CARD: 'Se for um Cartão de Cidadão, há um carácter errado. Confirme no cartão.',
 
-  OBSTACLE_COUNT: { one: '1 ponto a resolver antes de submeter', other: '%{count} pontos a resolver antes de submeter' },
+  OBSTACLE_COUNT: { one: '1 ponto por resolver', other: '%{count} pontos por resolver' },
   OBSTACLE_CONSENT: 'É preciso o consentimento do cliente.',
   OBSTACLE_REQUIRED: 'Obrigatório.',
   OBSTACLE_TAX_ID: 'NIF inválido. Confirme os 9 dígitos.',
