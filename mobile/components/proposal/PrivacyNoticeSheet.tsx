@@ -4,8 +4,7 @@ import Sheet from '@/components/ui/Sheet'
 import Text from '@/components/ui/Text'
 import { useCompany } from '@/hooks/useCompany'
 import { useLocale } from '@/hooks/useLocale'
-import { api } from '@/services/api'
-import { queryKeys } from '@/services/queryKeys'
+import { privacyNoticeQuery } from '@/services/companies'
 
 const TOPICS = ['WHO', 'WHAT', 'WHY', 'RECIPIENTS', 'RETENTION', 'RIGHTS', 'CONTACT'] as const
 
@@ -19,7 +18,7 @@ interface PrivacyNoticeSheetProps {
 const PrivacyNoticeSheet = ({ visible, financier, onClose }: PrivacyNoticeSheetProps) => {
   const { t } = useLocale()
   const company = useCompany()
-  const { data: notice } = useQuery({ queryKey: queryKeys.privacyNotice(), queryFn: () => api.getPrivacyNotice() })
+  const { data: notice } = useQuery(privacyNoticeQuery)
   const values = { group: notice?.groupName || company.name, financier }
 
   return (
