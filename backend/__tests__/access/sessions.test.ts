@@ -129,6 +129,14 @@ test('signing out ends all that this phone holds, from earlier sessions too, and
   expect(await auditedActions(email)).toEqual(expect.arrayContaining(['signedIn', 'deviceCredentialIssued', 'deviceCredentialRevoked', 'signedOut']))
 })
 
+test('a sign-out that arrives late leaves alone the sign-in that followed it', async () => {
+  const [email, deviceId] = [await newSeller(), randomUUID()]
+  const [earlier, later] = [await signInPhone(email, deviceId), await signInPhone(email, deviceId)]
+  await earlier.post('/auth/sign-out').expect(204)
+  expect(await statusesOf(earlier)).toEqual([401, 401, 401])
+  expect(await statusesOf(later)).toEqual([200, 200, 200])
+})
+
 describe('changing the password', () => {
   test('ends every session and credential, and starts a new session', async () => {
     const email = await newSeller({ mustChangePassword: true })

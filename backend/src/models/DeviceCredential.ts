@@ -5,6 +5,8 @@ export interface StoredDeviceCredential {
   _id: string
   userId: string
   device: string
+  /** When the session that obtained it began. */
+  signedInAt: Date
   /** It is kept until it expires, so that a later use can be audited and told why it fails. */
   revoked: boolean
   expiresAt: Date
@@ -14,6 +16,7 @@ const schema = new Schema<StoredDeviceCredential>({
   _id: String,
   userId: { type: String, required: true },
   device: { type: String, required: true },
+  signedInAt: Date,
   revoked: Boolean,
   expiresAt: { type: Date, required: true },
 }, { versionKey: false })

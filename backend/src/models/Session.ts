@@ -9,6 +9,7 @@ export interface StoredSession extends Pick<StoredUser, 'role' | 'email' | 'name
   /** Digests of its refresh tokens, oldest first. */
   refreshDigests: string[]
   ended: boolean
+  signedInAt: Date
   expiresAt: Date
 }
 
@@ -24,6 +25,7 @@ const schema = new Schema<StoredSession>({
   device: { type: String, required: true },
   refreshDigests: [String],
   ended: Boolean,
+  signedInAt: Date,
   expiresAt: { type: Date, required: true },
 }, { versionKey: false })
 

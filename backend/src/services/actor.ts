@@ -18,5 +18,6 @@ export interface Seller extends Actor {
 export interface SignedIn extends Seller {
   mustChangePassword: boolean
   sessionId: string
+  signedInAt: Date
   device: string
 }

@@ -32,6 +32,7 @@ export const issueDeviceCredential = (seller: SignedIn) => whileSignedIn(seller,
     _id: digest(deviceCredential),
     userId: seller.id,
     device: seller.device,
+    signedInAt: seller.signedInAt,
     revoked: false,
     expiresAt: new Date(Date.now() + DEVICE_CREDENTIAL_SECONDS * 1000),
   }], { session: transaction })

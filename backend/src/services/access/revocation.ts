@@ -9,7 +9,11 @@ import { audit } from '../audit'
 export interface Holder {
   userId: string
   device?: string
+  /** Spares what came of a sign-in after this moment. */
+  upTo?: Date
 }
+
+const heldBy = ({ upTo, ...holder }: Holder) => ({ ...holder, ...upTo && { signedInAt: { $not: { $gt: upTo } } } })
 
 /**
  * Reads an account and writes to it. Every transaction that grants or revokes access starts so, and MongoDB then runs
@@ -19,7 +23,7 @@ export const lockAccount = (userId: string, transaction: ClientSession) =>
   Users.findByIdAndUpdate(userId, { $inc: { accessChanges: 1 } }, { session: transaction }).lean()
 
 export const revokeDeviceCredentials = async (holder: Holder, event: { actor: Actor | null, subject: string }, transaction: ClientSession) => {
-  const { modifiedCount } = await DeviceCredentials.updateMany({ ...holder, revoked: false }, { revoked: true }, { session: transaction })
+  const { modifiedCount } = await DeviceCredentials.updateMany({ ...heldBy(holder), revoked: false }, { revoked: true }, { session: transaction })
   if (modifiedCount > 0) {
     await audit({ action: 'deviceCredentialRevoked', ...event, count: modifiedCount }, transaction)
   }
@@ -27,6 +31,6 @@ export const revokeDeviceCredentials = async (holder: Holder, event: { actor: Ac
 
 /** Ends the holder's sessions and revokes its device credentials. */
 export const revokeAccess = async (holder: Holder, event: { actor: Actor | null, subject: string }, transaction: ClientSession) => {
-  await Sessions.updateMany({ ...holder, ended: false }, { ended: true }, { session: transaction })
+  await Sessions.updateMany({ ...heldBy(holder), ended: false }, { ended: true }, { session: transaction })
   await revokeDeviceCredentials(holder, event, transaction)
 }

@@ -31,6 +31,7 @@ export const openSession = async (user: StoredUser, device: string, transaction?
     device,
     refreshDigests: [digest(refreshToken)],
     ended: false,
+    signedInAt: new Date(),
     expiresAt: new Date(Date.now() + SESSION_SECONDS * 1000),
   }
   await Sessions.create([session], { session: transaction })
@@ -75,6 +76,6 @@ export const authenticate = async (token: string | undefined, role: AccountRole,
     throw notSignedIn()
   }
   const found = await rawCollection(Sessions).findOne({ _id: sessionId }, { projection: { refreshDigests: 0 } })
-  const { userId, email, name, companyIds, mustChangePassword, device } = requireLive(found)
-  return { id: userId, role, email, name, companyIds, mustChangePassword, sessionId, device, address }
+  const { userId, email, name, companyIds, mustChangePassword, signedInAt, device } = requireLive(found)
+  return { id: userId, role, email, name, companyIds, mustChangePassword, sessionId, signedInAt, device, address }
 }

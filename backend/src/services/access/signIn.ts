@@ -67,9 +67,9 @@ export const signInWithDevice = async (deviceCredential: string, address: string
     DeviceCredentials.exists({ _id: credential._id, revoked: false }).session(transaction))
 }
 
-/** Ends all that the account holds on this device. Its other devices stay signed in. */
+/** Ends all that the account holds on this device, but for a later sign-in, which on a slow network can overtake it. */
 export const signOut = (caller: SignedIn) => inTransaction(async (transaction) => {
   await lockAccount(caller.id, transaction)
-  await revokeAccess({ userId: caller.id, device: caller.device }, { actor: caller, subject: caller.email }, transaction)
+  await revokeAccess({ userId: caller.id, device: caller.device, upTo: caller.signedInAt }, { actor: caller, subject: caller.email }, transaction)
   await audit({ action: 'signedOut', actor: caller }, transaction)
 })
