@@ -40,6 +40,8 @@ const createListener = async (settings: Settings) => {
   }
 }
 
+export const portTaken = (port: number) => new SetupError(`Port ${port} is taken. Stop what is using it, or set PORT to another.`)
+
 const listen = async (settings: Settings) => {
   if (!settings.demo && await Markers.exists({ _id: 'demo' })) {
     throw new SetupError('This database holds the demo group and its accounts. Give MONGODB_URI a database of its own.')
@@ -52,9 +54,7 @@ const listen = async (settings: Settings) => {
     await once(listener.listen(settings.port, settings.host), 'listening')
   } catch (error) {
     const isTaken = (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
-    throw new SetupError(isTaken
-      ? `Port ${settings.port} is taken. Stop what is using it, or set PORT to another.`
-      : `Could not listen on HOST and PORT: ${(error as Error).message}`)
+    throw isTaken ? portTaken(settings.port) : new SetupError(`Could not listen on HOST and PORT: ${(error as Error).message}`)
   }
   return listener
 }

@@ -1,5 +1,4 @@
-import type { TypedProblem } from '@credit/rules'
-import type { CustomerType, ErrorCode, ProductType } from '@credit/types'
+import type { CustomerType, ErrorCode, ProductType, TypedProblem } from '@credit/types'
 import type { TextKey } from './i18n'
 
 export const PRODUCT_KEYS: Record<ProductType, TextKey> = {

@@ -1,7 +1,7 @@
 import { parseInput, uploadFieldsSchema, uuidSchema, type PendingDocument } from '@credit/types'
 import { z } from 'zod'
 import * as documents from '../services/documents/documents'
-import { receiveFile } from '../utils/files/multipartUpload'
+import { streamUpload } from '../utils/files/multipartUpload'
 import { sendFile } from '../utils/files/sendFile'
 import type { ById, SellerCall } from './call'
 
@@ -11,7 +11,7 @@ export const register = ({ seller, params, body }: SellerCall<{ params: { id: st
   documents.registerDocument(seller, params.id, parseInput(newDocumentSchema, params).documentId, body)
 
 export const upload = ({ seller, params, req, res }: SellerCall<ById>) =>
-  receiveFile(req, res, ({ fields, ...file }) => documents.uploadDocument(seller, params.id, { ...parseInput(uploadFieldsSchema, fields), ...file }))
+  streamUpload(req, res, ({ fields, ...file }) => documents.uploadDocument(seller, params.id, { ...parseInput(uploadFieldsSchema, fields), ...file }))
 
 export const download = async ({ seller, params, res }: SellerCall<ById>) => sendFile(res, await documents.openOwnDocument(seller, params.id))
 

@@ -2,6 +2,7 @@ import { promisify } from 'node:util'
 import { ApiError, invalidInput } from '@credit/types'
 import type { Request, Response } from 'express'
 import multer, { MulterError } from 'multer'
+import { fileEmpty } from '../utils/files/FileInspector'
 
 const MAX_FIELDS = 10
 const MAX_FIELD_BYTES = 1024
@@ -20,7 +21,7 @@ export const receiveFile = async (req: Request, res: Response, maxBytes: number)
     throw invalidInput({ file: 'Required' })
   }
   if (req.file.size === 0) {
-    throw new ApiError('fileEmpty', 'The file is empty.')
+    throw fileEmpty()
   }
   return req.file
 }

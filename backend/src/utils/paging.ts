@@ -35,8 +35,6 @@ interface PageQuery<Stored, Item> {
   filter: QueryFilter<Stored>
   cursor?: string
   order?: Order
-  /** A Mongoose selection, which must keep the ordering field. */
-  select?: string
   /** The name or keys of the index to use. */
   hint?: string | Record<string, 1 | -1>
   toItem: (stored: Stored) => Item
@@ -45,10 +43,10 @@ interface PageQuery<Stored, Item> {
 /** One page of lean documents. A record added or removed meanwhile makes no other repeat or go missing. */
 export const findPage = async <Stored extends { _id: string }, Item>(
   model: Model<Stored>,
-  { filter, cursor, order = newestFirst(), select = '', hint, toItem }: PageQuery<Stored, Item>,
+  { filter, cursor, order = newestFirst(), hint, toItem }: PageQuery<Stored, Item>,
 ): Promise<Page<Item>> => {
   const found = await model
-    .find((cursor ? { $and: [filter, after(cursor, order)] } : filter) as QueryFilter<Stored>, select, hint ? { hint } : {})
+    .find((cursor ? { $and: [filter, after(cursor, order)] } : filter) as QueryFilter<Stored>, null, hint ? { hint } : {})
     .sort({ [order.field]: order.direction, _id: order.direction })
     .limit(PAGE_SIZE + 1)
     .lean<Stored[]>()

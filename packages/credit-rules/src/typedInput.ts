@@ -1,17 +1,4 @@
-import { daySchema, MAX_EUROS, type Day } from '@credit/types'
-
-export const TYPED_PROBLEMS = [
-  'empty',
-  'negative',
-  'notANumber',
-  'misplacedSeparator',
-  'tooManyDecimals',
-  'tooLarge',
-  'notADate',
-  'shortYear',
-  'noSuchDay',
-] as const
-export type TypedProblem = typeof TYPED_PROBLEMS[number]
+import { daySchema, MAX_EUROS, type Day, type TypedProblem } from '@credit/types'
 
 export type Parsed<Value> = { ok: true, value: Value } | { ok: false, problem: TypedProblem }
 

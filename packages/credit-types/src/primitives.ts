@@ -28,6 +28,20 @@ export type Instant = string
 /** Text that a person typed, without the spaces around it. */
 export const textSchema = (maxLength: number) => z.string().trim().max(maxLength)
 
+/** Why a typed amount, percentage or date cannot be read. */
+export const TYPED_PROBLEMS = [
+  'empty',
+  'negative',
+  'notANumber',
+  'misplacedSeparator',
+  'tooManyDecimals',
+  'tooLarge',
+  'notADate',
+  'shortYear',
+  'noSuchDay',
+] as const
+export type TypedProblem = typeof TYPED_PROBLEMS[number]
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
 
 /** What a `PUT` carries, so that it neither overwrites a newer edit nor conflicts with its own retry. */

@@ -10,7 +10,7 @@ export interface FileFacts {
   sizeBytes: number
 }
 
-const fileEmpty = () => new ApiError('fileEmpty', 'The file is empty.')
+export const fileEmpty = () => new ApiError('fileEmpty', 'The file is empty.')
 export const fileTooLarge = () => new ApiError('fileTooLarge', 'The file is larger than 10 MB.')
 
 /** Throws for a file that is empty or over the limit. */

@@ -55,7 +55,7 @@ const parseForm = (req: Request, res: Response, onFile: (file: Express.Multer.Fi
 })
 
 /** Hands the `file` part of a multipart request to `take` as it streams in. Nothing is held in memory or on disk. */
-export const receiveFile = async <Result>(req: Request, res: Response, take: (file: IncomingFile) => Promise<Result>) => {
+export const streamUpload = async <Result>(req: Request, res: Response, take: (file: IncomingFile) => Promise<Result>) => {
   let parsed = Promise.resolve()
   const file = await new Promise<Express.Multer.File>((resolve, reject) => {
     parsed = parseForm(req, res, resolve)

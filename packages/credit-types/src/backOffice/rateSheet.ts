@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema } from '../primitives'
+import { idSchema, TYPED_PROBLEMS } from '../primitives'
 import { rateTableSchema } from '../rateBook'
 import { rateTableQuerySchema } from './catalogue'
 
@@ -28,15 +28,7 @@ export const SHEET_CAUSES = [
   'extraCells',
   'duplicateTable',
   // A cell
-  'empty',
-  'negative',
-  'notANumber',
-  'misplacedSeparator',
-  'tooManyDecimals',
-  'tooLarge',
-  'notADate',
-  'shortYear',
-  'noSuchDay',
+  ...TYPED_PROBLEMS,
   'notWholeMonths',
   'ambiguousPercent',
   'unknownChoice',
