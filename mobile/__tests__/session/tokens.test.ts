@@ -175,6 +175,59 @@ describe('a refusal', () => {
     await expect(api.getCompanies()).resolves.toHaveLength(2)
     expect(wipe).not.toHaveBeenCalled()
   })
+
+  it.each([['active', false], ['signedOut', true]])('of a token that ran out on its way leaves the seller %s', async (status, ended) => {
+    Object.assign(fakeBackend, { mode: 'slow', slowDelayMs: 5 })
+    const call = api.getCompanies()
+    await settle()
+    passTime(20 * MINUTE, { asleep: true })
+    fakeBackend.sessions[0].ended = ended
+    fakeBackend.mode = 'online'
+
+    await expect(call).rejects.toMatchObject({ status: 401 })
+    await settle()
+    expect(session().status).toBe(status)
+  })
+})
+
+describe('a password change whose answer is lost', () => {
+  const CHANGE = { currentPassword: FAKE_PASSWORD, newPassword: 'another invented one' }
+
+  it('is confirmed by signing in with the new password', async () => {
+    fakeBackend.lostAnswers.push('changePassword')
+    await changePassword(CHANGE)
+
+    await expect(api.getCompanies()).resolves.toHaveLength(2)
+    expect(wipe).not.toHaveBeenCalled()
+  })
+
+  it('locks and wipes nothing when that answer is lost too', async () => {
+    phone.biometrics = 'ready'
+    await enableBiometrics(PROMPT)
+    fakeBackend.lostAnswers.push('changePassword', 'signIn')
+    await expect(changePassword(CHANGE)).rejects.toMatchObject({ code: 'network' })
+    await expect(api.getCompanies()).rejects.toMatchObject({ status: 401 })
+    await settle()
+    // The server has revoked the device credential, and a prompt for it would end in a sign-out.
+    expect(session()).toMatchObject({ status: 'locked', expired: true, quickAccess: { biometrics: null } })
+
+    await signInAgain({ password: CHANGE.newPassword })
+    await expect(api.getCompanies()).resolves.toHaveLength(2)
+    expect(wipe).not.toHaveBeenCalled()
+  })
+
+  it('excuses no refusal once a renewal has shown that it never arrived', async () => {
+    fakeBackend.mode = 'offline'
+    await expect(changePassword(CHANGE)).rejects.toMatchObject({ code: 'network' })
+    fakeBackend.mode = 'online'
+    passTime(HOUR)
+    await api.getCompanies()
+
+    fakeBackend.mode = 'unauthorized'
+    await expect(api.getCompanies()).rejects.toMatchObject({ status: 401 })
+    await settle()
+    expect(session().status).toBe('signedOut')
+  })
 })
 
 describe('sign-out', () => {

@@ -5,7 +5,7 @@ import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import useAttempt from '@/hooks/session/useAttempt'
 import { useLocale } from '@/hooks/useLocale'
-import { changePassword } from '@/services/session/account'
+import { changePassword, mayHaveActed } from '@/services/session/account'
 import { toast } from '@/services/toast'
 import PasswordField from './PasswordField'
 
@@ -35,6 +35,9 @@ const PasswordChangeForm = ({ onChanged }: PasswordChangeFormProps) => {
     } catch (error) {
       if (error instanceof ApiError && error.fields?.currentPassword) {
         return setError('currentPassword', { message: 'PASSWORD_WRONG' }, { shouldFocus: true })
+      }
+      if (mayHaveActed(error)) {
+        return t('PASSWORD_CHANGE_UNANSWERED')
       }
       throw error
     }

@@ -18,6 +18,7 @@ export default {
   PASSWORD_HIDE: 'Hide password',
   PASSWORD_CHANGE: 'Change password',
   PASSWORD_CHANGE_EFFECT: 'Changing the password signs you out on your other devices.',
+  PASSWORD_CHANGE_UNANSWERED: 'The server did not answer, so the password may or may not have changed. Check the connection and try again. If the app locks, use the new password.',
   PASSWORD_CHANGED: 'Password changed',
   PASSWORD_FIRST_TITLE: 'Choose your password',
   PASSWORD_FIRST_INTRO: 'The password that you were given is temporary. Choose one that only you know.',

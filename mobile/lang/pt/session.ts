@@ -20,6 +20,7 @@ export default {
   PASSWORD_HIDE: 'Ocultar palavra-passe',
   PASSWORD_CHANGE: 'Alterar palavra-passe',
   PASSWORD_CHANGE_EFFECT: 'Alterar a palavra-passe termina a sessão nos seus outros dispositivos.',
+  PASSWORD_CHANGE_UNANSWERED: 'O servidor não respondeu e a palavra-passe pode já ter sido alterada. Verifique a ligação e tente de novo. Se a aplicação bloquear, use a nova palavra-passe.',
   PASSWORD_CHANGED: 'Palavra-passe alterada',
   PASSWORD_FIRST_TITLE: 'Escolha a sua palavra-passe',
   PASSWORD_FIRST_INTRO: 'A palavra-passe que recebeu é temporária. Escolha uma que mais ninguém conheça.',

@@ -2,12 +2,12 @@ import { ApiError, type PasswordChange, type SessionGrant } from '@credit/types'
 import { IS_SERVER_ALLOWED } from '@/config/env'
 import { api } from '@/services/api'
 import { type Moment, now, secondsLeft } from './clock'
-import { tryUpdateQuickAccess } from './quickAccess'
+import { forgetDeviceCredential, tryUpdateQuickAccess } from './quickAccess'
 import { endRefusedSession, endSession, whenWiped, wipeDevice } from './sessionEnd'
 import { whileReplacingSession } from './sessionLink'
 import { useSessionStore } from './sessionStore'
 import { freshAccessToken, heldTokens, startTokens, type Tokens } from './tokens'
-import { deleteDeviceCredential, NO_QUICK_ACCESS, readDeviceId, readOwner, readQuickAccess, writeOwner } from './vault'
+import { NO_QUICK_ACCESS, readDeviceId, readOwner, readQuickAccess, writeOwner } from './vault'
 
 const openSession = async (grant: SessionGrant, askedAt: Moment) => {
   const stored = startTokens(grant, askedAt)
@@ -26,13 +26,6 @@ const claimDevice = async (userId: string) => {
   return owner === userId ? readQuickAccess(userId).catch(() => NO_QUICK_ACCESS) : NO_QUICK_ACCESS
 }
 
-/** Turns biometrics off on this phone, and has them offered again at the next chance. */
-export const forgetDeviceCredential = async () => {
-  if (useSessionStore.getState().quickAccess.biometrics) {
-    await Promise.allSettled([tryUpdateQuickAccess({ biometrics: null, offered: false }), deleteDeviceCredential()])
-  }
-}
-
 const notePasswordTyped = async () => {
   const { biometrics } = useSessionStore.getState().quickAccess
   await tryUpdateQuickAccess({ wrongPins: 0 })
@@ -41,13 +34,16 @@ const notePasswordTyped = async () => {
   }
 }
 
+const signInByPassword = async (password: string, email = useSessionStore.getState().user?.email ?? '') =>
+  api.signIn({ email, password, deviceId: await readDeviceId() })
+
 /** Signs in from the sign-in screen. Rejects with the server's `ApiError`. */
 export const signIn = async (email: string, password: string) => {
   if (!IS_SERVER_ALLOWED) {
     throw new ApiError('httpsRequired', 'The server address must start with https://')
   }
   const askedAt = now()
-  const grant = await api.signIn({ email, password, deviceId: await readDeviceId() })
+  const grant = await signInByPassword(password, email)
   useSessionStore.setState({ quickAccess: await claimDevice(grant.user.id) })
   await openSession(grant, askedAt)
   await notePasswordTyped()
@@ -56,11 +52,10 @@ export const signIn = async (email: string, password: string) => {
 /** Starts a new session for the seller who is already here, and so unlocks. A mistyped password is no refusal. */
 export const signInAgain = (proof: { password: string } | { deviceCredential: string }) => whileReplacingSession(async () => {
   const replaced = heldTokens()
-  const email = useSessionStore.getState().user?.email ?? ''
   const byPassword = 'password' in proof
   const askedAt = now()
   try {
-    const grant = await api.signIn(byPassword ? { email, ...proof, deviceId: await readDeviceId() } : proof)
+    const grant = await (byPassword ? signInByPassword(proof.password) : api.signIn(proof))
     if (replaced === heldTokens()) {
       await openSession(grant, askedAt)
       await (byPassword && notePasswordTyped())
@@ -73,11 +68,21 @@ export const signInAgain = (proof: { password: string } | { deviceCredential: st
   }
 })
 
+/** Whether the server may have acted, although the call failed. */
+export const mayHaveActed = (error: unknown) => error instanceof ApiError && (error.status === 0 || error.status >= 500)
+
 /** The server revokes the device credential along with the old password, so biometrics are offered again. */
 export const changePassword = (change: PasswordChange) => whileReplacingSession(async () => {
   const replaced = heldTokens()
   const askedAt = now()
-  const grant = await api.changePassword(change)
+  const grant = await api.changePassword(change).catch((error: unknown) => {
+    if (!replaced || !mayHaveActed(error)) {
+      throw error
+    }
+    // If the change went through, this session is over and the new password gives the one that was lost.
+    replaced.inDoubt = true
+    return signInByPassword(change.newPassword).catch(() => Promise.reject(error))
+  })
   if (replaced === heldTokens()) {
     await openSession(grant, askedAt)
     await forgetDeviceCredential()

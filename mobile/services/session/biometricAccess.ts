@@ -1,10 +1,10 @@
 import { Platform } from 'react-native'
 import { api } from '@/services/api'
 import { type BiometricFailure, getBiometricSupport, guardedFailure, promptBiometrics, type PromptTexts } from '@/services/device/biometrics'
-import { forgetDeviceCredential, signInAgain } from './account'
+import { signInAgain } from './account'
 import { now, secondsLeft } from './clock'
 import { lockIfExpired } from './lock'
-import { needsPassword, updateQuickAccess } from './quickAccess'
+import { forgetDeviceCredential, needsPassword, updateQuickAccess } from './quickAccess'
 import { useSessionStore } from './sessionStore'
 import { deleteDeviceCredential, readDeviceCredential, writeDeviceCredential } from './vault'
 

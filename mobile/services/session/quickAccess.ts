@@ -1,5 +1,5 @@
 import { useSessionStore } from './sessionStore'
-import { type QuickAccess, writeQuickAccess } from './vault'
+import { deleteDeviceCredential, type QuickAccess, writeQuickAccess } from './vault'
 
 export const MAX_WRONG_PINS = 5
 
@@ -18,3 +18,10 @@ export const updateQuickAccess = async (change: Partial<QuickAccess>) => {
 
 /** For a change whose loss at the next launch would only cost the seller a question. */
 export const tryUpdateQuickAccess = (change: Partial<QuickAccess>) => updateQuickAccess(change).catch(() => {})
+
+/** Turns biometrics off on this phone, and has them offered again at the next chance. */
+export const forgetDeviceCredential = async () => {
+  if (useSessionStore.getState().quickAccess.biometrics) {
+    await Promise.allSettled([tryUpdateQuickAccess({ biometrics: null, offered: false }), deleteDeviceCredential()])
+  }
+}

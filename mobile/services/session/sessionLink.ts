@@ -1,9 +1,13 @@
 import { ApiError, type SessionGrant, type SessionLink } from '@credit/types'
-import { now } from './clock'
+import { now, secondsLeft } from './clock'
 import { lockIfExpired } from './lock'
+import { forgetDeviceCredential } from './quickAccess'
 import { endRefusedSession } from './sessionEnd'
 import { useSessionStore } from './sessionStore'
 import { freshAccessToken, heldTokens, renewTokens, type Tokens } from './tokens'
+
+/** The server counts a token's life in whole seconds. */
+const ROUNDING_SECONDS = 1
 
 let replacement: Promise<unknown> | undefined
 
@@ -25,8 +29,16 @@ const handleRefusal = async (tokens: Tokens, error: ApiError) => {
   if (replacement) {
     await replacement
   }
+  if (tokens !== heldTokens()) {
+    return
+  }
+  if (error.status === 401 && tokens.inDoubt) {
+    // The seller's own password change ended it, along with the device credential. That locks, as the 12 hours do.
+    void forgetDeviceCredential()
+    tokens.lease = { from: now(), seconds: 0 }
+  }
   // An answer that arrives after the 12 hours, as it can when the phone slept, only confirms the lock.
-  if (tokens === heldTokens() && !(error.status === 401 && lockIfExpired())) {
+  if (!(error.status === 401 && lockIfExpired())) {
     await endRefusedSession(error)
   }
 }
@@ -73,7 +85,14 @@ export const createSessionLink = (refresh: (refreshToken: string) => Promise<Ses
 
   const onRefused = (error: ApiError, accessToken: string) => {
     const tokens = heldTokens()
-    if (tokens?.issued.has(accessToken)) {
+    const lease = tokens?.issued.get(accessToken)
+    if (!tokens || !lease) {
+      return
+    }
+    if (error.status === 401 && secondsLeft(lease) <= ROUNDING_SECONDS && !lockIfExpired()) {
+      // The token ran out on its way, as it can when the phone slept. A renewal tells whether the session lives.
+      getAccessToken().catch(() => {})
+    } else {
       void handleRefusal(tokens, error)
     }
   }

@@ -12,9 +12,11 @@ export interface Tokens {
   lease: Lease
   /** Never stored, so there is none after a launch. */
   access?: { token: string, lease: Lease }
-  /** Every access token of this session, to tell its refusals from an earlier session's. */
-  issued: Set<string>
+  /** Every access token of this session with its life, to tell its refusals from an earlier session's. */
+  issued: Map<string, Lease>
   renewal?: Promise<string>
+  /** A password change went unanswered, and may have ended this session. */
+  inDoubt?: boolean
 }
 
 let held: Tokens | null = null
@@ -27,7 +29,7 @@ export const dropTokens = () => {
 
 /** Takes up the session that an earlier launch left. */
 export const resumeTokens = ({ refreshToken, lease }: StoredSession) => {
-  held = { refreshToken, lease, issued: new Set() }
+  held = { refreshToken, lease, issued: new Map() }
 }
 
 /** Lifetimes count from `askedAt`, so that a slow answer shortens them instead of stretching them. */
@@ -39,7 +41,8 @@ const readGrant = (grant: SessionGrant, askedAt: Moment) => ({
 
 /** Takes up a new session, in place of any other. */
 export const startTokens = (grant: SessionGrant, askedAt: Moment) => {
-  held = { ...readGrant(grant, askedAt), issued: new Set([grant.accessToken]) }
+  const started = readGrant(grant, askedAt)
+  held = { ...started, issued: new Map([[grant.accessToken, started.access.lease]]) }
   return writeSession({ user: grant.user, refreshToken: held.refreshToken, lease: held.lease })
 }
 
@@ -47,8 +50,8 @@ export const startTokens = (grant: SessionGrant, askedAt: Moment) => {
 export const renewTokens = async (tokens: Tokens, grant: SessionGrant, askedAt: Moment) => {
   const renewed = readGrant(grant, askedAt)
   await writeSession({ user: grant.user, refreshToken: renewed.refreshToken, lease: renewed.lease })
-  Object.assign(tokens, renewed)
-  tokens.issued.add(grant.accessToken)
+  Object.assign(tokens, renewed, { inDoubt: false })
+  tokens.issued.set(grant.accessToken, renewed.access.lease)
   if (tokens === held) {
     useSessionStore.setState({ user: grant.user })
   }
