@@ -95,6 +95,15 @@ test('an edit from another device is not overwritten, and the refused work holds
   expect(useOutbox.getState().unsent).toEqual({})
 })
 
+test('a copy that is refused in its turn still takes the place of the original', async () => {
+  const { id } = await saveSimulation(quote())
+  await api.deleteSimulation(id)
+  await expect(edit(id, { sellerNotes: 'From this phone' })).rejects.toMatchObject({ code: 'notFound' })
+
+  const copy = await saveAsNewSimulation({ ...findSimulation(id), quotedOn: '2020-01-01' })
+  expect(Object.values(useOutbox.getState().unsent)).toMatchObject([{ refusal: 'quoteTooOld', simulation: { id: copy.id, sellerNotes: 'From this phone' } }])
+})
+
 test('deleting works offline only for what the server cannot have', async () => {
   fakeBackend.lostAnswers.push('createSimulation')
   const maybeSent = await saveSimulation(quote())

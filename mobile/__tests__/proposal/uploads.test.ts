@@ -3,12 +3,19 @@ import { api } from '@/services/api'
 import { pickFiles } from '@/services/device/filePicker'
 import { addDocuments, nextPhotoName, removeDocument, retryUpload } from '@/services/documents/uploadQueue'
 import { allUploads, listDocuments, useUploadStore } from '@/services/documents/uploadStore'
+import { newId } from '@/services/ids'
+import { saveDraft } from '@/services/proposals/autosave'
+import { changeOffer, editCustomer, giveConsent, startDraft } from '@/services/proposals/draftEdits'
+import { draftOf } from '@/services/proposals/draftStore'
 import { cachedProposal, cacheProposal } from '@/services/proposals/proposalCache'
+import { signInAgain } from '@/services/session/account'
 import { countUnsentWork } from '@/services/session/sessionEnd'
+import { useSessionStore } from '@/services/session/sessionStore'
 import { files } from '../support/device/fileSystem'
 import { imageFile, imaging, pictureIn } from '../support/device/imaging'
 import { setConnected } from '../support/device/netInfo'
-import { fakeBackend, resetFakeBackend } from '../support/fakeApi'
+import { HOUR } from '../support/device/system'
+import { FAKE_PASSWORD, fakeBackend, resetFakeBackend } from '../support/fakeApi'
 import { PDF } from '../support/proposal'
 import { resetSession, signInForTest } from '../support/session'
 
@@ -109,6 +116,41 @@ test('does not retry a refusal', async () => {
   removeDocument(id, listed()[0].id)
   await pass()
   expect([listed(), onServer()]).toEqual([[], []])
+})
+
+test('a file and an edit that the end of the 12 hours overtakes go once the seller is back', async () => {
+  Object.assign(fakeBackend, { mode: 'slow', slowDelayMs: 100 })
+  await add()
+  editCustomer(id, { fullName: 'Maria Inventada' })
+  void saveDraft(id)
+  await pass()
+  jest.setSystemTime(Date.now() + 13 * HOUR)
+  fakeBackend.mode = 'online'
+  await pass(60_000)
+  expect(useSessionStore.getState().status).toBe('locked')
+
+  await signInAgain({ password: FAKE_PASSWORD })
+  await pass()
+  expect(onServer()).toEqual(['a.pdf done'])
+  expect(fakeBackend.proposals[0].customer.fullName).toBe('Maria Inventada')
+})
+
+test('another offer frees the details and files that wait behind a refused one', async () => {
+  const [kept] = fakeBackend.simulations
+  const deleted = { ...kept, id: newId() }
+  Object.assign(fakeBackend, { mode: 'slow', slowDelayMs: 100 })
+  id = startDraft(deleted)
+  await pass()
+  giveConsent(id)
+  editCustomer(id, { fullName: 'Maria Inventada' })
+  await add()
+  await pass(5000)
+  expect(draftOf(id).error).toMatchObject({ code: 'notFound' })
+
+  changeOffer(id, kept)
+  await pass(5000)
+  expect(fakeBackend.proposals.find((proposal) => proposal.id === id))
+    .toMatchObject({ simulationId: kept.id, customer: { fullName: 'Maria Inventada' }, documents: [{ uploadState: 'done' }] })
 })
 
 test('waits offline without using up its retries, and so does a removal', async () => {

@@ -6,6 +6,7 @@ import { useDraft } from '@/hooks/proposal/useProposal'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLocale } from '@/hooks/useLocale'
 import { useOnline } from '@/hooks/useOnline'
+import { isVerdict } from '@/services/api/isVerdict'
 import { saveDraft } from '@/services/proposals/autosave'
 import { discardDraft } from '@/services/proposals/draftEdits'
 import { type Draft, isCreated } from '@/services/proposals/draftStore'
@@ -46,10 +47,11 @@ const DraftNotice = ({ proposal }: DraftNoticeProps) => {
     return <Banner tone="warning" icon="cloud-off" text={t('PROPOSAL_KEEP_OPEN')} />
   }
   if (draft?.error) {
-    const action = draft.error.isTransient
+    const mayPass = !isVerdict(draft.error)
+    const action = mayPass
       ? { label: t('RETRY'), onPress: () => saveDraft(proposal.id) }
       : { label: t('PROPOSAL_DISCARD_CHANGES'), onPress: () => discard(draft) }
-    return <Banner tone={draft.error.isTransient ? 'warning' : 'danger'} title={t('PROPOSAL_SAVE_FAILED')} text={errorText(draft.error)} action={action} />
+    return <Banner tone={mayPass ? 'warning' : 'danger'} title={t('PROPOSAL_SAVE_FAILED')} text={errorText(draft.error)} action={action} />
   }
   return draft?.offerDiffers && <Banner tone="warning" text={t('PROPOSAL_OFFER_DIFFERS')} />
 }

@@ -3,6 +3,7 @@ import { useConfirm } from '@/hooks/useConfirm'
 import { useLocale } from '@/hooks/useLocale'
 import { saveDraft } from '@/services/proposals/autosave'
 import { draftOf, isUnsaved, useDraftStore } from '@/services/proposals/draftStore'
+import { waitAtMost } from '@/utils/waitAtMost'
 
 const PATIENCE_MILLIS = 1500
 
@@ -13,10 +14,7 @@ export const useDraftLeaveGuard = (id: string) => {
   const { t } = useLocale()
 
   const mayLeave = async () => {
-    await new Promise<void>((resolve) => {
-      const timer = setTimeout(resolve, PATIENCE_MILLIS)
-      void saveDraft(id).then(resolve).finally(() => clearTimeout(timer))
-    })
+    await waitAtMost(PATIENCE_MILLIS, saveDraft(id))
     return !isUnsaved(draftOf(id))
       || confirm({ title: t('PROPOSAL_LEAVE_TITLE'), message: t('PROPOSAL_LEAVE_MESSAGE'), confirmLabel: t('PROPOSAL_LEAVE'), cancelLabel: t('KEEP_EDITING') })
   }

@@ -1,4 +1,6 @@
 import { ApiError, type DocumentKind } from '@credit/types'
+import { api } from '@/services/api'
+import { isVerdict } from '@/services/api/isVerdict'
 import { isOnline, onReconnect } from '@/services/connectivity'
 import type { LocalFile } from '@/services/device/filePicker'
 import { deleteTemporaryFile, wipeTemporaryFiles } from '@/services/device/temporaryFiles'
@@ -9,7 +11,7 @@ import { cacheDocument, refreshProposal, uncacheDocument } from '@/services/prop
 import { onSessionEnd, trackUnsentWork } from '@/services/session/sessionEnd'
 import { prepareDocument, stemOf } from './prepareDocument'
 import { rememberThumbnail } from './documentCopies'
-import { register, remove, send } from './uploadSteps'
+import { register, send } from './uploadSteps'
 import { allUploads, hasStopped, listDocuments, patchUpload, putUpload, type Upload, uploadOf, type UploadStep, useUploadStore } from './uploadStore'
 
 export const RETRIES = 3
@@ -77,7 +79,7 @@ const STEPS: Record<UploadStep, (upload: Upload) => Promise<void>> = {
     }
   },
   remove: async (upload) => {
-    await remove(upload)
+    await api.deleteDocument(upload.id)
     uncacheDocument(upload.proposalId, upload.id)
     drop(upload)
   },
@@ -92,7 +94,7 @@ const wake = (id: string, patch: Partial<Upload>) => {
 const handleFailure = (upload: Upload, error: ApiError) => {
   const { id, failures } = upload
   const problem = error.code
-  if (!error.isTransient) {
+  if (isVerdict(error)) {
     release(upload)
     void refreshProposal(upload.proposalId)
     if (upload.step === 'remove') {

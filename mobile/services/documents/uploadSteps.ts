@@ -26,10 +26,3 @@ export const send = async (upload: Upload, options: TransferOptions, isWanted: (
   const { uri, sizeBytes, ...file } = preparedFile(upload)
   return api.uploadDocument(upload.proposalId, { ...file, id: upload.id, content: uploadContent(uri) }, options)
 }
-
-/** A document that is already gone counts as removed. */
-export const remove = ({ id }: Upload) => api.deleteDocument(id).catch((error: ApiError) => {
-  if (error.code !== 'notFound') {
-    throw error
-  }
-})

@@ -1,5 +1,6 @@
 import { ApiError, type NewSimulation } from '@credit/types'
 import { api } from '../api'
+import { isVerdict } from '../api/isVerdict'
 import { isOnline } from '../connectivity'
 import { newId } from '../ids'
 import { queryClient, refreshLists } from '../queryClient'
@@ -11,10 +12,6 @@ import { eraseStoredUnsent, findUnsent, putUnsent, readStoredUnsent, removeUnsen
 const sending = new Map<string, Promise<void>>()
 
 const isSignedIn = (userId: string | null) => useSessionStore.getState().user?.id === userId
-
-/** Whether the server judged the simulation itself, so that sending it again would change nothing. */
-const isVerdict = (error: unknown): error is ApiError =>
-  error instanceof ApiError && !error.isTransient && !error.isRefusal && error.code !== 'passwordChangeRequired'
 
 /** Safe only once the first write is known to have been refused, since none of them can then have been applied. */
 export const mergeWrites = (writes: UnsentSimulation['writes']): UnsentSimulation['writes'] =>
@@ -61,7 +58,7 @@ const sendAllWrites = async (id: string) => {
         throw error
       }
       // A later save, such as a requote, may already hold the cure.
-      const refusal = error.code
+      const refusal = (error as ApiError).code
       await updateUnsent(id, ({ writes }) => writes.length > 1 ? { writes: mergeWrites(writes) } : { refusal })
     }
   }

@@ -1,6 +1,7 @@
 import type { ApiError, EligibleOffer, Proposal } from '@credit/types'
 import { AppState } from 'react-native'
 import { api } from '@/services/api'
+import { isVerdict } from '@/services/api/isVerdict'
 import { isOnline, onReconnect } from '@/services/connectivity'
 import { refreshLists } from '@/services/queryClient'
 import { onSessionEnd } from '@/services/session/sessionEnd'
@@ -73,7 +74,7 @@ const handleFailure = (id: string, error: ApiError) => {
   if (!draftOf(id)) {
     return
   }
-  if (error.isTransient) {
+  if (!isVerdict(error)) {
     const failures = (failureCounts.get(id) ?? 0) + 1
     failureCounts.set(id, failures)
     patchDraft(id, () => ({ error }))

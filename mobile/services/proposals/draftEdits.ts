@@ -1,5 +1,5 @@
 import { dealOf, detailsOf, EMPTY_CUSTOMER } from '@credit/rules'
-import { ApiError, type CustomerDetails, type Proposal, type Simulation } from '@credit/types'
+import { ApiError, type CustomerChange, type CustomerDetails, type Proposal, type Simulation } from '@credit/types'
 import { dropUploads } from '@/services/documents/uploadQueue'
 import { newId } from '@/services/ids'
 import { saveDraft, saveDraftSoon } from './autosave'
@@ -48,18 +48,28 @@ const rewriteChanges = (id: string, rewrite: (changes: DraftChange[], draft: Dra
 }
 
 /** Joins the last change, unless that one is on its way or is a withdrawal, which must erase before more is added. */
-const addChange = (id: string, { customer, quote }: Omit<DraftChange, 'mutationId'>) => rewriteChanges(id, (changes) => {
+const changeCustomer = (id: string, customer: CustomerChange) => rewriteChanges(id, (changes) => {
   const last = changes.at(-1)
   if (!last || last.sent || last.customer?.consent === false) {
-    return [...changes, { mutationId: newId(), customer, quote }]
+    return [...changes, { mutationId: newId(), customer }]
   }
-  const joined = { mutationId: newId(), customer: customer ? { ...last.customer, ...customer } : last.customer, quote: quote ?? last.quote }
-  return [...changes.slice(0, -1), joined]
+  return [...changes.slice(0, -1), { mutationId: newId(), customer: { ...last.customer, ...customer }, quote: last.quote }]
 })
 
-/** Puts the simulation's deal and selected offer on the draft, which keeps its details and documents. */
+/**
+ * Puts the simulation's deal and selected offer on the draft, which keeps its details and documents.
+ * It goes first and replaces any offer that is waiting, since one that the server refuses holds up all behind it.
+ */
 export const changeOffer = (id: string, simulation: Simulation) => {
-  addChange(id, { quote: quoteOf(simulation) })
+  const quote = quoteOf(simulation)
+  rewriteChanges(id, (changes) => {
+    const [next, ...later] = changes.filter(({ sent }) => !sent)
+    return [
+      ...changes.filter(({ sent }) => sent),
+      { mutationId: newId(), customer: next?.customer, quote },
+      ...later.map(({ mutationId, customer }) => ({ mutationId, customer })),
+    ]
+  })
   void saveDraft(id)
 }
 
@@ -84,13 +94,13 @@ export const startDuplicate = (original: Proposal, simulation: Simulation) =>
 
 export const editCustomer = (id: string, details: Partial<CustomerDetails>) => {
   if (currentProposal(id)?.customer.consent) {
-    addChange(id, { customer: details })
+    changeCustomer(id, details)
     saveDraftSoon(id)
   }
 }
 
 export const giveConsent = (id: string) => {
-  addChange(id, { customer: { ...draftOf(id)?.prefill, consent: true } })
+  changeCustomer(id, { ...draftOf(id)?.prefill, consent: true })
   void saveDraft(id)
 }
 

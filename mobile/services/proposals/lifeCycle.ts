@@ -1,4 +1,4 @@
-import type { ApiError, Proposal } from '@credit/types'
+import type { Proposal } from '@credit/types'
 import { api } from '@/services/api'
 import { dropUploads } from '@/services/documents/uploadQueue'
 import { newId } from '@/services/ids'
@@ -46,15 +46,12 @@ export const requoteProposal = ({ deal, offer, vehicleDescription, ownerId, comp
 
 export const cancelProposal = (id: string) => changeStatus(id, api.cancelProposal(id))
 
-/** A draft that is already gone, as after a lost answer, counts as deleted. */
 export const deleteDraft = async (id: string) => {
   try {
     await api.deleteProposal(id)
   } catch (error) {
-    if ((error as ApiError).code !== 'notFound') {
-      void refreshProposal(id)
-      throw error
-    }
+    void refreshProposal(id)
+    throw error
   }
   closeDraft(id)
   queryClient.removeQueries({ queryKey: queryKeys.proposal(id) })

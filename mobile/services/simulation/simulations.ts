@@ -1,7 +1,9 @@
 import { changesPricing, dealOf } from '@credit/rules'
-import { ApiError, type Simulation } from '@credit/types'
+import type { Simulation } from '@credit/types'
 import { queryOptions } from '@tanstack/react-query'
+import { waitAtMost } from '@/utils/waitAtMost'
 import { api } from '../api'
+import { isVerdict } from '../api/isVerdict'
 import { newId } from '../ids'
 import { mergeWrites, updateUnsent, whenIdle, whenSimulationSent } from '../offline/outbox'
 import { findUnsent, putUnsent, removeUnsent, SIMULATION_FIELDS, type SimulationFields } from '../offline/outboxStore'
@@ -26,11 +28,6 @@ export const changedFields = (before: Simulation | undefined, after: Simulation)
   }
 }
 
-const withinPatience = (work: Promise<void>) => new Promise<void>((resolve, reject) => {
-  const timer = setTimeout(resolve, PATIENCE_MS)
-  void work.then(resolve, reject).finally(() => clearTimeout(timer))
-})
-
 /**
  * Saves a new simulation (revision 0) or the changes to one, with or without a network. It resolves once the work is
  * safe on the device or the server, and `findUnsent` tells which. A refusal rejects, and the work stays in the queue.
@@ -53,9 +50,9 @@ export const saveSimulation = async (simulation: Simulation): Promise<Simulation
   }
 
   try {
-    await (stored ? withinPatience(whenSimulationSent(id)) : whenSimulationSent(id))
+    await (stored ? waitAtMost(PATIENCE_MS, whenSimulationSent(id)) : whenSimulationSent(id))
   } catch (error) {
-    if (!stored || !(error instanceof ApiError && error.isTransient)) {
+    if (!stored || isVerdict(error)) {
       throw error
     }
   } finally {
@@ -71,9 +68,18 @@ export const discardUnsent = async (id: string) => {
   void queryClient.invalidateQueries({ queryKey: queryKeys.simulation(id) })
 }
 
-/** For work that the server will not take under its own id. Gives the copy. */
+/** For work that the server will not take under its own id. Gives the copy, which waits in the queue if it is refused too. */
 export const saveAsNewSimulation = async (simulation: Simulation) => {
-  const copy = await saveSimulation({ ...simulation, id: newId(), revision: 0 })
+  const copy = { ...simulation, id: newId(), revision: 0 }
+  try {
+    await saveSimulation(copy)
+  } catch (error) {
+    if (!isVerdict(error)) {
+      // The device could not store the copy, so the original stays the only one.
+      await Promise.allSettled([removeUnsent(copy.id)])
+      throw error
+    }
+  }
   await discardUnsent(simulation.id)
   return copy
 }
