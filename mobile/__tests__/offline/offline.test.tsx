@@ -60,7 +60,7 @@ test('a simulation saved offline outlives a restart, and arrives once, on the ra
   await press(/Seller’s notes/)
   await type('Notes', 'Trades in a Polo')
   await save()
-  expect(screen.getByText(/name and your notes are not stored on the phone/)).toBeOnTheScreen()
+  expect(screen.getByText(/name and your notes are not stored on it/)).toBeOnTheScreen()
   expect(await storage()).not.toMatch(/Ana|Polo/)
 
   await restartApp()
