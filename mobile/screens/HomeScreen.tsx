@@ -1,5 +1,7 @@
 import { HOME_RECENT_COUNT } from '@credit/types'
-import { usePrefetchInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useFocusEffect } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CompanyLogo from '@/components/company/CompanyLogo'
 import RecordRow from '@/components/history/RecordRow'
@@ -21,7 +23,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
 import { useRefresh } from '@/hooks/useRefresh'
 import { useRowsWithUnsent } from '@/hooks/useUnsentSimulations'
-import { historyQuery, homeQuery } from '@/services/history'
+import { homeQuery, keepHistoryAtHand } from '@/services/history'
 import type { ScreenProps } from '@/utils/routes'
 
 const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
@@ -32,8 +34,7 @@ const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const { data, error, refetch } = useQuery(homeQuery(company.id))
   const rows = useRowsWithUnsent(data?.recent).slice(0, HOME_RECENT_COUNT)
   const refresh = useRefresh(() => Promise.all([refetch(), refetchRates()]))
-  // So that History has rows offline, even if it was never opened.
-  usePrefetchInfiniteQuery(historyQuery(company.id))
+  useFocusEffect(useCallback(() => keepHistoryAtHand(company.id), [company.id]))
 
   return (
     <Screen

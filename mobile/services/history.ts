@@ -2,6 +2,7 @@ import { proposalRow } from '@credit/rules'
 import type { HistorySearch } from '@credit/types'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import { api } from './api'
+import { queryClient } from './queryClient'
 import { queryKeys } from './queryKeys'
 
 export type HistoryFilters = Omit<HistorySearch, 'companyId' | 'cursor'>
@@ -18,6 +19,11 @@ export const historyQuery = (companyId: string, filters: HistoryFilters = {}) =>
   getNextPageParam: (page) => page.nextCursor,
   gcTime: hasFilters(filters) ? 0 : Infinity,
 })
+
+/** So that History is right offline, even if it is never opened. It asks only after a launch or a write. */
+export const keepHistoryAtHand = (companyId: string) => {
+  void queryClient.prefetchInfiniteQuery({ ...historyQuery(companyId), staleTime: Infinity })
+}
 
 /** The latest proposals that were made from a simulation, as rows. */
 export const proposalsOfQuery = (companyId: string, simulationId: string) => queryOptions({

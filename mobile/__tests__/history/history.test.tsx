@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { api } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { fakeBackend, publishFakeRates } from '../support/fakeApi'
-import { goTo, renderApp, restartApp, setOffline } from '../support/renderApp'
+import { goTo, reachHome, renderApp, restartApp, setOffline } from '../support/renderApp'
 import { signInForTest } from '../support/session'
 import { offerOf, press, type } from '../support/simulate'
 
@@ -65,7 +65,13 @@ test('History pages as it scrolls, filters, and refreshes at a pull', async () =
 test('offline, History filters the rows that the phone holds, even if it was never opened', async () => {
   await addSimulation({ customerName: 'Ana Reis' })
   await addSimulation({ vehicleDescription: 'Dacia Sandero' })
+  const { id } = await addSimulation({ vehicleDescription: 'Deleted since' })
   await renderApp()
+  await goTo('SimulationDetail', { id })
+  await screen.findByTestId('simulation-detail')
+  await press('Delete')
+  await press('Delete')
+  await reachHome()
   await setOffline(true)
   await restartApp()
   await press('History')

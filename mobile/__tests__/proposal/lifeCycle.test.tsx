@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { focusManager } from '@tanstack/react-query'
 import { Linking, Platform } from 'react-native'
+import { unlock } from '@/services/session/lock'
+import { useSessionStore } from '@/services/session/sessionStore'
 import { files } from '../support/device/fileSystem'
 import { imaging } from '../support/device/imaging'
 import { phone } from '../support/device/phone'
@@ -97,6 +99,9 @@ test('changing the deal keeps the details and files, and Home leads back to unse
 test('the camera, its refusal, and a PDF with a password', async () => {
   await toggleConsent()
   await press('Camera: ID card')
+  await act(async () => useSessionStore.setState({ status: 'locked' }))
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull()
+  await act(async () => unlock())
   for (const next of ['Retake', 'Another page', 'Use photo']) {
     await press('Take photo')
     await press(next)

@@ -1,7 +1,7 @@
 import type { DocumentKind } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { Image } from 'expo-image'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
@@ -14,6 +14,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useLocale } from '@/hooks/useLocale'
 import { CameraView } from '@/services/device/camera'
 import { addDocuments, nextPhotoName } from '@/services/documents/uploadQueue'
+import { useSessionStore } from '@/services/session/sessionStore'
 import CameraFallback from './CameraFallback'
 
 interface DocumentCameraProps {
@@ -34,6 +35,14 @@ const DocumentCamera = ({ proposalId, kind, title }: DocumentCameraProps) => {
   const [torch, setTorch] = useState(false)
   const [pages, setPages] = useState(0)
   const leave = useLeaveGuard(Boolean(photo.uri), { title: t('CAMERA_DISCARD_TITLE'), cancelLabel: t('CANCEL') })
+  // The lock keeps this screen mounted, and the camera and its light must not stay on under it.
+  const locked = useSessionStore(({ status }) => status !== 'active')
+
+  useEffect(() => {
+    if (locked) {
+      setReady(false)
+    }
+  }, [locked])
 
   const addPage = () => {
     const uri = photo.keep()
@@ -80,7 +89,7 @@ const DocumentCamera = ({ proposalId, kind, title }: DocumentCameraProps) => {
       footer={footer}
     >
       <View style={styles.stage}>
-        {access === 'allowed' && (
+        {access === 'allowed' && !locked && (
           <CameraView
             ref={view}
             facing="back"
