@@ -88,6 +88,9 @@ test('a group is run from an empty database to an approved proposal, a rate chan
     await pickSheet(office, sheet('6,00%'))
     await expect(office.getByText('Added: 1')).toBeVisible()
     await look('import')
+    await expect(await office.request.post('/back-office/financiers', { data: { name: 'Banco Entretanto', active: false } })).toBeOK()
+    await press(office, 'Apply')
+    await expect(office.getByText('The rates changed after the preview')).toBeVisible()
     await save(office, 'Apply')
 
     const download = office.waitForEvent('download')

@@ -57,3 +57,10 @@ test.each(['gzip', 'identity'])('a phone gets each new version at once, without 
   expect(book.version).toBe(before.version + 1)
   expect(new Set(book.rateTables)).toEqual(new Set([financier.table, recent, coming]))
 })
+
+test('a book that is already in memory follows the day, in which ended tables it holds', async () => {
+  const { financier, id } = await makeCompany()
+  await publish(null, () => ({ rateTables: [{ ...financier.table, validTo: '2021-03-01' }] }))
+  const tablesOn = async (today) => (await getRateBook(id, undefined, today)).rateTables.length
+  expect([await tablesOn('2021-04-01'), await tablesOn('2021-03-31'), await tablesOn('2021-04-01')]).toEqual([0, 1, 0])
+})

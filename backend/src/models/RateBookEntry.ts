@@ -49,6 +49,6 @@ const schema = new Schema<StoredEntry>({
 }, { versionKey: false })
 
 schema.index({ kind: 1, key: 1, until: 1 })
-schema.index({ kind: 1, until: 1, financierId: 1 })
+schema.index({ kind: 1, until: 1, financierId: 1, 'value.validTo': 1 })
 
 export default model('RateBookEntry', schema, 'rateBookEntries')

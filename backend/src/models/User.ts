@@ -39,6 +39,8 @@ const schema = new Schema<StoredUser>({
 
 schema.index({ role: 1, email: 1 }, { unique: true })
 schema.index({ role: 1, sortName: 1, _id: 1 })
+schema.index({ role: 1, active: 1, sortName: 1, _id: 1 })
+schema.index({ words: 1 })
 
 /** Sellers and administrators. The two may share an email, and neither signs in on the other's side. */
 export default model('User', schema, 'users')

@@ -35,7 +35,7 @@ const price = async (input: Omit<SimulationInput, 'id'>, now: Date) => {
   const today = lisbonDay(now)
   const { quotedOn = today, addOnIds, selectedFinancierId } = input
   assertQuoteDay(quotedOn, today)
-  const book = await getRateBook(input.companyId, input.rateBookVersion)
+  const book = await getRateBook(input.companyId, input.rateBookVersion, today)
   return { ...quoteDeal(dealOf(input), book, { on: quotedOn, addOnIds, selectedFinancierId }), rateBookVersion: book.version, quotedOn }
 }
 

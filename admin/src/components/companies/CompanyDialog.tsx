@@ -1,6 +1,7 @@
 import { colorSchema } from '@credit/types'
 import { newCompanySchema, type ManagedCompany } from '@credit/types/back-office'
 import Box from '@mui/material/Box'
+import { useIsMutating } from '@tanstack/react-query'
 import { z } from 'zod'
 import CheckListField from '@/components/form/CheckListField'
 import Field from '@/components/form/Field'
@@ -12,7 +13,7 @@ import { useFinanciers } from '@/hooks/useCatalogue'
 import useEditor from '@/hooks/useEditor'
 import { api } from '@/services/api'
 import BrandPreview from './BrandPreview'
-import LogoPicker from './LogoPicker'
+import LogoPicker, { LOGO_UPLOAD } from './LogoPicker'
 
 /** Brand manuals print a colour in capitals, and often without its #. */
 const typedColor = z.string().trim().toLowerCase().overwrite((text) => text.replace(/^#?/, '#')).pipe(colorSchema)
@@ -37,6 +38,8 @@ const CompanyDialog = ({ company, onClose }: CompanyDialogProps) => {
     onSaved: onClose,
   })
 
+  // Saving before the chosen logo has come back would leave it out.
+  const isSaving = useIsMutating(LOGO_UPLOAD) > 0 || submission.isSaving
   const typed = watch()
   const colorOf = (name: keyof typeof DEFAULT_BRAND) => typedColor.catch(DEFAULT_BRAND[name]).parse(typed[name])
 
@@ -59,7 +62,7 @@ const CompanyDialog = ({ company, onClose }: CompanyDialogProps) => {
   )
 
   return (
-    <FormDialog title={t(company ? 'COMPANY_EDIT' : 'COMPANY_NEW')} submission={submission} onClose={onClose}>
+    <FormDialog title={t(company ? 'COMPANY_EDIT' : 'COMPANY_NEW')} submission={{ ...submission, isSaving }} onClose={onClose}>
       <Field control={control} name="name" label={t('NAME')} autoFocus />
       <Columns>
         {colorField('primaryColor')}

@@ -9,6 +9,8 @@ import Note from '@/components/ui/Note'
 import { useLocale } from '@/context/LocaleProvider'
 import { api } from '@/services/api'
 
+export const LOGO_UPLOAD = { mutationKey: ['logo'] }
+
 interface LogoPickerProps {
   logoUrl: string
   onChange: (logoUrl: string) => void
@@ -17,6 +19,7 @@ interface LogoPickerProps {
 const LogoPicker = ({ logoUrl, onChange }: LogoPickerProps) => {
   const { t, fileSize } = useLocale()
   const { mutate, isPending, error } = useMutation({
+    ...LOGO_UPLOAD,
     mutationFn: (file: File) => file.size > MAX_LOGO_BYTES ? Promise.reject(new ApiError('fileTooLarge', file.name)) : api.prepareLogo(file),
     onSuccess: (logo) => onChange(logo.logoUrl),
   })

@@ -1,3 +1,4 @@
+import { downloadName } from '@credit/rules'
 import type { ProposalDocument } from '@credit/types'
 import Box from '@mui/material/Box'
 import Button from '@mui/material/Button'
@@ -32,7 +33,7 @@ const DocumentViewer = ({ title, document: { id, fileName, mimeType }, onClose }
     <Modal
       title={title}
       width="md"
-      actions={bytes && <Button variant="contained" onClick={() => saveFile({ fileName, mimeType, bytes })}>{t('DOWNLOAD')}</Button>}
+      actions={bytes && <Button variant="contained" onClick={() => saveFile({ fileName: downloadName({ fileName, mimeType }), mimeType, bytes })}>{t('DOWNLOAD')}</Button>}
       onClose={onClose}
     >
       <Loaded query={query}>

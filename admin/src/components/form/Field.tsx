@@ -22,6 +22,8 @@ const Field = <Typed extends FieldValues, Value>({ control, name, hint, unit, op
 
   return (
     <TextField
+      // Or the browser would keep each customer's name and tax ID that was searched for, past any erasure.
+      autoComplete="off"
       {...field}
       {...input}
       inputRef={ref}

@@ -26,7 +26,8 @@ const PagedGrid = <Row extends GridValidRowModel, Search>({ name, search, load, 
   const { cursors } = trail
   const page = cursors.length
   const request = { ...search, cursor: cursors.at(-1) }
-  const query = useQuery({ queryKey: [name, request], queryFn: () => load(request), placeholderData: keepPreviousData })
+  // No page outlives its showing, or an erased customer would be listed again until the reload came.
+  const query = useQuery({ queryKey: [name, request], queryFn: () => load(request), placeholderData: keepPreviousData, gcTime: 0 })
 
   const turnPage = ({ page: wanted }: GridPaginationModel) => {
     if (wanted < page) {

@@ -1,5 +1,6 @@
 import { ApiError } from '@credit/types'
 import { MAX_SHEET_BYTES, MAX_SHEET_ROWS } from '@credit/types/back-office'
+import Alert from '@mui/material/Alert'
 import Button from '@mui/material/Button'
 import Typography from '@mui/material/Typography'
 import { useMutation } from '@tanstack/react-query'
@@ -21,6 +22,8 @@ interface Sheet {
   file: File
   financierId?: string
 }
+
+const isStale = (error: Error | null) => error instanceof ApiError && error.code === 'staleRevision'
 
 interface ImportDialogProps {
   financierId?: string
@@ -53,6 +56,13 @@ const ImportDialog = ({ financierId: listedFinancierId, onClose }: ImportDialogP
       toast.success(t('IMPORT_DONE'))
       onClose()
     },
+    // The preview no longer says what would happen, and applying it again could only fail again.
+    onError: (error, { report, ...sheet }) => {
+      void refreshWork()
+      if (isStale(error)) {
+        preview.mutate(sheet)
+      }
+    },
   })
 
   const show = (sheet: Sheet) => {
@@ -73,7 +83,7 @@ const ImportDialog = ({ financierId: listedFinancierId, onClose }: ImportDialogP
     <Modal
       title={t('IMPORT_TITLE')}
       width="lg"
-      error={preview.error ?? apply.error}
+      error={preview.error ?? (isStale(apply.error) ? null : apply.error)}
       closeLabel={t('CANCEL')}
       onClose={() => apply.isPending || onClose()}
       actions={<Button variant="contained" disabled={!hasChanges} loading={apply.isPending} onClick={() => previewed && apply.mutate(previewed)}>{t('IMPORT_APPLY')}</Button>}
@@ -83,6 +93,7 @@ const ImportDialog = ({ financierId: listedFinancierId, onClose }: ImportDialogP
         <SelectFilter label={t('FINANCIER')} emptyLabel={t('IMPORT_FINANCIER_IN_SHEET')} options={namedOptions(financiers)} value={financierId} onChange={chooseFinancier} />
         <FileButton label={t('IMPORT_CHOOSE')} accept={['.csv', '.xlsx']} loading={preview.isPending} onPick={(file) => show({ file, financierId })} />
       </Columns>
+      {isStale(apply.error) && <Alert severity="warning">{t('IMPORT_STALE')}</Alert>}
       {previewed && <Typography variant="h3">{previewed.file.name}</Typography>}
       {previewed && <SheetPreview report={previewed.report} />}
     </Modal>

@@ -1,6 +1,5 @@
-import { findCoverageProblems } from '@credit/engine'
 import { lisbonDay } from '@credit/rules'
-import { PRODUCT_TYPES, rateTableSchema, type Day, type RateTable } from '@credit/types'
+import { PRODUCT_TYPES, rateTableSchema, type RateTable } from '@credit/types'
 import Box from '@mui/material/Box'
 import Stack from '@mui/material/Stack'
 import Typography from '@mui/material/Typography'
@@ -9,22 +8,14 @@ import FormDialog from '@/components/form/FormDialog'
 import Columns from '@/components/ui/Columns'
 import Note from '@/components/ui/Note'
 import { useLocale } from '@/context/LocaleProvider'
-import { useFinanciers, useRateTables } from '@/hooks/useCatalogue'
+import { useFinanciers } from '@/hooks/useCatalogue'
 import useEditor from '@/hooks/useEditor'
 import { namedOptions, optionsOf } from '@/models/options'
 import { blankRateTable, rateTableFormSchema, typeRateTable } from '@/models/rateTableForm'
 import { TERM_KINDS, type TermField } from '@/models/rateTableText'
 import { api } from '@/services/api'
-import CoverageAlert from './CoverageAlert'
 import SampleOffer from './SampleOffer'
-
-const NEW_ID = 'new'
-
-/** A new table takes over from earlier ones when it is saved, so it is not said to overlap them. */
-const findProblemsOf = (draft: RateTable, saved: RateTable[], today: Day) =>
-  findCoverageProblems([draft, ...saved.filter(({ id }) => id !== draft.id)], today)
-    .filter(({ tables }) => tables.includes(draft))
-    .filter(({ kind, tables }) => !(draft.id === NEW_ID && kind === 'overlap' && tables.some(({ validFrom }) => validFrom < draft.validFrom)))
+import SaveOutlook from './SaveOutlook'
 
 interface RateTableDialogProps {
   /** The table to write a new version of. */
@@ -50,10 +41,8 @@ const RateTableDialog = ({ table, model, financierId, onClose }: RateTableDialog
     onSaved: onClose,
   })
 
-  const typed = watch()
-  const terms = rateTableFormSchema.safeParse(typed).data
-  const draft = terms && { ...terms, id: table?.id ?? NEW_ID, version: 1 }
-  const { data: saved = [] } = useRateTables(typed.financierId ? { financierId: typed.financierId, period: 'open' } : null)
+  const terms = rateTableFormSchema.safeParse(watch()).data
+  const draft = terms && { ...terms, id: table?.id ?? 'new', version: (table?.version ?? 0) + 1 }
 
   const units = { months: t('MONTHS_UNIT'), money: '€', percent: '%' }
   const numberField = (name: Exclude<TermField, 'productType' | 'customerType' | 'validFrom' | 'validTo'>, hint?: string) =>
@@ -91,7 +80,7 @@ const RateTableDialog = ({ table, model, financierId, onClose }: RateTableDialog
           </Columns>
         </Stack>
         <Stack spacing={2}>
-          {draft && <CoverageAlert problems={findProblemsOf(draft, saved, today)} />}
+          {draft && <SaveOutlook draft={draft} today={today} />}
           <SampleOffer table={draft} />
         </Stack>
       </Box>

@@ -6,6 +6,7 @@ export default {
   IMPORT_CHOOSE: 'Choose a file',
   IMPORT_APPLY: 'Apply',
   IMPORT_DONE: 'Sheet imported',
+  IMPORT_STALE: 'The rates changed after the preview, so it was made again. Check it before you apply the sheet.',
   SHEET_ROW: 'Row',
   SHEET_COLUMN: 'Column',
   SHEET_VALUE: 'Value',

@@ -5,6 +5,8 @@ export default {
   TABLES_SHOW_ENDED: 'Show ended tables',
   TABLE_NEW: 'New table',
   TABLE_NEW_INTRO: 'An earlier table whose terms and amounts this one covers is ended on the day before it starts.',
+  TABLE_WILL_END: { one: 'Saving ends this table for good', other: 'Saving ends these %{count} tables for good' },
+  TABLE_CUT_SHORT: 'A later table covers this one, so it will end on %{day}.',
   TABLE_EDIT: 'Edit table, as version %{version}',
   TABLE_EDIT_INTRO: 'The new version applies as soon as it is saved. For rates that start later, copy the table instead.',
   TABLE_END: 'End table',

@@ -8,6 +8,7 @@ export default {
   IMPORT_CHOOSE: 'Escolher ficheiro',
   IMPORT_APPLY: 'Aplicar',
   IMPORT_DONE: 'Folha importada',
+  IMPORT_STALE: 'As taxas mudaram depois da pré-visualização, que foi refeita. Confira-a antes de aplicar a folha.',
   SHEET_ROW: 'Linha',
   SHEET_COLUMN: 'Coluna',
   SHEET_VALUE: 'Valor',

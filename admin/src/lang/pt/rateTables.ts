@@ -7,6 +7,8 @@ export default {
   TABLES_SHOW_ENDED: 'Mostrar terminadas',
   TABLE_NEW: 'Nova tabela',
   TABLE_NEW_INTRO: 'Uma tabela anterior cujos prazos e montantes fiquem cobertos por esta termina na véspera do seu início.',
+  TABLE_WILL_END: { one: 'Ao guardar, esta tabela termina de vez', other: 'Ao guardar, estas %{count} tabelas terminam de vez' },
+  TABLE_CUT_SHORT: 'Uma tabela posterior cobre esta, que por isso termina a %{day}.',
   TABLE_EDIT: 'Editar tabela, como versão %{version}',
   TABLE_EDIT_INTRO: 'A nova versão aplica-se logo que for guardada. Para taxas que começam mais tarde, copie a tabela.',
   TABLE_END: 'Terminar tabela',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, lisbonDay } from '@credit/rules'
+import { addDays, identityOf, isWithdrawn, lisbonDay, placeNewTable, shelfOf } from '@credit/rules'
 import { ApiError, invalidInput, type RateTable } from '@credit/types'
 import type { AuditAction, RateTableChange, RateTableEnd, RateTableQuery, RateTableTerms } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
@@ -10,7 +10,6 @@ import { audit } from '../audit'
 import { findRateTable, listRateTables, listRateTableVersions } from '../rateBook/catalogue'
 import { publish } from '../rateBook/publish'
 import { findFinancier } from './financiers'
-import { coversBands, identityOf, isWithdrawn, lastDayAmong, shelfOf } from './succession'
 
 type TableWrite = Omit<RateTable, 'version'>
 
@@ -18,10 +17,9 @@ const compareText = (a: string, b: string) => a < b ? -1 : Number(a > b)
 
 /** By financier, product and customer type, then by first day and bands. */
 export const searchRateTables = async ({ financierId, period }: RateTableQuery) => {
-  const today = lisbonDay(new Date())
-  const isOpen = (table: RateTable) => table.validTo === null || (table.validTo >= today && !isWithdrawn(table))
-  return (await listRateTables(financierId ? [financierId] : undefined))
-    .filter((table) => period === 'all' || isOpen(table))
+  const reaching = period === 'all' ? undefined : lisbonDay(new Date())
+  return (await listRateTables({ financierIds: financierId ? [financierId] : undefined, reaching }))
+    .filter((table) => period === 'all' || !isWithdrawn(table))
     .map((table) => ({ table, group: `${shelfOf(table)} ${table.validFrom}` }))
     .sort((a, b) => compareText(a.group, b.group) || a.table.minTermMonths - b.table.minTermMonths || a.table.minAmount - b.table.minAmount)
     .map(({ table }) => table)
@@ -40,6 +38,10 @@ const readForEdit = async (id: string, version: number, session: ClientSession) 
   return table
 }
 
+/** Every table that could be the same as this one, withdrawn or not, or end it or be ended by it. */
+const listSiblings = ({ financierId, validFrom }: RateTableTerms, session: ClientSession) =>
+  listRateTables({ financierIds: [financierId], reaching: addDays(validFrom, -1) }, session)
+
 const sameTableExists = () => new ApiError(
   'alreadyExists',
   'A table with this financier, product, customer type, bands and first day exists already.',
@@ -57,16 +59,14 @@ const saveTables = async (admin: Actor, action: AuditAction, prepare: (session: 
   return getRateTable(id)
 }
 
-/** With no preview to warn of it, a single new table ends only those whose bands it covers whole. */
 export const createRateTable = (admin: Actor, terms: RateTableTerms) => saveTables(admin, 'rateTableCreated', async (session) => {
-  const siblings = await listRateTables([terms.financierId], session)
+  const siblings = await listSiblings(terms, session)
   const twin = siblings.find((table) => identityOf(table) === identityOf(terms))
   if (twin && !isWithdrawn(twin)) {
     throw sameTableExists()
   }
-  const lastDay = lastDayAmong([terms], coversBands)
-  const ended = siblings.filter((table) => lastDay(table) !== table.validTo).map((table) => ({ ...table, validTo: lastDay(table) }))
-  return [{ ...terms, id: twin?.id ?? randomUUID(), validTo: lastDayAmong(siblings, coversBands)(terms) }, ...ended]
+  const { table, ended } = placeNewTable({ ...terms, id: twin?.id ?? randomUUID() }, siblings)
+  return [table, ...ended]
 })
 
 export const updateRateTable = (admin: Actor, id: string, { version, ...terms }: RateTableChange) => saveTables(admin, 'rateTableChanged', async (session) => {
@@ -74,7 +74,7 @@ export const updateRateTable = (admin: Actor, id: string, { version, ...terms }:
   if (terms.financierId !== financierId) {
     throw invalidInput({ financierId: 'A table stays with its financier' })
   }
-  if ((await listRateTables([financierId], session)).some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
+  if ((await listSiblings(terms, session)).some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
     throw sameTableExists()
   }
   return [{ ...terms, id }]

@@ -34,7 +34,7 @@ export const submitProposal = async (seller: Seller, id: string, { revision, kee
     if (Object.keys(fields).length > 0) {
       throw new ApiError('proposalIncomplete', `The proposal is incomplete: ${Object.keys(fields).join(', ')}.`, { fields })
     }
-    const quoteOutOfDate = !isOfferCurrent(proposal.offer, proposal.deal, await getRateBook(proposal.companyId), today)
+    const quoteOutOfDate = !isOfferCurrent(proposal.offer, proposal.deal, await getRateBook(proposal.companyId, undefined, today), today)
     if (quoteOutOfDate && !keepOutOfDateQuote) {
       throw new ApiError('quoteOutOfDate', 'The offer\'s rates have changed or expired. Take today\'s offer, or choose to keep this one.')
     }

@@ -1,7 +1,8 @@
+import type { Day } from '@credit/types'
 import type { ManagedAddOn, ManagedFinancier, RateTableVersion } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import { STILL_CURRENT } from '../../models/RateBookEntry'
-import { asOf, byName, currentVersion, findEntries, toRateTable } from './entries'
+import { asOf, byName, currentVersion, findEntries, reachingDay, toRateTable } from './entries'
 
 /** Every financier of the group as it stands, inactive ones too, with its add-ons. By name. */
 export const listFinanciers = async (session?: ClientSession): Promise<ManagedFinancier[]> => {
@@ -15,9 +16,13 @@ export const listFinanciers = async (session?: ClientSession): Promise<ManagedFi
     .sort(byName)
 }
 
-/** The latest version of each table, ended ones too: of those financiers, or of all. */
-export const listRateTables = async (financierIds?: string[], session?: ClientSession) => {
-  const filter = { ...asOf(await currentVersion(session)), ...financierIds && { financierId: { $in: financierIds } } }
+/** The latest version of each table: of those financiers or of all, and ended ones too unless they must reach a day. */
+export const listRateTables = async ({ financierIds, reaching }: { financierIds?: string[], reaching?: Day }, session?: ClientSession) => {
+  const filter = {
+    ...asOf(await currentVersion(session)),
+    ...financierIds && { financierId: { $in: financierIds } },
+    ...reaching && reachingDay(reaching),
+  }
   return (await findEntries('rateTable', filter, session)).map(toRateTable)
 }
 

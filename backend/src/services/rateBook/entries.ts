@@ -1,4 +1,4 @@
-import type { RateTable } from '@credit/types'
+import type { Day, RateTable } from '@credit/types'
 import type { ClientSession, mongo } from 'mongoose'
 import Markers from '../../models/Marker'
 import Entries, { type EntryKind, type StoredEntry } from '../../models/RateBookEntry'
@@ -10,6 +10,9 @@ export const currentVersion = async (session?: ClientSession) =>
 
 /** The part of a filter that picks the entries of that version. */
 export const asOf = (version: number) => ({ since: { $lte: version }, until: { $gt: version } })
+
+/** The part of a filter that leaves out the tables that ended before that day, which are most of them after a year. */
+export const reachingDay = (day: Day) => ({ 'value.validTo': { $not: { $lt: day } } })
 
 export const findEntries = <Kind extends EntryKind>(kind: Kind, filter: mongo.Filter<StoredEntry>, session?: ClientSession) =>
   rawCollection(Entries).find<StoredEntry<Kind>>({ kind, ...filter }, { session }).toArray()

@@ -1,7 +1,6 @@
 import { promisify } from 'node:util'
 import { gzip } from 'node:zlib'
-import { addDays, lisbonDay } from '@credit/rules'
-import { MAX_QUOTE_AGE_DAYS, type PublishedRateBook } from '@credit/types'
+import type { PublishedRateBook } from '@credit/types'
 import type { Seller } from '../actor'
 import { assertCompany } from '../companies'
 import { getRateBook, type VersionedBook } from './books'
@@ -17,14 +16,8 @@ interface EncodedBook {
 
 const encodedBooks = new WeakMap<VersionedBook, EncodedBook>()
 
-/** No simulation can be dated early enough to use a table that ended before `earliestQuote`. */
 const encode = (book: VersionedBook, now: Date): EncodedBook => {
-  const earliestQuote = addDays(lisbonDay(now), -MAX_QUOTE_AGE_DAYS)
-  const published: PublishedRateBook = {
-    ...book,
-    cachedAt: now.toISOString(),
-    rateTables: book.rateTables.filter(({ validFrom, validTo }) => validTo === null || (validTo >= earliestQuote && validTo >= validFrom)),
-  }
+  const published: PublishedRateBook = { ...book, cachedAt: now.toISOString() }
   const json = Buffer.from(JSON.stringify(published))
   return { madeAt: now.getTime(), json, gzipped: promisify(gzip)(json) }
 }

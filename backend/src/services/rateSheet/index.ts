@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { lisbonDay, type Language } from '@credit/rules'
+import { isWithdrawn, lisbonDay, type Language } from '@credit/rules'
 import { invalidInput } from '@credit/types'
 import { MAX_LISTED_SHEET_PROBLEMS, type SheetExportOptions, type SheetProblem, type SheetReport } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
@@ -7,7 +7,6 @@ import { staleRevision } from '../../utils/revisions'
 import type { Actor } from '../actor'
 import { audit } from '../audit'
 import { searchRateTables } from '../catalogue/rateTables'
-import { isWithdrawn } from '../catalogue/succession'
 import { listFinanciers, listRateTables } from '../rateBook/catalogue'
 import { currentVersion } from '../rateBook/entries'
 import { publish } from '../rateBook/publish'
@@ -30,7 +29,7 @@ const read = async (bytes: Buffer, financierId?: string) => {
 }
 
 const plan = async ({ rows }: SheetContent, session?: ClientSession) =>
-  planImport(rows, await listRateTables([...new Set(rows.map(({ terms }) => terms.financierId))], session))
+  planImport(rows, await listRateTables({ financierIds: [...new Set(rows.map(({ terms }) => terms.financierId))] }, session))
 
 const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], rateBookVersion: number, language: Language): SheetReport => ({
   rateBookVersion,

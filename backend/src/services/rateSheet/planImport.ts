@@ -1,7 +1,6 @@
-import { addDays } from '@credit/rules'
+import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands } from '@credit/rules'
 import type { RateTable } from '@credit/types'
 import type { SheetEntry, SheetTerms } from '@credit/types/back-office'
-import { correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands } from '../catalogue/succession'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 

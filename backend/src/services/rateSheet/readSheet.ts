@@ -1,7 +1,7 @@
+import { identityOf } from '@credit/rules'
 import type { Financier } from '@credit/types'
 import { MAX_SHEET_ROWS, RATE_TABLE_RANGES, type SheetField, type SheetTerms } from '@credit/types/back-office'
 import { fileTypeFromBuffer } from 'file-type'
-import { identityOf } from '../catalogue/succession'
 import { createCellReader, type CellValue } from './cells'
 import { readCsvGrid } from './csvGrid'
 import { cellText, SheetFault, type Fault, type Grid, type GridRow } from './grid'

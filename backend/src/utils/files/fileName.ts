@@ -1,11 +1,5 @@
 import { win32 } from 'node:path'
-import { MAX_FILE_NAME_LENGTH, type DocumentMimeType } from '@credit/types'
-
-const EXTENSIONS: Record<DocumentMimeType, readonly [string, ...string[]]> = {
-  'application/pdf': ['.pdf'],
-  'image/jpeg': ['.jpg', '.jpeg'],
-  'image/png': ['.png'],
-}
+import { MAX_FILE_NAME_LENGTH } from '@credit/types'
 
 /** React Native percent-encodes the name of a multipart file. A name such as `100% pago.pdf` is not encoded, and stays. */
 export const decodeFileName = (name: string) => {
@@ -24,10 +18,4 @@ export const cleanFileName = (name: string) => {
   const base = win32.basename(name.normalize().replace(INVISIBLE, ''))
   const clean = base.slice(0, MAX_FILE_NAME_LENGTH).replace(INVISIBLE, '').trim()
   return /^\.*$/.test(clean) ? 'document' : clean
-}
-
-/** The name to save a file under. Its extension matches the content, so that it never opens as a page or a program. */
-export const downloadName = ({ fileName, mimeType }: { fileName: string, mimeType: DocumentMimeType }) => {
-  const extensions = EXTENSIONS[mimeType]
-  return extensions.includes(win32.extname(fileName).toLowerCase()) ? fileName : fileName + extensions[0]
 }

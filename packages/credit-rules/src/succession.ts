@@ -1,6 +1,6 @@
-import { addDays } from '@credit/rules'
 import type { Day } from '@credit/types'
 import type { SheetTerms } from '@credit/types/back-office'
+import { addDays } from './calendar'
 
 type Scope = Pick<SheetTerms, 'financierId' | 'productType' | 'customerType' | 'minTermMonths' | 'maxTermMonths' | 'minAmount' | 'maxAmount' | 'validFrom'>
 
@@ -65,5 +65,17 @@ export const correctedAmong = (newTables: SheetTerms[]) => {
   return (table: SheetTerms) => {
     const eve = addDays(table.validFrom, -1)
     return lastDay({ ...table, validFrom: eve }) === eve
+  }
+}
+
+/**
+ * What adding one table by hand does: it ends the earlier ones whose bands it covers whole, and a later one that covers
+ * it ends it. Gives the table and those that it ends, each with its new last day.
+ */
+export const placeNewTable = <Added extends SheetTerms, Stored extends SheetTerms>(added: Added, stored: Stored[]) => {
+  const lastDay = lastDayAmong([added], coversBands)
+  return {
+    table: { ...added, validTo: lastDayAmong(stored, coversBands)(added) },
+    ended: stored.filter((table) => lastDay(table) !== table.validTo).map((table) => ({ ...table, validTo: lastDay(table) })),
   }
 }
