@@ -1,3 +1,5 @@
+import { mkdirSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
 import type { Page } from '@playwright/test'
 import sharp from 'sharp'
 import { samplePdf, samplePng } from '../backend/__tests__/support/sampleFiles'
@@ -16,7 +18,11 @@ const look = async (page: Page, name: string) => {
 
 const addFiles = async (page: Page, title: string, files: Record<string, Buffer>) => {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, `Files: ${title}`).click()])
-  await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })))
+  // From disk, since Playwright takes many seconds to pass a large buffer to the page.
+  const folder = test.info().outputPath(title)
+  mkdirSync(folder, { recursive: true })
+  Object.entries(files).forEach(([name, bytes]) => writeFileSync(join(folder, name), bytes))
+  await chooser.setFiles(Object.keys(files).map((name) => join(folder, name)))
 }
 
 /** Stored on its side with its place, as a phone saves it: over 10 MB, and red at the top once upright. */

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { waitFor } from '@testing-library/react-native'
 import { api } from '@/services/api'
 import { changePassword, signIn, signInAgain, signOut } from '@/services/session/account'
 import { enableBiometrics } from '@/services/session/biometricAccess'
@@ -82,6 +83,7 @@ describe('renewal', () => {
     await signOut({ discardWork: true })
 
     expect(await call).toMatchObject({ code: 'notSignedIn' })
+    await waitFor(() => expect(callsTo('signOut')).toBe(1))
     expect(secretsKept()).toEqual([])
     expect(session().user).toBeNull()
   })

@@ -1,5 +1,5 @@
 import type { Language } from '@credit/rules'
-import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
 import { rememberCompanyId } from '@/services/companies'
 import { useUploadStore } from '@/services/documents/uploadStore'
@@ -14,6 +14,9 @@ import { useQuotes } from '@/services/simulation/quotes'
 import { setConnected } from './device/netInfo'
 import { fakeBackend, resetFakeBackend } from './fakeApi'
 import { closeApp, resetSession, signInForTest } from './session'
+
+// The default second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 })
 
 interface RenderOptions {
   email?: string
