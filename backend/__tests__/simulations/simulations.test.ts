@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { addDays, lisbonDay } from '@credit/rules'
-import { simulationSchema } from '@credit/types'
+import { newSimulationSchema, simulationSchema } from '@credit/types'
 import { createSimulation } from '../../src/services/simulations'
 import { publish } from '../../src/services/rateBook/publish'
+import { database } from '../../src/utils/database'
 import { makeCompany, makeFinancier, makeSeller, makeSimulation, simulationInput } from '../support/factories'
 import { serveForTests } from '../support/testServer'
 
@@ -67,6 +68,21 @@ test('among many saved at once, one with a taken id fails alone', async () => {
   expect(answers.map(({ status }) => status)).toEqual(answers.map((_, index) => index === 9 ? 409 : 201))
   expect((await list()).items).toHaveLength(14)
   expect(await historyRows()).toHaveLength(14)
+})
+
+test('a save that waits on a dead server\'s transaction holds up nobody else\'s', async () => {
+  const id = randomUUID()
+  const abandoned = database().client.startSession()
+  abandoned.startTransaction()
+  await database().collection('simulations').insertOne({ _id: id }, { session: abandoned })
+
+  const retried = createSimulation(seller, newSimulationSchema.parse(simulationInput(company.id, { id })))
+  for (let round = 0; round < 3; round++) {
+    await Promise.all([create().expect(201), create().expect(201)])
+  }
+  await abandoned.endSession()
+  expect(await retried).toMatchObject({ id })
+  expect(await historyRows()).toHaveLength(7)
 })
 
 test('a quote made offline is saved on the rates that it was made on, for 30 days', async () => {

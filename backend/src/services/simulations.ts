@@ -40,11 +40,11 @@ const price = async (input: Omit<SimulationInput, 'id'>, now: Date) => {
 }
 
 /** A commit waits for the disks of a majority, which costs far more than pricing does. */
-const store = batched((simulations: StoredSimulation[]) => inTransaction(async (session) => {
+const store = batched(async (simulations: StoredSimulation[], session) => {
   const rows = simulations.map((stored) => historyRowRecord(simulationRow(toSimulation(stored)), stored))
   await rawCollection(Simulations).insertMany(simulations, { session })
   await rawCollection(HistoryRows).insertMany(rows, { session })
-}))
+})
 
 const insert = async (seller: Seller, { id = randomUUID(), ...input }: SimulationInput, now: Date) => {
   const stored: StoredSimulation = {

@@ -1,4 +1,5 @@
-import { isDatabaseDown } from './database'
+import type { ClientSession } from 'mongoose'
+import { inTransaction, isDatabaseDown, isWriteConflict } from './database'
 
 const MAX_BATCH = 100
 
@@ -9,24 +10,28 @@ interface Waiting<Item> {
 }
 
 /**
- * Turns an all-or-nothing write of many items into a write of one. An item that comes alone is written at once; those
- * that come while a write is under way share the next, and so its commit. Each caller waits until its own item is in,
- * and an item that is refused fails alone.
+ * Turns a write of many items into a transactional write of one. An item that comes alone is written at once; those
+ * that come while a write is under way share the next, and so its commit. Each caller waits until its own item is in.
+ * An item that is refused fails alone, and one that must wait for another transaction waits alone: a dead server's
+ * stays open for over a minute.
  */
-export const batched = <Item>(write: (items: Item[]) => Promise<void>) => {
+export const batched = <Item>(write: (items: Item[], session: ClientSession) => Promise<void>) => {
   const queue: Waiting<Item>[] = []
   let isWriting = false
 
+  const writeWithoutWaiting = (items: Item[]) => inTransaction((session) => write(items, session).catch((error: unknown) => {
+    // Wrapped, so that the driver does not try again.
+    throw isWriteConflict(error) ? new Error('Another transaction holds one of the items.', { cause: error }) : error
+  }))
+
+  const settleAlone = ({ item, resolve, reject }: Waiting<Item>) => inTransaction((session) => write([item], session)).then(resolve, reject)
+
   const settle = async (batch: Waiting<Item>[]) => {
     try {
-      await write(batch.map(({ item }) => item))
+      await writeWithoutWaiting(batch.map(({ item }) => item))
       batch.forEach(({ resolve }) => resolve())
     } catch (error) {
-      if (batch.length === 1 || isDatabaseDown(error)) {
-        batch.forEach(({ reject }) => reject(error))
-      } else {
-        await Promise.all(batch.map((waiting) => settle([waiting])))
-      }
+      batch.forEach((waiting) => isDatabaseDown(error) ? waiting.reject(error) : void settleAlone(waiting))
     }
   }
 

@@ -7,6 +7,7 @@ const HEARTBEAT_MS = 5000
 const TRANSACTION_MS = 10_000
 
 const DUPLICATE_KEY = 11000
+const WRITE_CONFLICT = 112
 
 /** MongoDB's codes for a node that is stopping, stepping down or out of time. */
 const FAILOVER_CODES = new Set<unknown>([50, 64, 89, 91, 134, 189, 262, 10107, 11600, 11602, 13435, 13436])
@@ -34,9 +35,12 @@ export const rawCollection = <Stored extends mongo.Document>(model: Model<Stored
 
 export const isDuplicateKey = (error: unknown) => error instanceof mongo.MongoServerError && error.code === DUPLICATE_KEY
 
+export const isWriteConflict = (error: unknown) => error instanceof mongo.MongoServerError && error.code === WRITE_CONFLICT
+
 /** Whether the database could not be reached or is changing its primary, so that the same call may succeed later. */
 export const isDatabaseDown = (error: unknown) =>
-  error instanceof mongo.MongoServerSelectionError
+  (error instanceof ApiError && error.code === 'unavailable')
+  || error instanceof mongo.MongoServerSelectionError
   || error instanceof mongo.MongoNetworkError
   || error instanceof mongo.MongoOperationTimeoutError
   || error instanceof mongo.MongoNotConnectedError
