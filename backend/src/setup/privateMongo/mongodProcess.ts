@@ -11,6 +11,9 @@ import { endWithThisProcess } from './watchdog'
 
 export const REPLICA_SET = 'credit'
 
+/** The secret that a set's members share, in each one's folder. */
+export const KEY_FILE = 'replica-set.key'
+
 /** An earlier database on the same folder may still be closing, or another program may win the port. */
 const RETRY_MS = 5000
 
@@ -29,7 +32,7 @@ const accepts = async (port: number) => {
 
 const launch = async (mongod: string, folder: string, log: string, temporary: boolean): Promise<MongodProcess | undefined> => {
   const port = await freePort()
-  const keyFile = join(folder, 'replica-set.key')
+  const keyFile = join(folder, KEY_FILE)
   keptSecret(keyFile)
   mkdirSync(join(folder, 'db'), { recursive: true, mode: 0o700 })
 
