@@ -4,7 +4,7 @@ import express, { type Express, type Request, type RequestHandler } from 'expres
 import { identifyAdmin, identifySeller } from '../middlewares/identify'
 import type { Route } from './route'
 
-const BODY_LIMIT_BYTES = 100 * 1024
+export const BODY_LIMIT_BYTES = 100 * 1024
 
 const admit = async ({ access, beforePasswordChange }: Route, req: Request) => {
   if (access === 'open') {
