@@ -3,6 +3,6 @@ module.exports = (api) => {
   return {
     presets: ['babel-preset-expo'],
     // Loads only the Paper components that are imported.
-    plugins: ['react-native-paper/babel'],
+    plugins: [['react-native-paper/babel', { mappings: require.resolve('./paperMappings') }]],
   }
 }
