@@ -1,5 +1,6 @@
 import { contrastRatio, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
 import type { Company, ProposalStatus } from '@credit/types'
+import { StyleSheet } from 'react-native'
 import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper'
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
@@ -98,6 +99,15 @@ export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark
     ...paper,
     fonts,
     tones,
+    // Made once for the theme: a browser turns such styles into classes, but works an inline one out on every draw.
+    inks: StyleSheet.create({
+      text: { color: surfaces.text },
+      muted: { color: surfaces.muted },
+      error: { color: surfaces.error },
+      brandText: { color: brandText },
+      onBrand: { color: onBrand },
+      onGradient: { color: onBrand },
+    }),
     statusBar: contrastRatio(onBrand, '#000000') > contrastRatio(onBrand, '#ffffff') ? 'light' as const : 'dark' as const,
     colors: {
       ...paper.colors,
@@ -122,4 +132,4 @@ export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark
 }
 
 export type Theme = ReturnType<typeof createTheme>
-export type TextColor = 'text' | 'muted' | 'error' | 'brandText' | 'onBrand' | 'onGradient'
+export type TextColor = keyof Theme['inks']

@@ -1,92 +1,14 @@
-import { findWaysToYes, type OfferOrder, rankOffers, type WayToYes } from '@credit/engine'
-import { useCallback, useRef, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
-import Commissions from '@/components/comparison/Commissions'
-import OfferList from '@/components/comparison/OfferList'
-import QuoteActions from '@/components/comparison/QuoteActions'
-import SellerNotes from '@/components/comparison/SellerNotes'
-import CustomerModeButton from '@/components/customerMode/CustomerModeButton'
-import AdjustPanel from '@/components/dealTools/AdjustPanel'
-import ToolBar from '@/components/dealTools/ToolBar'
-import RatesBanner from '@/components/offline/RatesBanner'
-import SimulationNotices from '@/components/offline/SimulationNotices'
-import PdfButton from '@/components/pdf/PdfButton'
-import DealSummary from '@/components/simulation/DealSummary'
-import IconButton from '@/components/ui/IconButton'
-import Screen, { type ScreenScroll } from '@/components/ui/Screen'
-import { SPACE } from '@/config/theme'
+import { useCallback, useDeferredValue } from 'react'
+import Comparison from '@/components/comparison/Comparison'
 import { useOpenQuote } from '@/hooks/simulation/useOpenQuote'
-import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
-import { useLocale } from '@/hooks/useLocale'
-import { changeQuote, requoteQuote, toggleAddOn } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
 
 const ComparisonScreen = ({ navigation, route }: ScreenProps<'Comparison'>) => {
-  const { quoteId } = route.params
-  const { t } = useLocale()
-  const quote = useOpenQuote(quoteId)
-  const today = useTodaysRates()
-  const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
-  const [isAdjusting, setAdjusting] = useState(false)
-  const scroll = useRef<ScreenScroll>(null)
-  const offersTop = useRef(0)
-  const select = useCallback((selectedFinancierId: string | null) => changeQuote(quoteId, { selectedFinancierId }), [quoteId])
-  const toggle = useCallback((addOnId: string) => toggleAddOn(quoteId, addOnId), [quoteId])
-  const startAdjusting = useCallback(() => {
-    setAdjusting(true)
-    scroll.current?.scrollTo({ y: offersTop.current - SPACE.md })
-  }, [])
+  // A keystroke redraws its field and the first cards at once, and the rest of the screen straight after.
+  const quote = useDeferredValue(useOpenQuote(route.params.quoteId))
+  const goHome = useCallback(() => navigation.popToTop(), [navigation])
 
-  if (!quote) {
-    return null
-  }
-  const { simulation, input } = quote
-  // A changed deal is priced on today's rates, so a way to yes must be found on them.
-  const { book, on } = today ?? quote.rates
-  const waysToYes = simulation.offers.every((offer) => offer.eligible) ? undefined : {
-    byFinancier: findWaysToYes(simulation, book, { on }),
-    onApply: ({ field, value }: WayToYes) => {
-      changeQuote(quoteId, { [field]: value })
-      scroll.current?.scrollTo({ y: 0 })
-    },
-  }
-  const asShown = { ...simulation, offers: rankOffers(simulation.offers, order).map(({ offer }) => offer) }
-
-  const stopAdjusting = () => {
-    Keyboard.dismiss()
-    setAdjusting(false)
-  }
-
-  return (
-    <Screen
-      title={t('COMPARISON_TITLE')}
-      testID="comparison"
-      scrollRef={scroll}
-      actions={(
-        <>
-          <CustomerModeButton as="icon" simulation={asShown} />
-          <PdfButton as="icon" record={asShown} />
-          <IconButton icon="home" label={t('COMPARISON_HOME')} onPress={() => navigation.popToTop()} />
-        </>
-      )}
-      footer={isAdjusting ? <AdjustPanel simulation={simulation} onDone={stopAdjusting} /> : <QuoteActions quote={quote} />}
-    >
-      <RatesBanner />
-      <SimulationNotices simulation={simulation} onRequote={(rates) => requoteQuote(quoteId, rates)} />
-      <DealSummary deal={simulation}>
-        <ToolBar quoteId={quoteId} onAdjust={startAdjusting} />
-      </DealSummary>
-      <View onLayout={({ nativeEvent }) => offersTop.current = nativeEvent.layout.y} style={styles.offers}>
-        <OfferList simulation={simulation} onSelect={select} onToggleAddOn={toggle} onSort={setOrder} waysToYes={waysToYes} />
-      </View>
-      <SellerNotes quoteId={quoteId} notes={input.sellerNotes} />
-      <Commissions offers={simulation.offers} />
-    </Screen>
-  )
+  return quote && <Comparison quote={quote} onHome={goHome} />
 }
-
-const styles = StyleSheet.create({
-  offers: { gap: SPACE.md },
-})
 
 export default ComparisonScreen

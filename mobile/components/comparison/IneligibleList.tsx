@@ -1,5 +1,6 @@
 import type { WayToYes } from '@credit/engine'
 import type { Offer } from '@credit/types'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   way: { marginTop: SPACE.xs, marginLeft: SPACE.xl + SPACE.md },
 })
 
-export default IneligibleList
+export default memo(IneligibleList)

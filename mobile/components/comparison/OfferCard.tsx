@@ -10,6 +10,7 @@ import Divider from '@/components/ui/Divider'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import AddOnRow from './AddOnRow'
+import CardSlot from './CardSlot'
 import OfferHead from './OfferHead'
 
 interface OfferCardProps {
@@ -29,24 +30,26 @@ const OfferCard = ({ offer, deal, selected, extraPayment, extraTotal, onSelect, 
   const addOns = offer.addOns.filter(({ id }) => onToggleAddOn ?? offer.addOnIds.includes(id))
 
   return (
-    <Card selected={selected} role="group" aria-label={offer.financierName} testID="offer">
-      <OfferHead financierId={offer.financierId} financierName={offer.financierName} selected={selected} onSelect={onSelect} />
-      <OfferFigures offer={offer} balloon={deal.balloon}>
-        {extraPayment !== undefined && extraTotal !== undefined && (
-          <View style={styles.marks}>
-            <Chip tone={extraPayment ? 'neutral' : 'success'} label={extraPayment ? t('COMPARISON_EXTRA_PAYMENT', { amount: money(extraPayment) }) : t('COMPARISON_LOWEST_PAYMENT')} />
-            <Chip tone={extraTotal ? 'neutral' : 'success'} label={extraTotal ? t('COMPARISON_EXTRA_TOTAL', { amount: money(extraTotal) }) : t('COMPARISON_LOWEST_TOTAL')} />
+    <CardSlot>
+      <Card selected={selected} role="group" aria-label={offer.financierName} testID="offer">
+        <OfferHead financierId={offer.financierId} financierName={offer.financierName} selected={selected} onSelect={onSelect} />
+        <OfferFigures offer={offer} balloon={deal.balloon}>
+          {extraPayment !== undefined && extraTotal !== undefined && (
+            <View style={styles.marks}>
+              <Chip tone={extraPayment ? 'neutral' : 'success'} label={extraPayment ? t('COMPARISON_EXTRA_PAYMENT', { amount: money(extraPayment) }) : t('COMPARISON_LOWEST_PAYMENT')} />
+              <Chip tone={extraTotal ? 'neutral' : 'success'} label={extraTotal ? t('COMPARISON_EXTRA_TOTAL', { amount: money(extraTotal) }) : t('COMPARISON_LOWEST_TOTAL')} />
+            </View>
+          )}
+        </OfferFigures>
+        <BreakdownButton deal={deal} offer={offer} />
+        {addOns.length > 0 && (
+          <View style={styles.addOns}>
+            <Divider />
+            {addOns.map((addOn) => <AddOnRow key={addOn.id} {...addOn} chosen={offer.addOnIds.includes(addOn.id)} onToggle={onToggleAddOn} />)}
           </View>
         )}
-      </OfferFigures>
-      <BreakdownButton deal={deal} offer={offer} />
-      {addOns.length > 0 && (
-        <View style={styles.addOns}>
-          <Divider />
-          {addOns.map((addOn) => <AddOnRow key={addOn.id} {...addOn} chosen={offer.addOnIds.includes(addOn.id)} onToggle={onToggleAddOn} />)}
-        </View>
-      )}
-    </Card>
+      </Card>
+    </CardSlot>
   )
 }
 

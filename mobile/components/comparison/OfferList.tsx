@@ -5,14 +5,13 @@ import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
 import { useLocale } from '@/hooks/useLocale'
-import CardSlot from './CardSlot'
 import IneligibleList, { type WaysToYes } from './IneligibleList'
 import OfferCard from './OfferCard'
 
 /** As many cards as a phone shows at once. */
 const CARDS_IN_VIEW = 2
 
-interface OfferListProps {
+export interface OfferListProps {
   simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
   onSelect: (financierId: string | null) => void
   onToggleAddOn?: (addOnId: string) => void
@@ -31,6 +30,7 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
   }, [offers, order, downPayment, termMonths, balloon])
   // The first cards follow a keystroke at once, and React redraws the rest straight after, without holding up the next.
   const settled = useDeferredValue(ranked)
+  const settledOffers = useDeferredValue(offers)
   const first = ranked.slice(0, CARDS_IN_VIEW)
   const cards = [...first, ...settled.filter(({ offer }) => !first.some((card) => card.offer.financierId === offer.financierId))]
   const hasRivals = ranked.length > 1
@@ -54,20 +54,19 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
       )}
       {hasRivals && sorter}
       {cards.map(({ offer, deal, extraPayment, extraTotal }) => (
-        <CardSlot key={offer.financierId}>
-          <OfferCard
-            offer={offer}
-            deal={deal}
-            selected={offer.financierId === selectedFinancierId}
-            extraPayment={hasRivals ? extraPayment : undefined}
-            extraTotal={hasRivals ? extraTotal : undefined}
-            onSelect={onSelect}
-            onToggleAddOn={onToggleAddOn}
-          />
-        </CardSlot>
+        <OfferCard
+          key={offer.financierId}
+          offer={offer}
+          deal={deal}
+          selected={offer.financierId === selectedFinancierId}
+          extraPayment={hasRivals ? extraPayment : undefined}
+          extraTotal={hasRivals ? extraTotal : undefined}
+          onSelect={onSelect}
+          onToggleAddOn={onToggleAddOn}
+        />
       ))}
       {ranked.length > 0 && <Text variant="caption" color="muted">{t('OFFER_SMALL_PRINT')}</Text>}
-      <IneligibleList offers={offers} waysToYes={waysToYes} />
+      <IneligibleList offers={settledOffers} waysToYes={waysToYes} />
     </>
   )
 }

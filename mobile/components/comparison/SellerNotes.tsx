@@ -3,15 +3,15 @@ import { memo } from 'react'
 import Accordion from '@/components/ui/Accordion'
 import Input from '@/components/ui/Input'
 import { useLocale } from '@/hooks/useLocale'
-import { changeQuote } from '@/services/simulation/quotes'
+import { changeQuote, useQuotes } from '@/services/simulation/quotes'
 
 interface SellerNotesProps {
   quoteId: string
-  notes: string | null
 }
 
-const SellerNotes = ({ quoteId, notes }: SellerNotesProps) => {
+const SellerNotes = ({ quoteId }: SellerNotesProps) => {
   const { t } = useLocale()
+  const notes = useQuotes(({ [quoteId]: quote }) => quote?.input.sellerNotes)
 
   return (
     <Accordion title={t('COMPARISON_NOTES')}>

@@ -1,68 +1,71 @@
 import { allowsBalloon } from '@credit/engine'
-import type { Simulation } from '@credit/types'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import type { Deal } from '@credit/types'
+import { memo, useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
 import MoneyField from '@/components/ui/MoneyField'
-import Text from '@/components/ui/Text'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
-import { changeQuote } from '@/services/simulation/quotes'
-import { offersText } from '@/utils/dealText'
+import { changeQuote, getQuote, useQuotes } from '@/services/simulation/quotes'
 import { ERROR_DELAY_MS, readDeal, simulationResolver, toFormValues } from '@/utils/simulationForm'
+import AdjustOutcome from './AdjustOutcome'
 import TermStepper from './TermStepper'
 
 /** Paper replays a field's label animation on each keystroke, which would compete with the cards. */
 const STILL = { animation: { scale: 0 } }
 
+const haveSameAmounts = (a: Deal, b: Deal) => a.downPayment === b.downPayment && a.balloon === b.balloon
+
 interface AdjustPanelProps {
   /** An open quote's. */
-  simulation: Simulation
+  quoteId: string
   onDone: () => void
 }
 
-/** Each valid keystroke reprices the quote. It sits at the foot of the screen, so the offers stay in view above it. */
-const AdjustPanel = ({ simulation, onDone }: AdjustPanelProps) => {
+/**
+ * Each valid keystroke reprices the quote. It sits at the foot of the screen, so the offers stay in view above it.
+ * The fields and the outcome redraw themselves, so a keystroke does not redraw the panel.
+ */
+const AdjustPanel = ({ quoteId, onDone }: AdjustPanelProps) => {
   const locale = useLocale()
   const { t } = locale
-  const { id, downPayment, balloon, productType } = simulation
-  const [defaultValues] = useState(() => toFormValues(simulation, locale))
-  const { control, getValues, reset, formState: { errors } } = useForm({ defaultValues, resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
-  const setTerm = useCallback((termMonths: number) => changeQuote(id, { termMonths }), [id])
+  const [opened] = useState(() => getQuote(quoteId).simulation)
+  const termMonths = useQuotes(({ [quoteId]: quote }) => (quote?.simulation ?? opened).termMonths)
+  const { control, getValues, reset } = useForm({ defaultValues: toFormValues(opened, locale), resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
 
   // A way to yes can move an amount while the panel is open.
-  useEffect(() => {
-    const { deal } = readDeal(getValues(), locale)
-    if (deal.downPayment !== downPayment || deal.balloon !== balloon) {
-      reset({ ...getValues(), downPayment: locale.amount(downPayment), balloon: locale.amount(balloon) })
+  useEffect(() => useQuotes.subscribe(({ [quoteId]: quote }, { [quoteId]: before }) => {
+    if (quote && before && !haveSameAmounts(quote.simulation, before.simulation) && !haveSameAmounts(quote.simulation, readDeal(getValues(), locale).deal)) {
+      reset({ ...getValues(), downPayment: locale.amount(quote.simulation.downPayment), balloon: locale.amount(quote.simulation.balloon) })
     }
-  }, [downPayment, balloon, getValues, reset, locale])
+  }), [quoteId, getValues, reset, locale])
 
-  // Each field redraws itself, so new offers need not redraw them.
-  const [downPaymentField, balloonField] = useMemo(() => {
-    const applyAmounts = () => {
-      const { deal, isValid } = readDeal(getValues(), locale)
-      if (isValid) {
-        changeQuote(id, { downPayment: deal.downPayment, balloon: deal.balloon })
-      }
+  const applyAmounts = () => {
+    const { deal, isValid } = readDeal(getValues(), locale)
+    if (isValid) {
+      changeQuote(quoteId, { downPayment: deal.downPayment, balloon: deal.balloon })
     }
-    const shared = { control, returnKeyType: 'done', onChangeText: applyAmounts, theme: STILL, style: styles.field } as const
-    return [
-      <MoneyField key="downPayment" {...shared} name="downPayment" label={locale.t('DEAL_DOWN_PAYMENT')} rules={{ deps: ['balloon'] }} />,
-      <MoneyField key="balloon" {...shared} name="balloon" label={locale.t('DEAL_BALLOON')} />,
-    ]
-  }, [control, getValues, id, locale])
+  }
+  const field = { control, returnKeyType: 'done', onChangeText: applyAmounts, theme: STILL, style: styles.field } as const
+  const downPayment = { ...field, name: 'downPayment', label: t('DEAL_DOWN_PAYMENT') } as const
 
   return (
     <View role="group" aria-label={t('ADJUST')} testID="adjust" style={styles.panel}>
       <View style={styles.head}>
-        <Text variant="strong" aria-live="polite" style={styles.outcome}>{errors.downPayment || errors.balloon ? t('ADJUST_NOT_APPLIED') : offersText(simulation.offers, locale)}</Text>
+        <AdjustOutcome quoteId={quoteId} control={control} />
         <Button label={t('ADJUST_DONE')} compact onPress={onDone} />
       </View>
       <View style={styles.fields}>
-        <View style={styles.stepper}><TermStepper termMonths={simulation.termMonths} onChange={setTerm} /></View>
-        {allowsBalloon(productType) ? <View style={[styles.fields, styles.pair]}>{downPaymentField}{balloonField}</View> : downPaymentField}
+        <View style={styles.stepper}><TermStepper termMonths={termMonths} onChange={(months) => changeQuote(quoteId, { termMonths: months })} /></View>
+        {allowsBalloon(opened.productType)
+          ? (
+              <View style={[styles.fields, styles.pair]}>
+                <MoneyField {...downPayment} rules={{ deps: ['balloon'] }} />
+                <MoneyField {...field} name="balloon" label={t('DEAL_BALLOON')} />
+              </View>
+            )
+          : <MoneyField {...downPayment} />}
       </View>
     </View>
   )
@@ -71,11 +74,10 @@ const AdjustPanel = ({ simulation, onDone }: AdjustPanelProps) => {
 const styles = StyleSheet.create({
   panel: { gap: SPACE.xs },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  outcome: { flex: 1 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
   pair: { width: '100%' },
   stepper: { flexGrow: 1, flexBasis: 148 },
   field: { flexGrow: 1, flexBasis: 140 },
 })
 
-export default AdjustPanel
+export default memo(AdjustPanel)

@@ -1,5 +1,4 @@
 import { MAX_TERM_MONTHS, MIN_TERM_MONTHS, TERM_STEP_MONTHS } from '@credit/engine'
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import IconButton from '@/components/ui/IconButton'
 import Text from '@/components/ui/Text'
@@ -31,4 +30,4 @@ const styles = StyleSheet.create({
   term: { flex: 1, textAlign: 'center' },
 })
 
-export default memo(TermStepper)
+export default TermStepper

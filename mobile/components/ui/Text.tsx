@@ -11,9 +11,9 @@ export interface TextProps extends NativeTextProps {
 }
 
 const Text = ({ variant = 'body', color = 'text', tabular = variant === 'figure', style, ...props }: TextProps) => {
-  const { colors } = useTheme()
+  const { inks } = useTheme()
 
-  return <NativeText {...props} style={[styles[variant], tabular && styles.tabular, { color: colors[color] }, style]} />
+  return <NativeText {...props} style={[styles[variant], tabular && styles.tabular, inks[color], style]} />
 }
 
 const styles = StyleSheet.create({

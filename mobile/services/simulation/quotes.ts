@@ -31,7 +31,8 @@ export const prefills = new Map<string, Prefill>()
 
 const putQuote = (quote: Quote) => useQuotes.setState({ [quote.simulation.id]: quote })
 
-const getQuote = (id: string) => {
+/** @throws Error when the quote has been closed. */
+export const getQuote = (id: string) => {
   const quote = useQuotes.getState()[id]
   if (!quote) {
     throw new Error('This quote is no longer open.')
