@@ -69,6 +69,14 @@ test('a later sheet ends the tables that it replaces on the day before, and the 
   expect(await outcomesOf('import', january)).toEqual(['unchanged', 'unchanged', 'unchanged'])
 })
 
+test('next month\'s table keeps the duty on interest and the commission, unless the sheet has a column that says otherwise', async () => {
+  const withDuty = (from, duty) => send('import', `${HEADER};Selo sobre juros;Comissão\n${row({ from })};${duty};1,5`, { financierId: financier.id }).expect(200)
+  await withDuty('01/01/2027', '4')
+  await sendRows('import', [row({ from: '01/02/2027', terms: '24;60' })]).expect(200)
+  await withDuty('01/03/2027', '')
+  expect((await loans()).map((table) => [table.interestDutyPercent, table.commissionPercent])).toEqual([[4, 1.5], [4, 1.5], [undefined, 1.5]])
+})
+
 test('a band that shares only an edge with a new one is not ended', async () => {
   await sendRows('import', [row({ amounts: '0;10.000' })]).expect(200)
   expect(await outcomesOf('import', [row({ amounts: '10.000;50.000', from: '01/02/2027' })])).toEqual(['added'])

@@ -31,27 +31,40 @@ export const overlapsBands: Replaces = (later, earlier) =>
   rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
 
+/** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
+const shelve = (tables: SheetTerms[]) => {
+  const shelves = new Map<string, Map<Day, SheetTerms[]>>()
+  for (const table of tables.filter((one) => !isWithdrawn(one)).sort((a, b) => a.validFrom.localeCompare(b.validFrom))) {
+    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, SheetTerms[]>()
+    const starting = shelf.get(table.validFrom) ?? []
+    shelves.set(shelfOf(table), shelf.set(table.validFrom, starting))
+    starting.push(table)
+  }
+  return (table: Scope) => [...shelves.get(shelfOf(table)) ?? []]
+}
+
 /** Indexes the tables that may replace others. The result gives a table's last day: the eve of its first replacement. */
 export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
-  const latestFirst = successors.filter((table) => !isWithdrawn(table)).sort((a, b) => b.validFrom.localeCompare(a.validFrom))
-  const shelves = new Map<string, SheetTerms[]>()
-  for (const table of latestFirst) {
-    const shelf = shelves.get(shelfOf(table)) ?? []
-    shelves.set(shelfOf(table), shelf)
-    shelf.push(table)
-  }
+  const beside = shelve(successors)
 
   return (table: SheetTerms): Day | null => {
-    let replacedOn: Day | undefined
-    for (const later of shelves.get(shelfOf(table)) ?? []) {
-      if (later.validFrom <= table.validFrom) {
-        break
-      }
-      if (later.validFrom !== replacedOn && later.validFrom <= (table.validTo ?? later.validFrom) && replaces(later, table)) {
-        replacedOn = later.validFrom
+    const [replacedOn] = beside(table).find(([day, starting]) =>
+      day > table.validFrom && day <= (table.validTo ?? day) && starting.some((later) => replaces(later, table))) ?? []
+    return replacedOn ? addDays(replacedOn, -1) : table.validTo
+  }
+}
+
+/** Indexes stored tables. The result gives the latest one, begun by a new table's first day, whose bands that table overlaps. */
+export const predecessorAmong = (stored: SheetTerms[]) => {
+  const beside = shelve(stored)
+
+  return (table: SheetTerms) => {
+    for (const [day, starting] of beside(table).reverse()) {
+      const predecessor = day <= table.validFrom && starting.find((earlier) => overlapsBands(table, earlier))
+      if (predecessor) {
+        return predecessor
       }
     }
-    return replacedOn ? addDays(replacedOn, -1) : table.validTo
   }
 }
 

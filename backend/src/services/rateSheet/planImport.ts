@@ -1,4 +1,4 @@
-import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands } from '@credit/rules'
+import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands, predecessorAmong } from '@credit/rules'
 import type { RateTable } from '@credit/types'
 import type { SheetEntry, SheetTerms } from '@credit/types/back-office'
 import type { SheetRow } from './readSheet'
@@ -21,10 +21,16 @@ const compare = (stored: RateTable, terms: SheetTerms, row: number | null): Plan
 /** What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends. */
 export const planImport = (rows: SheetRow[], storedTables: RateTable[]): PlannedEntry[] => {
   const storedByIdentity = new Map(storedTables.map((table) => [identityOf(table), table]))
+  const predecessorOf = predecessorAmong(storedTables)
+  // A sheet with no column for the duty on interest does not say that the duty is gone.
+  const asNew = (terms: SheetRow['terms']): SheetTerms => {
+    const { interestDutyPercent, commissionPercent } = predecessorOf({ validTo: null, ...terms }) ?? {}
+    return { validTo: null, interestDutyPercent, commissionPercent, ...terms }
+  }
   const listed = rows.map(({ number, terms }) => {
     const stored = storedByIdentity.get(identityOf(terms))
     const isNew = !stored || isWithdrawn(stored)
-    return { number, stored, isNew, terms: { validTo: null, ...!isNew && termsOf(stored), ...terms } }
+    return { number, stored, isNew, terms: isNew ? asNew(terms) : { ...termsOf(stored), ...terms } }
   })
   const newTables = listed.filter(({ isNew }) => isNew).map(({ terms }) => terms)
 
