@@ -6,7 +6,8 @@ import { openOutbox, sendUnsent, whenSimulationSent } from '@/services/offline/o
 import { findUnsent, useOutbox } from '@/services/offline/outboxStore'
 import { queryClient } from '@/services/queryClient'
 import { priceSimulation, todaysRates } from '@/services/simulation/pricing'
-import { deleteSimulation, findSimulation, saveAsNewSimulation, saveSimulation } from '@/services/simulation/simulations'
+import { changeQuote, saveQuote, startQuote } from '@/services/simulation/quotes'
+import { deleteSimulation, findSimulation, saveAsNewSimulation, saveSimulation, simulationQuery } from '@/services/simulation/simulations'
 import { setConnected } from '../support/device/netInfo'
 import { fakeBackend, resetFakeBackend } from '../support/fakeApi'
 import { resetSession, signInForTest } from '../support/session'
@@ -93,6 +94,19 @@ test('an edit from another device is not overwritten, and the refused work holds
   await saveAsNewSimulation(findSimulation(id))
   expect(fakeBackend.simulations.map(({ sellerNotes }) => sellerNotes)).toEqual(['From the tablet', null, 'From this phone'])
   expect(useOutbox.getState().unsent).toEqual({})
+})
+
+test('nor is it overwritten when it reaches this phone in the middle of an edit', async () => {
+  const saved = await saveSimulation(quote())
+  const id = startQuote(saved, saved, todaysRates('blue'), saved)
+  changeQuote(id, { termMonths: 48 })
+  await saveQuote(id)
+
+  await api.updateSimulation(id, { sellerNotes: 'From the tablet', revision: 2, mutationId: newId() })
+  await queryClient.fetchQuery({ ...simulationQuery(id), staleTime: 0 })
+  changeQuote(id, { termMonths: 36 })
+  await expect(saveQuote(id)).rejects.toMatchObject({ code: 'staleRevision' })
+  expect(fakeBackend.simulations).toMatchObject([{ sellerNotes: 'From the tablet', termMonths: 48 }])
 })
 
 test('a copy that is refused in its turn still takes the place of the original', async () => {

@@ -89,11 +89,11 @@ export const isUnsaved = ({ saved, simulation }: Quote) => saved === null || Obj
 
 /** Saves the quote, or queues it, as `saveSimulation` does. Saving again updates the same simulation. */
 export const saveQuote = async (id: string) => {
-  const { simulation } = getQuote(id)
-  const result = await saveSimulation(simulation)
+  const { simulation, saved } = getQuote(id)
+  const result = await saveSimulation(simulation, saved)
   const quote = useQuotes.getState()[id]
   if (quote) {
-    putQuote({ ...quote, saved: simulation })
+    putQuote({ ...quote, saved: { ...simulation, revision: result.revision } })
   }
   return result
 }

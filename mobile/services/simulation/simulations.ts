@@ -18,7 +18,7 @@ export const simulationQuery = (id: string) => queryOptions({ queryKey: queryKey
 /** A simulation as it was last saved, sent or not, if this launch has seen it. */
 export const findSimulation = (id: string) => findUnsent(id)?.simulation ?? queryClient.getQueryData(simulationQuery(id).queryKey)
 
-/** Any change to the figures names the rate book and day, or the server would price it on today's. */
+/** Any change to the figures names the rate book and day, so that the server prices on the rates that were shown. */
 export const changedFields = (before: Simulation | undefined, after: Simulation): Partial<SimulationFields> => {
   const { addOnIds, rateBookVersion, quotedOn, selectedFinancierId } = after
   const changed = SIMULATION_FIELDS.filter((field) => !before || (field !== 'addOnIds' && before[field] !== after[field]))
@@ -31,11 +31,14 @@ export const changedFields = (before: Simulation | undefined, after: Simulation)
 /**
  * Saves a new simulation (revision 0) or the changes to one, with or without a network. It resolves once the work is
  * safe on the device or the server, and `findUnsent` tells which. A refusal rejects, and the work stays in the queue.
+ * `base` is the state that a long edit began from: if another device has changed that since, the save is a conflict.
  */
-export const saveSimulation = async (simulation: Simulation): Promise<Simulation> => {
+export const saveSimulation = async (simulation: Simulation, base?: Simulation | null): Promise<Simulation> => {
   const { id } = simulation
-  const before = findSimulation(id)
   const waiting = findUnsent(id)
+  const latest = findSimulation(id)
+  const isOvertaken = base && latest && !waiting && Object.keys(changedFields(base, latest)).length > 0
+  const before = isOvertaken ? { ...base, revision: Math.max(1, base.revision) } : latest
   const fields = changedFields(before, simulation)
   let stored = true
 
