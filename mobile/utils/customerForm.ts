@@ -1,5 +1,5 @@
-import { findObstacles, isValidTaxId, lisbonDay, normalizeTaxId, parseDay, parseMoney } from '@credit/rules'
-import type { CustomerDetails, CustomerType, Employment } from '@credit/types'
+import { findObstacles, isValidTaxId, normalizeTaxId, parseDay, parseMoney } from '@credit/rules'
+import type { CustomerDetails, CustomerType, Day, Employment } from '@credit/types'
 import type { FieldErrors } from 'react-hook-form'
 import type { Locale } from '@/lang/i18n'
 import { TYPED_PROBLEM_KEYS } from '@/lang/labels'
@@ -47,8 +47,8 @@ export const showCustomerField = (customer: CustomerDetails, field: CustomerFiel
 }
 
 /** Each field's error as a text key: why it cannot be read, or else the rule for submission that it breaks. */
-export const findFieldErrors = (typed: TypedCustomer, customerType: CustomerType) => {
-  const obstacles = findObstacles({ deal: { customerType }, customer: { ...readCustomer(typed), consent: true }, documents: [] }, lisbonDay(new Date()))
+export const findFieldErrors = (typed: TypedCustomer, customerType: CustomerType, today: Day) => {
+  const obstacles = findObstacles({ deal: { customerType }, customer: { ...readCustomer(typed), consent: true }, documents: [] }, today)
   const errors: FieldErrors<TypedCustomer> = {}
   for (const [field] of customerFields(customerType)) {
     const obstacle = obstacles[`customer.${field}`]

@@ -1,6 +1,8 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native'
 import { api } from '@/services/api'
+import { rateBookQuery } from '@/services/companies'
 import { navigationRef } from '@/services/navigationRef'
+import { queryClient } from '@/services/queryClient'
 import { files } from '../support/device/fileSystem'
 import { fakeBackend } from '../support/fakeApi'
 import { addFiles, fillProposal, openProposal, submitProposal, toggleConsent, whenSaved, whenUploaded } from '../support/proposal'
@@ -144,4 +146,17 @@ test.each([['Keep my changes', 'Typed here'], ['Use the other version', 'Typed t
   expect(stored().customer).toMatchObject({ fullName, address: 'Only there' })
   await waitFor(() => expect(screen.getByLabelText('Full name')).toHaveDisplayValue(fullName))
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Only there')
+})
+
+test('age is counted on the server\'s day, on a phone whose clock is behind', async () => {
+  await openProposal()
+  await act(async () => queryClient.setQueryData(rateBookQuery('blue').queryKey, (book) => ({ ...book, cachedAt: '2090-06-15T12:00:00.000Z' })))
+  await toggleConsent()
+  await type('Date of birth', '16/06/2072')
+  await press('Submit')
+  expect(screen.getByText('Must be 18 or over.')).toBeVisible()
+
+  await type('Date of birth', '15/06/2072')
+  await waitFor(() => expect(screen.getByTestId('obstacles')).not.toHaveTextContent(/Date of birth/))
+  expect(screen.queryByText('Must be 18 or over.')).toBeNull()
 })

@@ -4,17 +4,18 @@ import { useForm } from 'react-hook-form'
 import { useLocale } from '@/hooks/useLocale'
 import type { CustomerField } from '@/lang/proposalLabels'
 import { currentProposal } from '@/services/proposals/draftStore'
+import { todayAt } from '@/services/simulation/pricing'
 import { findFieldErrors, readCustomer, typeCustomer, type TypedCustomer } from '@/utils/customerForm'
 
 /** The form holds the text as typed. A field follows the draft only when that says something else, as after a conflict. */
-export const useCustomerForm = ({ id, customer, deal: { customerType } }: Proposal) => {
+export const useCustomerForm = ({ id, companyId, customer, deal: { customerType } }: Proposal) => {
   const locale = useLocale()
   const form = useForm<TypedCustomer>({
     mode: 'onTouched',
     shouldFocusError: false,
     defaultValues: typeCustomer(customer, locale),
     resolver: (values) => {
-      const errors = findFieldErrors(values, customerType)
+      const errors = findFieldErrors(values, customerType, todayAt(companyId))
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} }
     },
   })

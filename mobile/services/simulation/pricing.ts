@@ -26,6 +26,9 @@ export const todaysRates = (companyId: string): Rates | undefined => {
   return { book: cached.data, on: lisbonDay(new Date(Date.parse(cached.data.cachedAt) + age)) }
 }
 
+/** Today in Lisbon: by the server's clock once the company's rates have been fetched, and until then by the phone's. */
+export const todayAt = (companyId: string): Day => todaysRates(companyId)?.on ?? lisbonDay(new Date())
+
 /** `simulation` with its figures worked out on `rates`. An add-on or a selection that is no longer on offer is dropped. */
 export const priceSimulation = (simulation: Omit<Simulation, 'offers' | 'tableVersions' | 'rateBookVersion' | 'quotedOn'>, { book, on }: Rates): Simulation => ({
   ...simulation,
