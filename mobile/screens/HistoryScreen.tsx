@@ -1,4 +1,4 @@
-import { ApiError } from '@credit/types'
+import { ApiError, type HistoryRow } from '@credit/types'
 import { useCallback, useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import FilterPanel from '@/components/history/FilterPanel'
@@ -17,6 +17,11 @@ import { useOnline } from '@/hooks/useOnline'
 import { useRefresh } from '@/hooks/useRefresh'
 import { hasFilters, type HistoryFilters } from '@/services/history'
 import type { ScreenProps } from '@/utils/routes'
+
+/** Screens of rows that stay mounted. The list redraws every one of them as it scrolls, and by default keeps 21. */
+const WINDOW_SIZE = 7
+
+const renderRow = ({ item }: { item: HistoryRow }) => <RecordRow row={item} />
 
 const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
   const { t, errorText } = useLocale()
@@ -56,7 +61,8 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
         {...refresh}
         testID="history-list"
         data={rows}
-        renderItem={({ item }) => <RecordRow row={item} />}
+        renderItem={renderRow}
+        windowSize={WINDOW_SIZE}
         onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"

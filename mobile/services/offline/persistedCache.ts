@@ -49,6 +49,10 @@ const keeperOf = ([subject, list, search]: QueryKey) => {
 // By default a query is dropped when its last refresh failed, which is just when it is needed.
 const isKept = (query: Query) => query.state.data !== undefined && keeperOf(query.queryKey) !== undefined
 
+/** A save writes the rate book too, so scrolling past the kept pages must not cause one. */
+const isUnkeptPage = ({ state }: Query) =>
+  state.fetchMeta?.fetchMore !== undefined && (state.data as InfiniteData<unknown>).pages.length > KEPT_HISTORY_PAGES
+
 /** Each query is stored as a success that is due for a refresh, which is what the next launch should find. */
 const serialize = ({ clientState, ...client }: PersistedClient) => JSON.stringify({
   ...client,
@@ -90,7 +94,7 @@ export const openPersistedCache = async (userId: string) => {
   })
   const options = { queryClient, persister, buster: `${FORMAT}:${userId}` }
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && isKept(event.query)) {
+    if (event.type === 'updated' && event.action.type === 'success' && isKept(event.query) && !isUnkeptPage(event.query)) {
       void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } })
     }
   })
