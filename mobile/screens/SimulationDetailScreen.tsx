@@ -1,9 +1,10 @@
 import { type OfferOrder, rankOffers } from '@credit/engine'
-import { MAX_NOTES_LENGTH, type Simulation } from '@credit/types'
+import type { Simulation } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import Commissions from '@/components/comparison/Commissions'
+import NotesPanel from '@/components/comparison/NotesPanel'
 import OfferList from '@/components/comparison/OfferList'
 import CustomerModeButton from '@/components/customerMode/CustomerModeButton'
 import SimulationActions from '@/components/history/SimulationActions'
@@ -12,11 +13,9 @@ import SimulationNotices from '@/components/offline/SimulationNotices'
 import PdfButton from '@/components/pdf/PdfButton'
 import ProposalButton from '@/components/proposal/ProposalButton'
 import DealSummary from '@/components/simulation/DealSummary'
-import Accordion from '@/components/ui/Accordion'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import ErrorState from '@/components/ui/ErrorState'
-import Input from '@/components/ui/Input'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
 import Text from '@/components/ui/Text'
@@ -85,17 +84,9 @@ const Detail = ({ simulation }: DetailProps) => {
       </DealSummary>
       <SimulationProposals simulation={simulation} />
       <OfferList simulation={simulation} onSelect={(selectedFinancierId) => save.mutate({ selectedFinancierId })} onSort={setOrder} />
-      <Accordion title={t('COMPARISON_NOTES')}>
-        <Input
-          label={t('COMPARISON_NOTES_FIELD')}
-          hint={t('COMPARISON_SELLER_ONLY')}
-          multiline
-          maxLength={MAX_NOTES_LENGTH}
-          value={typedNotes ?? simulation.sellerNotes ?? ''}
-          onChangeText={setTypedNotes}
-        />
+      <NotesPanel notes={typedNotes ?? simulation.sellerNotes} onChange={setTypedNotes}>
         {hasNewNotes && <Button label={t('SIMULATION_SAVE_NOTES')} variant="secondary" compact onPress={saveNotes} />}
-      </Accordion>
+      </NotesPanel>
       <Commissions offers={simulation.offers} />
       <Button label={t('DELETE')} icon="delete-outline" variant="danger" compact loading={remove.isPending} onPress={askToDelete} />
     </Screen>
