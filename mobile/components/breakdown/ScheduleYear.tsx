@@ -11,10 +11,10 @@ const COLUMNS = [
   { field: 'capital', label: 'BREAKDOWN_CAPITAL', width: 60 },
   { field: 'interest', label: 'BREAKDOWN_INTEREST', width: 54 },
   { field: 'charges', label: 'SCHEDULE_CHARGES', width: 60 },
-  { field: 'balance', label: 'SCHEDULE_BALANCE', width: 74 },
+  { field: 'balance', label: 'SCHEDULE_BALANCE', width: 82 },
 ] as const
 
-const MONTH_WIDTH = 40
+const MONTH_WIDTH = 30
 
 interface ScheduleYearProps {
   rows: ScheduleRow[]

@@ -1,7 +1,7 @@
 import type { HistoryRow } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import UnsentChip from '@/components/offline/UnsentChip'
 import Card from '@/components/ui/Card'
 import Chip from '@/components/ui/Chip'
@@ -10,6 +10,9 @@ import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import StatusChip from './StatusChip'
 
+/** With less room than this beside the figures, they move below the vehicle. */
+const SUBJECT_MIN_WIDTH = 130
+
 interface RecordRowProps {
   row: HistoryRow
 }
@@ -17,12 +20,13 @@ interface RecordRowProps {
 const RecordRow = ({ row }: RecordRowProps) => {
   const { t, instant, money } = useLocale()
   const navigation = useNavigation()
+  const { fontScale } = useWindowDimensions()
   const isSimulation = row.type === 'simulation'
 
   return (
     <Card testID="record" onPress={() => navigation.navigate(isSimulation ? 'SimulationDetail' : 'ProposalDetail', { id: row.id })} style={styles.card}>
       <View style={styles.main}>
-        <View style={styles.subject}>
+        <View style={[styles.subject, { flexBasis: SUBJECT_MIN_WIDTH * fontScale }]}>
           <Text variant="strong" numberOfLines={2}>{row.vehicleDescription}</Text>
           <Text variant="label" color="muted" numberOfLines={2}>
             {[row.customerName, row.financierName ?? t('RECORD_NO_OFFER')].filter(Boolean).join(' · ')}
@@ -44,8 +48,8 @@ const RecordRow = ({ row }: RecordRowProps) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingVertical: SPACE.md },
-  main: { flexDirection: 'row', gap: SPACE.md },
-  subject: { flex: 1 },
+  main: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACE.md },
+  subject: { flexGrow: 1, flexShrink: 1 },
   figures: { alignItems: 'flex-end' },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   time: { flexGrow: 1, textAlign: 'right' },

@@ -5,6 +5,9 @@ import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
 
+/** Two buttons share a row at the foot of a small phone, and beyond this a word would not fit in one. */
+const MAX_FONT_SCALE = 1.5
+
 export interface Action {
   label: string
   onPress: () => void
@@ -45,7 +48,7 @@ const Button = ({ label, onPress, variant = 'primary', icon, loading, disabled, 
       style={[styles.button, compact && styles.compact, loading && styles.loading, { backgroundColor: ground, borderColor: border }, style]}
     >
       {loading ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
-      <Text variant={compact ? 'tag' : 'strong'} style={[styles.label, { color: ink }]}>{label}</Text>
+      <Text variant={compact ? 'tag' : 'strong'} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.label, { color: ink }]}>{label}</Text>
     </Touchable>
   )
 }

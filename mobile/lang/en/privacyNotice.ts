@@ -8,7 +8,7 @@ export default {
   NOTICE_WHY_TITLE: 'What it is for',
   NOTICE_WHY: 'To prepare this finance proposal and have it assessed, on the basis of your consent. You are free to refuse, but the proposal cannot then be made.',
   NOTICE_RECIPIENTS_TITLE: 'Who sees it',
-  NOTICE_RECIPIENTS: 'Your salesperson, the group’s back office and the finance company of this offer, %{financier}.',
+  NOTICE_RECIPIENTS: 'Your salesperson, the group’s back office and the finance company of this offer (%{financier}).',
   NOTICE_RETENTION_TITLE: 'How long it is kept',
   NOTICE_RETENTION: 'For as long as the proposal is being handled, and then for the period that the law or the group’s retention policy sets.',
   NOTICE_RIGHTS_TITLE: 'Your rights',

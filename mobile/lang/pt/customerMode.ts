@@ -6,7 +6,7 @@ export default {
   CUSTOMER_MODE_LEAVE_TEXT: 'Devolva o dispositivo ao vendedor.',
   CUSTOMER_MODE_NEEDS_PIN: 'Defina primeiro um PIN. Vai usá-lo para sair do modo cliente, para que o cliente não veja mais nada.',
   CUSTOMER_MODE_PER_MONTH: 'por mês, durante %{count} meses',
-  CUSTOMER_MODE_WITH_BALLOON: 'mais um valor residual de %{amount} no final',
+  CUSTOMER_MODE_WITH_BALLOON: 'e valor residual de %{amount} no final',
   CUSTOMER_MODE_OPENING_FEE: 'Comissão de abertura, financiada',
   CUSTOMER_MODE_MONTHLY_FEE: 'Comissão mensal, incluída',
   CUSTOMER_MODE_STAMP_DUTY: 'Imposto do selo, na assinatura',

@@ -2,7 +2,7 @@ import type en from '../en/session'
 
 export default {
   SIGN_IN: 'Iniciar sessão',
-  SIGN_IN_WELCOME: 'Bem-vindo',
+  SIGN_IN_WELCOME: 'Boas-vindas',
   SIGN_IN_OTHER_LANGUAGE: 'English',
   SIGN_IN_INTRO: 'Simulações de crédito e propostas de financiamento para as equipas de vendas do grupo.',
   SIGN_IN_EMAIL: 'Email',

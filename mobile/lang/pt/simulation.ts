@@ -37,7 +37,7 @@ export default {
   OFFER_MONTHLY_FEE: 'Comissão mensal',
   OFFER_STAMP_DUTY: 'Imposto do selo',
   OFFER_NO_FEES: 'Sem comissões nem imposto do selo',
-  OFFER_FINAL_PAYMENT: 'Mais um valor residual de %{amount} no final',
+  OFFER_FINAL_PAYMENT: 'Acresce o valor residual de %{amount}',
   OFFER_ADD_ON_PRICE: '+ %{amount} por mês',
   OFFER_SMALL_PRINT: 'Preços com IVA incluído. A TAEG não inclui os serviços opcionais. O total a pagar (MTIC mais serviços escolhidos) não inclui a entrada inicial.',
   REASON_NO_TABLE: 'Sem tabela para este produto e tipo de cliente',
