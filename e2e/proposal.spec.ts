@@ -192,6 +192,10 @@ test('a failed upload and a conflict on a small, dark phone', async ({ page }) =
   await expect(field(page, 'Address')).toHaveValue('Rua Inventada 2')
 
   await button(page, 'Save draft').click()
+  await expect(page).toHaveURL(/depth=1$/)
+  await page.goBack()
+  await expect(page.getByTestId('home'), 'the browser’s Back skips the closed forms').toBeVisible()
+  await page.getByTestId('record').filter({ hasText: 'Draft' }).click()
   await button(page, 'Delete draft').click()
   await screenshot(page, 'proposal-delete')
   await button(page, 'Delete').click()

@@ -13,11 +13,14 @@ const Stack = createNativeStackNavigator<ParamListBase>()
 
 const SCREENS = Object.values<Screens>(subjects).flatMap((screens) => Object.entries(screens))
 
-/** In a browser each screen is a history entry, so Back works. They share one address, so history keeps no record's id. */
+/**
+ * In a browser each screen is a history entry, so Back works. An address holds no record's id, only the depth in the
+ * stack: by that the navigator finds the entry to return to when several screens close at once.
+ */
 const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
-  getPathFromState: () => window.location.pathname,
+  getPathFromState: ({ index }) => window.location.pathname + (index ? `?depth=${index}` : ''),
   getStateFromPath: () => undefined,
 }
 

@@ -44,8 +44,9 @@ export const useProposalNavigation = () => {
       const start = routes().findIndex(({ name }) => SALE_ROUTES.includes(name as RouteName))
       const kept = routes().slice(0, start)
       const detail = routes().find((route) => route.name === 'ProposalDetail' && idOf(route) === id)
-      const next = [...kept, detail ?? { key: undefined, name: 'ProposalDetail', params: { id } }].map(({ key, name, params }) => ({ key, name, params }))
-      navigation.dispatch(CommonActions.reset({ index: kept.length, routes: next }))
+      const last = detail ?? { key: `ProposalDetail-${id}`, name: 'ProposalDetail', params: { id } }
+      // The same stack, shortened: for a new one, a browser would keep the closed forms in its history.
+      navigation.dispatch((state) => CommonActions.reset({ ...state, index: kept.length, routes: [...kept, last] }))
     },
   }
 }

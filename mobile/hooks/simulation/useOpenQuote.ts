@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { useQuote } from './useQuote'
 
 /** The quote of a screen that is nothing without it. A browser's Forward button can lead there after it was closed. */
@@ -8,11 +8,11 @@ export const useOpenQuote = (quoteId: string) => {
   const quote = useQuote(quoteId)
   const isClosed = quote === undefined
 
-  useEffect(() => {
-    if (isClosed && navigation.isFocused()) {
+  useFocusEffect(useCallback(() => {
+    if (isClosed) {
       navigation.goBack()
     }
-  }, [isClosed, navigation])
+  }, [isClosed, navigation]))
 
   return quote
 }
