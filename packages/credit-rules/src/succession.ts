@@ -14,8 +14,15 @@ export const identityOf = (table: Scope) =>
 /** Ended before it began, and so never in force. */
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
+/** A large sheet compares millions of pairs, which is many times faster when both sides always have one shape. */
+const reachOf = (table: SheetTerms) => {
+  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo } = table
+  return { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo, table }
+}
+type Reach = ReturnType<typeof reachOf>
+
 /** Whether a later table of the same shelf takes an earlier one's place. */
-export type Replaces = (later: SheetTerms, earlier: SheetTerms) => boolean
+export type Replaces = (later: Reach, earlier: Reach) => boolean
 
 export const coversBands: Replaces = (later, earlier) =>
   later.minTermMonths <= earlier.minTermMonths && later.maxTermMonths >= earlier.maxTermMonths
@@ -33,12 +40,12 @@ export const overlapsBands: Replaces = (later, earlier) =>
 
 /** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
 const shelve = (tables: SheetTerms[]) => {
-  const shelves = new Map<string, Map<Day, SheetTerms[]>>()
+  const shelves = new Map<string, Map<Day, Reach[]>>()
   for (const table of tables.filter((one) => !isWithdrawn(one)).sort((a, b) => a.validFrom.localeCompare(b.validFrom))) {
-    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, SheetTerms[]>()
+    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, Reach[]>()
     const starting = shelf.get(table.validFrom) ?? []
     shelves.set(shelfOf(table), shelf.set(table.validFrom, starting))
-    starting.push(table)
+    starting.push(reachOf(table))
   }
   return (table: Scope) => [...shelves.get(shelfOf(table)) ?? []]
 }
@@ -48,8 +55,9 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
   const beside = shelve(successors)
 
   return (table: SheetTerms): Day | null => {
+    const reach = reachOf(table)
     const [replacedOn] = beside(table).find(([day, starting]) =>
-      day > table.validFrom && day <= (table.validTo ?? day) && starting.some((later) => replaces(later, table))) ?? []
+      day > table.validFrom && day <= (table.validTo ?? day) && starting.some((later) => replaces(later, reach))) ?? []
     return replacedOn ? addDays(replacedOn, -1) : table.validTo
   }
 }
@@ -59,10 +67,11 @@ export const predecessorAmong = (stored: SheetTerms[]) => {
   const beside = shelve(stored)
 
   return (table: SheetTerms) => {
+    const reach = reachOf(table)
     for (const [day, starting] of beside(table).reverse()) {
-      const predecessor = day <= table.validFrom && starting.find((earlier) => overlapsBands(table, earlier))
+      const predecessor = day <= table.validFrom && starting.find((earlier) => overlapsBands(reach, earlier))
       if (predecessor) {
-        return predecessor
+        return predecessor.table
       }
     }
   }
