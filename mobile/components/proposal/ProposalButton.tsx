@@ -12,6 +12,7 @@ const LABEL_KEYS = { start: 'PROPOSAL_MAKE', change: 'PROPOSAL_USE_OFFER', dupli
 interface ProposalButtonProps {
   /** Saves or queues the simulation, with its selected offer. */
   save: () => Promise<Simulation>
+  /** While no offer is selected. */
   disabled?: boolean
   style?: StyleProp<ViewStyle>
 }
@@ -33,7 +34,7 @@ const ProposalButton = ({ save, disabled, style }: ProposalButtonProps) => {
 
   return (
     <View style={style}>
-      <Button label={t(LABEL_KEYS[purpose])} disabled={disabled} loading={taking.isPending} onPress={taking.mutate} />
+      <Button label={t(disabled ? 'PROPOSAL_SELECT_FIRST' : LABEL_KEYS[purpose])} disabled={disabled} loading={taking.isPending} onPress={taking.mutate} />
       <FieldMessage error={taking.isError ? errorText(taking.error) : undefined} />
     </View>
   )

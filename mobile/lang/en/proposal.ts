@@ -8,6 +8,7 @@ export default {
 
   PROPOSAL_TITLE: 'Proposal',
   PROPOSAL_MAKE: 'Make proposal',
+  PROPOSAL_SELECT_FIRST: 'Select an offer',
   PROPOSAL_USE_OFFER: 'Use this offer',
   PROPOSAL_DUPLICATE_ONTO: 'Duplicate proposal',
   PROPOSAL_CHANGE_OFFER: 'Change the deal or offer',

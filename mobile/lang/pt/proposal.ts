@@ -10,6 +10,7 @@ export default {
 
   PROPOSAL_TITLE: 'Proposta',
   PROPOSAL_MAKE: 'Criar proposta',
+  PROPOSAL_SELECT_FIRST: 'Selecione a oferta',
   PROPOSAL_USE_OFFER: 'Usar esta oferta',
   PROPOSAL_DUPLICATE_ONTO: 'Duplicar proposta',
   PROPOSAL_CHANGE_OFFER: 'Alterar o negócio ou a oferta',
