@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { DOCUMENT_KINDS } from '@credit/types'
 import type { Page } from '@playwright/test'
 import sharp from 'sharp'
 import { samplePdf, samplePng } from '../backend/__tests__/support/sampleFiles'
@@ -59,7 +60,7 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await look(page, 'consent')
   await button(page, 'Read the privacy notice').click()
   await expect(page.getByText('Your rights')).toBeVisible()
-  await screenshot(page, 'proposal-notice')
+  await look(page, 'notice')
   await button(page, 'Close').last().click()
 
   await page.getByRole('switch', { name: 'The customer consents' }).click()
@@ -76,10 +77,10 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await button(page, 'Camera: ID card').click()
   for (const next of ['Retake', 'Another page', 'Use photo']) {
     await page.waitForFunction(() => document.querySelector('video')?.readyState === 4)
-    await screenshot(page, 'proposal-camera')
+    await look(page, 'camera')
     await button(page, 'Take photo').click()
     await expect(button(page, next)).toBeVisible()
-    await screenshot(page, 'proposal-photo')
+    await look(page, 'photo')
     await button(page, next).click()
   }
   await addFiles(page, 'Proof of address', { 'IMG_0001.JPG': photo })
@@ -114,7 +115,7 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await button(page, /Declaração nº 1\.pdf.*Uploaded/).click()
   await expect(page.getByTitle('Declaração nº 1.pdf')).toBeVisible()
   await expect.poll(() => page.frames().length, 'the browser’s viewer starts').toBeGreaterThan(2)
-  await screenshot(page, 'proposal-pdf')
+  await look(page, 'pdf')
   await button(page, 'Back').click()
 
   await button(page, 'Submit').click()
@@ -128,7 +129,8 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   const headers = { authorization: await submission.request().headerValue('authorization') }
   const stored = async (name: string) => (await page.request.get(documents.find(({ fileName }) => fileName === name).storagePath, { headers })).body()
   expect(customer).toMatchObject({ taxId: '123456789', birthDate: '1990-01-31', monthlyIncome: 1500 })
-  expect(documents.map(({ fileName }) => fileName)).toEqual(['ID card 1.jpg', 'ID card 2.jpg', 'IMG_0001.JPG', 'extrato.png', 'Declaração nº 1.pdf'])
+  const namesByItem = DOCUMENT_KINDS.map((kind) => documents.filter((document) => document.kind === kind).map(({ fileName }) => fileName))
+  expect(namesByItem).toEqual([['ID card 1.jpg', 'ID card 2.jpg'], ['IMG_0001.JPG'], ['Declaração nº 1.pdf'], ['extrato.png'], []])
   expect((await stored('Declaração nº 1.pdf')).equals(pdf)).toBe(true)
   expect(await sharp(await stored('extrato.png')).metadata()).toMatchObject({ format: 'png', width: 600, height: 400 })
   const storedPhoto = sharp(await stored('IMG_0001.JPG'))
@@ -142,7 +144,7 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await button(page, 'Compare offers').click()
   await button(page, 'Duplicate proposal').click()
   await expect(page.getByText(/files of the original proposal/)).toBeVisible()
-  await screenshot(page, 'proposal-duplicate')
+  await look(page, 'duplicate')
   await page.getByRole('switch', { name: 'The customer consents' }).click()
   await expect(field(page, 'Full name')).toHaveValue('Maria Inventada')
   await expect(page.getByTestId('proposal-form').getByText(/^Uploaded/)).toHaveCount(5)
@@ -186,7 +188,7 @@ test('a failed upload and a conflict on a small, dark phone', async ({ page }) =
   await screenshot(page, 'proposal-conflict')
   await button(page, 'Compare versions').click()
   await expect(page.getByText('Maria do Outro Lado')).toBeVisible()
-  await screenshot(page, 'proposal-conflict-sheet')
+  await look(page, 'conflict-sheet')
   await button(page, 'Keep my changes').click()
   await expect(page.getByTestId('save-status')).toHaveText('Saved')
   await expect(field(page, 'Address')).toHaveValue('Rua Inventada 2')
@@ -197,7 +199,7 @@ test('a failed upload and a conflict on a small, dark phone', async ({ page }) =
   await expect(page.getByTestId('home'), 'the browser’s Back skips the closed forms').toBeVisible()
   await page.getByTestId('record').filter({ hasText: 'Draft' }).click()
   await button(page, 'Delete draft').click()
-  await screenshot(page, 'proposal-delete')
+  await look(page, 'delete')
   await button(page, 'Delete').click()
   await expect(page.getByTestId('home')).toBeVisible()
   await expect(page.getByText('Maria Inventada')).toHaveCount(0)

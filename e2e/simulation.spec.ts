@@ -72,7 +72,7 @@ test('Acceptance check 4: Ineligible company', async ({ page }) => {
   await button(page, 'Keep editing').click()
   await button(page, 'Compare offers').click()
   await expect(offerOf(page, 'Duna Finance Demo')).toBeVisible()
-  await expect(page).toHaveURL(/\/app\/$/)
+  await expect(page).toHaveURL(/\/app\/\?depth=2$/)
 })
 
 test('Acceptance check 5: Add-on toggle', async ({ page }) => {
