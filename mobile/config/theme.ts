@@ -1,7 +1,9 @@
-import { contrastRatio, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
-import type { Company, ProposalStatus } from '@credit/types'
+import { contrastRatio, LIGHT_TONES, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
+import type { Company } from '@credit/types'
 import { StyleSheet } from 'react-native'
 import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper'
+
+export { DEFAULT_BRAND, STATUS_TONES, type Tone } from '@credit/rules'
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
 export const RADIUS = { card: 5, control: 10, sheet: 16 } as const
@@ -38,18 +40,9 @@ export const TYPE = {
 
 export type Brand = Pick<Company, 'primaryColor' | 'secondaryColor'>
 
-/** The product's own colours, until a company is chosen. */
-export const DEFAULT_BRAND: Brand = { primaryColor: '#1f3a5f', secondaryColor: '#2f6690' }
-
 const LIGHT = {
   surfaces: { page: '#f5f5f5', card: '#ffffff', border: '#d9d8d9', inputBorder: '#8a8a8e', text: '#212121', muted: '#5f6368', error: '#d32f2f' },
-  tones: {
-    neutral: { text: '#44505a', ground: '#e4e6e8' },
-    info: { text: '#0d4f8f', ground: '#d9e7f4' },
-    warning: { text: '#7a3e00', ground: '#fbdcc2' },
-    success: { text: '#1b5e20', ground: '#cdecda' },
-    danger: { text: '#a11a1a', ground: '#fbdfde' },
-  },
+  tones: LIGHT_TONES,
 }
 
 const DARK: typeof LIGHT = {
@@ -61,17 +54,6 @@ const DARK: typeof LIGHT = {
     success: { text: '#b2e5bf', ground: '#17391f' },
     danger: { text: '#ffc1bd', ground: '#521a1a' },
   },
-}
-
-export type Tone = keyof typeof LIGHT.tones
-
-export const STATUS_TONES: Record<ProposalStatus, Tone> = {
-  draft: 'neutral',
-  submitted: 'info',
-  underReview: 'warning',
-  approved: 'success',
-  rejected: 'danger',
-  cancelled: 'neutral',
 }
 
 /** Logos are drawn for white paper, so they sit on it in dark mode too. */

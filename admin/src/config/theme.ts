@@ -1,16 +1,7 @@
+import { DEFAULT_BRAND, LIGHT_TONES, type Tone } from '@credit/rules'
 import { createTheme } from '@mui/material/styles'
 
-/** The product's own colours, which a new company starts from. */
-export const DEFAULT_BRAND = { primaryColor: '#1f3a5f', secondaryColor: '#2f6690' }
-
-export const TONES = {
-  neutral: { color: '#44505a', bgcolor: '#e4e6e8' },
-  info: { color: '#0d4f8f', bgcolor: '#d9e7f4' },
-  warning: { color: '#7a3e00', bgcolor: '#fbdcc2' },
-  success: { color: '#1b5e20', bgcolor: '#cdecda' },
-  danger: { color: '#a11a1a', bgcolor: '#fbdfde' },
-}
-export type Tone = keyof typeof TONES
+export const toneStyle = (tone: Tone) => ({ color: LIGHT_TONES[tone].text, bgcolor: LIGHT_TONES[tone].ground })
 
 export const HEADER_HEIGHT = 52
 

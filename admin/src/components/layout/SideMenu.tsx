@@ -11,7 +11,7 @@ import List from '@mui/material/List'
 import ListItemButton from '@mui/material/ListItemButton'
 import ListItemText from '@mui/material/ListItemText'
 import { NavLink } from 'react-router'
-import { TONES } from '@/config/theme'
+import { toneStyle } from '@/config/theme'
 import { useLocale } from '@/context/LocaleProvider'
 
 const LINKS = [
@@ -46,7 +46,7 @@ const SideMenu = ({ onChoose }: SideMenuProps) => {
 
 const styles = {
   menu: { width: 232, p: 1 },
-  link: { gap: 1.5, px: 1.5, borderRadius: 2, '&.active': TONES.info },
+  link: { gap: 1.5, px: 1.5, borderRadius: 2, '&.active': toneStyle('info') },
 }
 
 export default SideMenu

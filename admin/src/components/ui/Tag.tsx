@@ -1,12 +1,13 @@
+import type { Tone } from '@credit/rules'
 import Chip from '@mui/material/Chip'
-import { TONES, type Tone } from '@/config/theme'
+import { toneStyle } from '@/config/theme'
 
 interface TagProps {
   label: string
   tone: Tone
 }
 
-const Tag = ({ label, tone }: TagProps) => <Chip label={label} sx={[styles.chip, TONES[tone]]} />
+const Tag = ({ label, tone }: TagProps) => <Chip label={label} sx={[styles.chip, toneStyle(tone)]} />
 
 const styles = { chip: { height: 28, fontWeight: 600 } }
 
