@@ -1,9 +1,11 @@
 import type { Account } from '@credit/types/back-office'
 import AccountCircle from '@mui/icons-material/AccountCircle'
 import { useState } from 'react'
+import { hasUnsavedEdits } from '@/components/form/LeaveGuard'
 import ActionMenu from '@/components/ui/ActionMenu'
 import { useLocale } from '@/context/LocaleProvider'
 import useAction from '@/hooks/useAction'
+import useDiscardQuestion from '@/hooks/useDiscardQuestion'
 import { api } from '@/services/api'
 import { setSession } from '@/services/queryClient'
 import PasswordDialog from './PasswordDialog'
@@ -15,10 +17,15 @@ interface AccountMenuProps {
 const AccountMenu = ({ administrator }: AccountMenuProps) => {
   const { t } = useLocale()
   const { run } = useAction()
+  const askToDiscard = useDiscardQuestion()
   const [isChangingPassword, setChangingPassword] = useState(false)
 
-  // Only the server can clear the cookie, so a sign-out that failed must not look like one that worked.
-  const signOut = () => run(() => api.signOut().then(() => setSession({ administrator: null })))
+  const signOut = async () => {
+    if (!hasUnsavedEdits() || await askToDiscard()) {
+      // Only the server can clear the cookie, so a sign-out that failed must not look like one that worked.
+      run(() => api.signOut().then(() => setSession({ administrator: null })))
+    }
+  }
 
   return (
     <>
