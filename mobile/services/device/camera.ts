@@ -2,7 +2,7 @@ import { Camera, type CameraView } from 'expo-camera'
 import { Linking, Platform } from 'react-native'
 import { keepTemporaryFile } from './temporaryFiles'
 
-export { CameraView } from 'expo-camera'
+export { CameraView } from './CameraView'
 
 /** Shows the system's question if it is still allowed to. */
 export const askForCamera = async () => (await Camera.requestCameraPermissionsAsync()).granted
