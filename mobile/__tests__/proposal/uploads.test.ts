@@ -107,6 +107,15 @@ test('retries after 1, 2 and 4 s, then fails until it is retried by hand', async
   expect(files.size).toBe(0)
 })
 
+test('a file that the last retry delivered does not stay failed when its answer is lost', async () => {
+  upload.mockRejectedValueOnce(NETWORK).mockRejectedValueOnce(NETWORK).mockRejectedValueOnce(NETWORK)
+  fakeBackend.lostAnswers.push('uploadDocument')
+  await add()
+  await pass(60_000)
+  expect(upload).toHaveBeenCalledTimes(4)
+  expect([states(), files.size]).toEqual([['done'], 0])
+})
+
 test('does not retry a refusal', async () => {
   upload.mockRejectedValue(new ApiError('fileCutOff', 'Cut off'))
   await add()

@@ -29,5 +29,8 @@ export const describeUpload = ({ upload, uploadState, sizeBytes, problem = 'inte
   if (upload.status === 'backingOff') {
     return t('UPLOAD_RETRYING', { retry: upload.failures, retries: RETRIES })
   }
-  return uploadState === 'uploading' ? t('UPLOAD_SENDING', { percent: percent(Math.floor(upload.progress * 100)) }) : t('UPLOAD_WAITING')
+  if (uploadState !== 'uploading') {
+    return t('UPLOAD_WAITING')
+  }
+  return upload.progress < 1 ? t('UPLOAD_SENDING', { percent: percent(Math.floor(upload.progress * 100)) }) : t('UPLOAD_FINISHING')
 }

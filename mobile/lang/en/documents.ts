@@ -27,6 +27,7 @@ export default {
   UPLOAD_WAITING: 'Waiting to upload',
   UPLOAD_OFFLINE: 'Waiting for the connection',
   UPLOAD_SENDING: 'Uploading, %{percent}',
+  UPLOAD_FINISHING: 'Finishing…',
   UPLOAD_RETRYING: 'Failed. Retry %{retry} of %{retries}…',
   UPLOAD_DONE: 'Uploaded, %{size}',
   UPLOAD_FAILED: 'Failed',

@@ -29,6 +29,7 @@ export default {
   UPLOAD_WAITING: 'À espera de envio',
   UPLOAD_OFFLINE: 'À espera de ligação',
   UPLOAD_SENDING: 'A enviar, %{percent}',
+  UPLOAD_FINISHING: 'A concluir…',
   UPLOAD_RETRYING: 'Falhou. Nova tentativa, %{retry} de %{retries}…',
   UPLOAD_DONE: 'Enviado, %{size}',
   UPLOAD_FAILED: 'Falhou',

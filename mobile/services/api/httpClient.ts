@@ -5,6 +5,9 @@ import { toApiError } from './httpError'
 
 export const TIMEOUT_MS = 15_000
 
+/** An upload reads 100% once the phone's buffer has its last byte, which has yet to travel and be stored. */
+export const UPLOAD_ANSWER_MS = 60_000
+
 const RETRIES = 2
 const RETRY_DELAY_MS = 300
 
@@ -72,7 +75,7 @@ export const createHttpClient = (baseUrl: string, session: SessionLink) => {
         timer = setTimeout(() => {
           stalled = true
           controller.abort()
-        }, TIMEOUT_MS)
+        }, event?.upload && event.progress === 1 ? UPLOAD_ANSWER_MS : TIMEOUT_MS)
         if (event?.progress !== undefined) {
           onProgress?.(event.progress)
         }

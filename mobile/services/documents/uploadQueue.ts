@@ -1,4 +1,4 @@
-import { ApiError, type DocumentKind } from '@credit/types'
+import { ApiError, type DocumentKind, type ProposalDocument } from '@credit/types'
 import { api } from '@/services/api'
 import { isVerdict } from '@/services/api/isVerdict'
 import { isOnline, onReconnect } from '@/services/connectivity'
@@ -45,6 +45,13 @@ const drop = (upload: Upload) => {
 /** False once the seller has removed the document, or everything was wiped. */
 const isStillAt = ({ id, step }: Upload) => uploadOf(id)?.step === step
 
+const complete = (upload: Upload, document: ProposalDocument) => {
+  if (isStillAt(upload)) {
+    cacheDocument(upload.proposalId, document)
+    drop(upload)
+  }
+}
+
 const STEPS: Record<UploadStep, (upload: Upload) => Promise<void>> = {
   prepare: async (upload) => {
     const { thumbnail, ...prepared } = await prepareDocument({ uri: upload.uri ?? '', name: upload.fileName })
@@ -73,10 +80,7 @@ const STEPS: Record<UploadStep, (upload: Upload) => Promise<void>> = {
       onProgress: (progress) => patchUpload(upload.id, { progress }),
       onStart: (cancel) => stoppers.set(upload.id, cancel),
     }, () => isStillAt(upload))
-    if (isStillAt(upload)) {
-      cacheDocument(upload.proposalId, document)
-      drop(upload)
-    }
+    complete(upload, document)
   },
   remove: async (upload) => {
     await api.deleteDocument(upload.id)
@@ -89,6 +93,15 @@ const wake = (id: string, patch: Partial<Upload>) => {
   stoppers.get(id)?.()
   patchUpload(id, patch)
   advance()
+}
+
+/** The last try may have lost only its answer, and no retry is left to find that out. */
+const completeIfStored = async (upload: Upload) => {
+  const proposal = await api.getProposal(upload.proposalId).catch(() => undefined)
+  const document = proposal?.documents.find(({ id }) => id === upload.id)
+  if (document?.uploadState === 'done' && upload.step === 'send') {
+    complete(upload, document)
+  }
 }
 
 const handleFailure = (upload: Upload, error: ApiError) => {
@@ -106,6 +119,7 @@ const handleFailure = (upload: Upload, error: ApiError) => {
     patchUpload(id, { status: 'waiting', problem })
   } else if (failures >= RETRIES) {
     patchUpload(id, { status: 'failed', problem })
+    void completeIfStored(upload)
   } else {
     patchUpload(id, { status: 'backingOff', problem, failures: failures + 1 })
     const pause = setTimeout(() => wake(id, { status: 'waiting' }), backOffMillis(failures + 1, error))
