@@ -25,7 +25,7 @@ const printPdf = async (page, name) => {
   return (await extractText(pdf, { mergePages: true })).text.replace(/\s+/g, ' ')
 }
 
-test('a simulation\'s PDF has the offer and its services, and nothing of the customer or the seller', async ({ page }) => {
+test('a simulation\'s PDF has the offer and its add-ons, and nothing of the customer or the seller', async ({ page }) => {
   await openHome(page)
   await simulate(page, { Vehicle: 'Clio <b>"R&S"</b>', 'Term in months': '120', 'Price with VAT': '200000', 'Customer name (optional)': 'Maria Inventada' })
   await offerOf(page, 'Farol').getByRole('switch', { name: /Extensão de garantia/ }).click()

@@ -8,7 +8,7 @@ export default {
   CUSTOMER_MODE_OPENING_FEE: 'Opening fee, financed',
   CUSTOMER_MODE_MONTHLY_FEE: 'Monthly fee, included',
   CUSTOMER_MODE_STAMP_DUTY: 'Stamp duty, at signing',
-  CUSTOMER_MODE_ADD_ONS: 'Optional services, included',
-  CUSTOMER_MODE_WITHOUT_ADD_ONS: 'Payment without them',
-  CUSTOMER_MODE_NOTICE: 'An indicative simulation on the rates of %{day}, subject to the finance company’s approval. It is not the standard information sheet (FIN). The TAEG leaves out optional services, and the total due leaves out the down payment.',
+  CUSTOMER_MODE_ADD_ONS: 'Optional add-ons, included',
+  CUSTOMER_MODE_WITHOUT_ADD_ONS: 'Payment without add-ons',
+  CUSTOMER_MODE_NOTICE: 'An indicative simulation on the rates of %{day}, subject to the finance company’s approval. It is not the standard information sheet (FIN). The APR (TAEG) leaves out optional add-ons, and the total due leaves out the down payment.',
 }

@@ -102,7 +102,7 @@ export default {
   OUTDATED_AT_SUBMISSION: 'Submitted on rates that had already changed or expired.',
 
   PROPOSAL_OFFER: 'Offer',
-  PROPOSAL_ADD_ONS_NOTE: 'Optional services are in the payment, but not in the TAEG.',
+  PROPOSAL_ADD_ONS_NOTE: 'Optional add-ons are in the payment, but not in the APR (TAEG).',
   PROPOSAL_QUOTE_NOTE: 'Rates of %{day}. Prices include VAT.',
   PROPOSAL_TIMELINE: 'Status history',
   PROPOSAL_NO_CUSTOMER: 'No details are held, as the customer has not consented.',

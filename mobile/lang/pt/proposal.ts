@@ -14,7 +14,7 @@ export default {
   PROPOSAL_USE_OFFER: 'Usar esta oferta',
   PROPOSAL_DUPLICATE_ONTO: 'Duplicar proposta',
   PROPOSAL_CHANGE_OFFER: 'Alterar o negócio ou a oferta',
-  PROPOSAL_SAVE_DRAFT: 'Guardar rascunho',
+  PROPOSAL_SAVE_DRAFT: 'Guardar',
   PROPOSAL_SUBMIT: 'Submeter',
   PROPOSAL_DRAFT_SAVED: 'Rascunho guardado',
   PROPOSAL_SAVING: 'A guardar…',

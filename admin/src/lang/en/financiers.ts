@@ -1,7 +1,7 @@
 export default {
   FINANCIER: 'Financier',
   FINANCIERS: 'Financiers',
-  FINANCIERS_INTRO: 'The partner finance companies, and the services that each sells with its credit.',
+  FINANCIERS_INTRO: 'The partner finance companies, and the add-ons that each sells with its credit.',
   FINANCIERS_EMPTY: 'No financiers yet. Create the first under Financiers.',
   FINANCIER_NEW: 'New financier',
   FINANCIER_EDIT: 'Edit financier',
