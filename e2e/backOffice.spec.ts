@@ -95,7 +95,7 @@ test('a group is run from an empty database to an approved proposal, a rate chan
 
     const download = office.waitForEvent('download')
     await press(office, 'Export CSV')
-    expect((await download).suggestedFilename()).toMatch(/\.csv$/)
+    expect((await download).suggestedFilename()).toMatch(/^rate-tables-[\d-]{10}\.csv$/)
     await press(office, 'Import a sheet')
     await pickSheet(office, await readFile(await (await download).path()))
     await expect(office.getByText('Unchanged: 1')).toBeVisible()

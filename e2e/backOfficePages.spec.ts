@@ -126,7 +126,7 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
 
     const download = page.waitForEvent('download')
     await press(page, 'Export')
-    expect((await download).suggestedFilename()).toMatch(/\.zip$/)
+    expect((await download).suggestedFilename()).toMatch(/^customer-data-[\d-]{10}\.zip$/)
     expect((await readFile(await (await download).path())).toString('latin1', 0, 2)).toBe('PK')
 
     await press(page, 'Erase')

@@ -18,7 +18,7 @@ export const theme = createTheme({
   },
   shape: { borderRadius: 5 },
   typography: {
-    fontFamily: 'Inter, system-ui, sans-serif',
+    fontFamily: 'Inter Variable, system-ui, sans-serif',
     h1: heading('1.5rem'),
     h2: heading('1.125rem'),
     h3: heading('1rem'),

@@ -1,6 +1,7 @@
 import { ApiError, errorBodySchema, type FileBytes } from '@credit/types'
 import type { Download } from '@credit/types/back-office'
 import axios, { AxiosError, type AxiosRequestConfig } from 'axios'
+import { parse } from 'content-disposition'
 
 const TIMEOUT_MS = 15_000
 const TRANSFER_TIMEOUT_MS = 120_000
@@ -34,6 +35,6 @@ export const upload = <Answer>(url: string, file: FileBytes, fields: object = {}
 
 export const download = async (config: AxiosRequestConfig): Promise<Download> => {
   const { data, headers } = await client.request<ArrayBuffer>({ ...config, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS })
-  const fileName = /filename="([^"]+)"/.exec(String(headers['content-disposition']))?.[1] ?? ''
+  const fileName = parse(String(headers['content-disposition'])).parameters.filename ?? ''
   return { fileName, mimeType: String(headers['content-type']), bytes: data }
 }
