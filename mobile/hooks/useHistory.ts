@@ -1,7 +1,7 @@
-import { matchesFilters } from '@credit/rules'
+import { matchesFilters, type HistoryFilters } from '@credit/rules'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { historyQuery, homeQuery, type HistoryFilters } from '@/services/history'
+import { historyQuery, homeQuery } from '@/services/history'
 import { useCompany } from './useCompany'
 import { useRowsWithUnsent } from './useUnsentSimulations'
 

@@ -1,5 +1,5 @@
-import { matchesFilters, simulationRow } from '@credit/rules'
-import type { HistoryRow, HistorySearch } from '@credit/types'
+import { matchesFilters, simulationRow, type HistoryFilters } from '@credit/rules'
+import type { HistoryRow } from '@credit/types'
 import { useMemo } from 'react'
 import { useOutbox } from '@/services/offline/outboxStore'
 import { useCompany } from './useCompany'
@@ -8,7 +8,7 @@ import { useCompany } from './useCompany'
 export const useUnsent = (id: string) => useOutbox(({ unsent }) => unsent[id])
 
 /** The server's rows with this company's unsent simulations among them, newest first and each once. */
-export const useRowsWithUnsent = (rows: HistoryRow[] | undefined, filters?: Omit<HistorySearch, 'companyId' | 'cursor'>) => {
+export const useRowsWithUnsent = (rows: HistoryRow[] | undefined, filters?: HistoryFilters) => {
   const companyId = useCompany().id
   const unsent = useOutbox((outbox) => outbox.unsent)
 

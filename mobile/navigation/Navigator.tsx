@@ -6,12 +6,9 @@ import OverlayHost from '@/components/ui/OverlayHost'
 import { useLocale } from '@/hooks/useLocale'
 import { useTheme } from '@/hooks/useTheme'
 import { navigationRef } from '@/services/navigationRef'
-import type { Screens } from '@/utils/routes'
-import * as subjects from './screens'
+import { SCREENS } from './screens'
 
 const Stack = createNativeStackNavigator<ParamListBase>()
-
-const SCREENS = Object.values<Screens>(subjects).flatMap((screens) => Object.entries(screens))
 
 /**
  * In a browser each screen is a history entry, so Back works. An address holds no record's id, only the depth in the
@@ -33,7 +30,7 @@ const Navigator = () => {
     <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING} documentTitle={{ formatter: () => t('APP_NAME') }}>
       <OverlayHost>
         <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
-          {SCREENS.map(([name, { component, options }]) => <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />)}
+          {Object.entries(SCREENS).map(([name, component]) => <Stack.Screen key={name} name={name} component={component as ComponentType} />)}
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import type { HistoryFilters } from '@credit/rules'
 import { ApiError, type HistoryRow } from '@credit/types'
 import { useCallback, useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
@@ -15,7 +16,7 @@ import { useHistory } from '@/hooks/useHistory'
 import { useLocale } from '@/hooks/useLocale'
 import { useOnline } from '@/hooks/useOnline'
 import { useRefresh } from '@/hooks/useRefresh'
-import { hasFilters, type HistoryFilters } from '@/services/history'
+import { hasFilters } from '@/services/history'
 import type { ScreenProps } from '@/utils/routes'
 
 /** Screens of rows that stay mounted. The list redraws every one of them as it scrolls, and by default keeps 21. */

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import PdfViewer from '@/components/documents/PdfViewer'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
@@ -7,9 +7,9 @@ import ErrorState from '@/components/ui/ErrorState'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
 import { useLocale } from '@/hooks/useLocale'
-import { usePdfFile } from '@/hooks/usePdfFile'
 import useScreenCaptureBlock from '@/hooks/useScreenCaptureBlock'
-import { handOverPdf, PDF_HANDOVER } from '@/services/device/printing'
+import { useTemporaryFile } from '@/hooks/useTemporaryFile'
+import { handOverPdf, PDF_HANDOVER, renderPdf } from '@/services/device/printing'
 import type { PdfDocument } from '@/services/pdf/documents'
 import { previewPdf, usePreviewedPdf } from '@/services/pdf/previewStore'
 
@@ -19,7 +19,8 @@ interface PreviewProps {
 
 const Preview = ({ document }: PreviewProps) => {
   const { t } = useLocale()
-  const { uri, error, retry } = usePdfFile(document)
+  // It stays as long as the screen: on Android, the app that it is shared with may read it after the share sheet has gone.
+  const { uri, error, retry } = useTemporaryFile(useCallback(() => renderPdf(document.html, document.fileName), [document]))
   const handOver = useMutation({ mutationFn: (file: string) => handOverPdf(file, document.title) })
   useScreenCaptureBlock(document.isPersonal)
 

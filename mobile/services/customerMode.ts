@@ -1,4 +1,4 @@
-import { isEligible } from '@credit/engine'
+import { chosenAddOns, isEligible } from '@credit/engine'
 import { dealOf } from '@credit/rules'
 import type { Company, Deal, EligibleOffer, Simulation } from '@credit/types'
 import { create } from 'zustand'
@@ -21,7 +21,7 @@ const presentOffer = (offer: EligibleOffer) => ({
   openingFee: offer.openingFee,
   monthlyFee: offer.monthlyFee,
   stampDuty: offer.stampDuty,
-  addOns: offer.addOns.filter(({ id }) => offer.addOnIds.includes(id)),
+  addOns: chosenAddOns(offer),
 })
 export type PresentedOffer = ReturnType<typeof presentOffer>
 

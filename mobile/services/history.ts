@@ -1,11 +1,8 @@
-import { proposalRow } from '@credit/rules'
-import type { HistorySearch } from '@credit/types'
+import { proposalRow, type HistoryFilters } from '@credit/rules'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import { api } from './api'
 import { queryClient } from './queryClient'
 import { queryKeys } from './queryKeys'
-
-export type HistoryFilters = Omit<HistorySearch, 'companyId' | 'cursor'>
 
 export const hasFilters = (filters: HistoryFilters) => Object.values(filters).some(Boolean)
 

@@ -1,6 +1,5 @@
 import type { DocumentKind, ProposalStatus } from '@credit/types'
-import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { ComponentType } from 'react'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 /** Every route and its params. Params hold ids only: never a name or anything else that was typed. */
 export interface RouteParams {
@@ -30,9 +29,6 @@ export type RouteName = keyof RouteParams
 export type Routes = Pick<RouteParams, RouteName>
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>
-
-/** One subject's screens, as it registers them in `navigation/screens.ts`. */
-export type Screens = { [Name in RouteName]?: { component: ComponentType<ScreenProps<Name>>, options?: NativeStackNavigationOptions } }
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types

@@ -14,6 +14,9 @@ export interface Seller extends Actor {
   companyIds: string[]
 }
 
+/** The part of a filter that keeps a seller to their own records, in the companies that they still have. */
+export const ownedBy = (seller: Seller) => ({ ownerId: seller.id, companyId: { $in: seller.companyIds } })
+
 /** The seller or administrator behind a request, as they stand now. */
 export interface SignedIn extends Seller {
   mustChangePassword: boolean

@@ -14,9 +14,9 @@ import { orNotFound } from '../utils/notFound'
 import { findPage } from '../utils/paging'
 import { nextRevision } from '../utils/revisions'
 import { withUnique } from '../utils/uniqueness'
-import type { Seller } from './actor'
+import { ownedBy, type Seller } from './actor'
 import { assertCompany } from './companies'
-import { historyRowRecord, removeHistoryRow, writeSimulationRow } from './history/historyRows'
+import { historyRowRecord, removeHistoryRows, writeSimulationRow } from './history/historyRows'
 import { getRateBook } from './rateBook/books'
 
 export type SimulationInput = z.output<typeof newSimulationSchema>
@@ -26,7 +26,7 @@ export const toSimulation = ({ _id, mutationIds, createdAt, updatedAt, ...fields
   ({ id: _id, ...fields, createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() })
 
 const findOwn = (seller: Seller, id: string, session?: ClientSession) =>
-  rawCollection(Simulations).findOne({ _id: id, ownerId: seller.id, companyId: { $in: seller.companyIds } }, { session })
+  rawCollection(Simulations).findOne({ _id: id, ...ownedBy(seller) }, { session })
 
 const readOwn = async (seller: Seller, id: string, session?: ClientSession) => orNotFound(await findOwn(seller, id, session), 'simulation')
 
@@ -112,5 +112,5 @@ export const updateSimulation = (seller: Seller, id: string, { revision, mutatio
 export const deleteSimulation = (seller: Seller, id: string) => inTransaction(async (session) => {
   await readOwn(seller, id, session)
   await rawCollection(Simulations).deleteOne({ _id: id }, { session })
-  await removeHistoryRow(id, session)
+  await removeHistoryRows([id], session)
 })

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { dirname } from 'node:path'
 
 /** Replaces `file` whole or not at all, readable by its owner only. */
-export const writeSecret = (file: string, secret: string): void => {
+const writeSecret = (file: string, secret: string): void => {
   const draft = `${file}.${process.pid}.tmp`
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
   writeFileSync(draft, `${secret}\n`, { mode: 0o600, flush: true })

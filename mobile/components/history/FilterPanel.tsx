@@ -1,3 +1,4 @@
+import type { HistoryFilters } from '@credit/rules'
 import { PROPOSAL_STATUSES } from '@credit/types'
 import { StyleSheet, View } from 'react-native'
 import Accordion from '@/components/ui/Accordion'
@@ -9,7 +10,6 @@ import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
 import { STATUS_KEYS } from '@/lang/proposalLabels'
-import type { HistoryFilters } from '@/services/history'
 
 interface ChipFilterProps<Value> {
   label: string

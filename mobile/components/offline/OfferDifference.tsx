@@ -1,4 +1,4 @@
-import type { OfferChange } from '@credit/engine'
+import { chosenAddOns, type OfferChange } from '@credit/engine'
 import type { EligibleOffer } from '@credit/types'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/ui/Card'
@@ -33,7 +33,7 @@ const OfferDifference = ({ change, selected }: OfferDifferenceProps) => {
   const locale = useLocale()
   const { t, money, percent } = locale
   const { financierName, before, after } = change
-  const withdrawn = after && before?.addOns.filter(({ id }) => before.addOnIds.includes(id) && !after.addOnIds.includes(id))
+  const withdrawn = after && before && chosenAddOns(before).filter(({ id }) => !after.addOnIds.includes(id))
   const rows: [string, (offer: EligibleOffer) => string][] = [
     [t('OFFER_MONTHLY_PAYMENT'), (offer) => money(offer.monthlyPayment)],
     [t('OFFER_TAN'), (offer) => percent(offer.tanPercent, 2)],

@@ -1,3 +1,4 @@
+import { chosenAddOns } from '@credit/engine'
 import type { Proposal } from '@credit/types'
 import BreakdownButton from '@/components/breakdown/BreakdownButton'
 import DocumentSummary from '@/components/documents/DocumentSummary'
@@ -21,7 +22,7 @@ const ProposalSummary = ({ proposal }: ProposalSummaryProps) => {
   const locale = useLocale()
   const { t, money, day, instant } = locale
   const { deal, offer, customer, vehicleDescription } = proposal
-  const addOns = offer.addOns.filter(({ id }) => offer.addOnIds.includes(id))
+  const addOns = chosenAddOns(offer)
 
   return (
     <>

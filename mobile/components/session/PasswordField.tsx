@@ -1,10 +1,8 @@
+import { MAX_SECRET_LENGTH } from '@credit/types'
 import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import TextField, { type TextFieldProps } from '@/components/ui/TextField'
 import { useLocale } from '@/hooks/useLocale'
-
-/** The server takes no longer password. */
-const MAX_LENGTH = 512
 
 const PasswordField = <Values extends FieldValues>(props: TextFieldProps<Values>) => {
   const { t } = useLocale()
@@ -19,7 +17,7 @@ const PasswordField = <Values extends FieldValues>(props: TextFieldProps<Values>
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
-      maxLength={MAX_LENGTH}
+      maxLength={MAX_SECRET_LENGTH}
       action={{ icon: shown ? 'visibility-off' : 'visibility', label: t(shown ? 'PASSWORD_HIDE' : 'PASSWORD_SHOW'), onPress: () => setShown(!shown) }}
     />
   )

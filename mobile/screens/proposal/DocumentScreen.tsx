@@ -1,13 +1,15 @@
 import { ApiError, type DocumentMimeType, type Proposal } from '@credit/types'
+import { useCallback } from 'react'
 import ImageViewer from '@/components/documents/ImageViewer'
 import PdfViewer from '@/components/documents/PdfViewer'
 import ProposalLoader from '@/components/proposal/ProposalLoader'
 import ErrorState from '@/components/ui/ErrorState'
 import LoadingState from '@/components/ui/LoadingState'
 import Screen from '@/components/ui/Screen'
-import { useDocumentCopy } from '@/hooks/proposal/useDocumentCopy'
 import { useDocuments } from '@/hooks/proposal/useDocuments'
 import { useLocale } from '@/hooks/useLocale'
+import { useTemporaryFile } from '@/hooks/useTemporaryFile'
+import { copyDocument } from '@/services/documents/documentCopies'
 import type { ScreenProps } from '@/utils/routes'
 
 const REMOVED = new ApiError('notFound', 'The document was removed.')
@@ -19,7 +21,7 @@ interface FileViewProps {
 }
 
 const FileView = ({ id, fileName, mimeType }: FileViewProps) => {
-  const { uri, error, retry } = useDocumentCopy(id, mimeType)
+  const { uri, error, retry } = useTemporaryFile(useCallback(() => copyDocument(id, mimeType), [id, mimeType]))
   if (!uri) {
     return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />
   }

@@ -10,7 +10,7 @@ import { backOffMillis } from './backOff'
 import { allDrafts, type Draft, type DraftChange, draftOf, isCreated, isUnsaved, patchDraft } from './draftStore'
 import { cachedProposal, cacheProposal, refreshProposal } from './proposalCache'
 
-export const TYPING_PAUSE_MILLIS = 800
+const TYPING_PAUSE_MILLIS = 800
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>()
 const saves = new Map<string, Promise<void>>()

@@ -1,27 +1,17 @@
-import { dealOf, detailsOf, EMPTY_CUSTOMER } from '@credit/rules'
-import { ApiError, type CustomerChange, type CustomerDetails, type Proposal, type Simulation } from '@credit/types'
+import { detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
+import type { CustomerChange, CustomerDetails, Proposal, Simulation } from '@credit/types'
 import { dropUploads } from '@/services/documents/uploadQueue'
 import { newId } from '@/services/ids'
 import { saveDraft, saveDraftSoon } from './autosave'
-import { allDrafts, currentProposal, type Draft, type DraftChange, draftOf, forgetDraft, isCreated, patchDraft, putDraft, type Quote, UNCREATED } from './draftStore'
+import { allDrafts, currentProposal, type Draft, type DraftChange, draftOf, forgetDraft, isCreated, patchDraft, putDraft, UNCREATED } from './draftStore'
 import { cachedProposal, cacheProposal, refreshProposal } from './proposalCache'
-
-const quoteOf = (simulation: Simulation): Quote => {
-  const { id, offers, selectedFinancierId, vehicleDescription, rateBookVersion, quotedOn } = simulation
-  const offer = offers.find(({ financierId }) => financierId === selectedFinancierId)
-  if (!offer?.eligible) {
-    throw new ApiError('noOfferSelected', 'A proposal starts from a selected offer.')
-  }
-  return { simulationId: id, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
-}
 
 const openDraft = (simulation: Simulation, known: Pick<Draft, 'prefill' | 'original'>) => {
   const now = new Date().toISOString()
   const base: Proposal = {
-    ...quoteOf(simulation),
+    ...proposalQuoteOf(simulation),
     id: newId(),
     ownerId: simulation.ownerId,
-    companyId: simulation.companyId,
     status: 'draft',
     quoteOutOfDate: false,
     customer: EMPTY_CUSTOMER,
@@ -61,7 +51,7 @@ const changeCustomer = (id: string, customer: CustomerChange) => rewriteChanges(
  * It goes first and replaces any offer that is waiting, since one that the server refuses holds up all behind it.
  */
 export const changeOffer = (id: string, simulation: Simulation) => {
-  const quote = quoteOf(simulation)
+  const quote = proposalQuoteOf(simulation)
   rewriteChanges(id, (changes) => {
     const [next, ...later] = changes.filter(({ sent }) => !sent)
     return [

@@ -1,16 +1,13 @@
-import { applyCustomerChange } from '@credit/rules'
+import { applyCustomerChange, type ProposalQuote } from '@credit/rules'
 import type { ApiError, CustomerChange, CustomerDetails, Proposal } from '@credit/types'
 import { create } from 'zustand'
 import { onSessionEnd, trackUnsentWork } from '@/services/session/sessionEnd'
 import { cachedProposal } from './proposalCache'
 
-/** The part of a proposal that comes from its simulation. */
-export type Quote = Pick<Proposal, 'simulationId' | 'vehicleDescription' | 'deal' | 'offer' | 'rateBookVersion' | 'quotedOn'>
-
 export interface DraftChange {
   mutationId: string
   customer?: CustomerChange
-  quote?: Quote
+  quote?: ProposalQuote
   /** The server may have applied it, so it goes again exactly as it is until an answer comes. */
   sent?: boolean
 }

@@ -9,21 +9,17 @@ import { saveDraft } from './autosave'
 import { currentProposal, draftOf, forgetDraft, isUnsaved } from './draftStore'
 import { cacheProposal, refreshProposal } from './proposalCache'
 
-const closeDraft = (id: string) => {
-  dropUploads(id)
-  forgetDraft(id)
-  refreshLists()
-}
-
-/** After a failure the proposal is read again: it has changed elsewhere, or the answer was lost. */
-const changeStatus = async (id: string, move: Promise<Proposal>) => {
+/** Awaits the call that ends a draft or moves a proposal on. After a failure it is read again: it has changed elsewhere, or the answer was lost. */
+const closeWith = async (id: string, call: Promise<unknown>) => {
   try {
-    cacheProposal(await move)
-    closeDraft(id)
+    await call
   } catch (error) {
     void refreshProposal(id)
     throw error
   }
+  dropUploads(id)
+  forgetDraft(id)
+  refreshLists()
 }
 
 /** Submits the revision that the seller is looking at. False, with nothing submitted, if their changes cannot be saved first. */
@@ -32,7 +28,7 @@ export const submitProposal = async (id: string, keepOutOfDateQuote: boolean) =>
   if (isUnsaved(draftOf(id))) {
     return false
   }
-  await changeStatus(id, api.submitProposal(id, { revision: currentProposal(id)?.revision, keepOutOfDateQuote }))
+  await closeWith(id, api.submitProposal(id, { revision: currentProposal(id)?.revision, keepOutOfDateQuote }).then(cacheProposal))
   return true
 }
 
@@ -44,15 +40,9 @@ export const requoteProposal = ({ deal, offer, vehicleDescription, ownerId, comp
   return rates && priceSimulation({ ...deal, ...choices, vehicleDescription, ownerId, companyId, id: newId(), revision: 0, createdAt: now, updatedAt: now }, rates)
 }
 
-export const cancelProposal = (id: string) => changeStatus(id, api.cancelProposal(id))
+export const cancelProposal = (id: string) => closeWith(id, api.cancelProposal(id).then(cacheProposal))
 
 export const deleteDraft = async (id: string) => {
-  try {
-    await api.deleteProposal(id)
-  } catch (error) {
-    void refreshProposal(id)
-    throw error
-  }
-  closeDraft(id)
+  await closeWith(id, api.deleteProposal(id))
   queryClient.removeQueries({ queryKey: queryKeys.proposal(id) })
 }

@@ -3,8 +3,8 @@ export {
   type DealField, type DealProblem, type DealProblems,
 } from './dealLimits'
 export { compareOffers } from './offers/compareOffers'
-export { diffOffer, diffOffers, type OfferChange, type OfferDifference } from './offers/differences'
-export { isOfferCurrent, quoteDeal, requoteDeal, type Quote, type QuoteOptions } from './offers/quote'
+export { diffOffers, type OfferChange, type OfferDifference } from './offers/differences'
+export { chosenAddOns, isOfferCurrent, quoteDeal, requoteDeal, type Quote, type QuoteOptions } from './offers/quote'
 export { isEligible, rankOffers, type OfferOrder, type RankedOffer } from './offers/ranking'
 export type { CompareOptions } from './offers/shelves'
 export { priceOffer, type OfferFigures } from './pricing/priceOffer'

@@ -1,7 +1,8 @@
 import type { Day, Instant } from '@credit/types'
 
+export { addDays } from '@credit/types'
+
 const HOUR_MS = 60 * 60 * 1000
-const DAY_MS = 24 * HOUR_MS
 
 const lisbonClock = new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/Lisbon', hour: 'numeric', hourCycle: 'h23' })
 
@@ -16,8 +17,6 @@ const lisbonOffsetMs = (time: number) => {
   }
   return lastOffset.ms
 }
-
-const utcDay = (time: number): Day => new Date(time).toISOString().slice(0, 10)
 
 /** What a Lisbon clock shows at that moment, as YYYY-MM-DDTHH:mm. */
 export const lisbonDateTime = (moment: Date | Instant) => {
@@ -34,8 +33,6 @@ export const lisbonDayStart = (day: Day) => {
   const utcMidnight = Date.parse(day)
   return new Date(utcMidnight - lisbonOffsetMs(utcMidnight))
 }
-
-export const addDays = (day: Day, days: number): Day => utcDay(Date.parse(day) + days * DAY_MS)
 
 /** Whole years lived. Someone born on 29 February ages on 1 March in other years. */
 export const ageOn = (birthDate: Day, on: Day) => {

@@ -4,7 +4,7 @@ import { isMistypedCitizenCard, isPersonalTaxId, isValidTaxId } from './identity
 
 export const REQUIRED_DOCUMENT_KINDS: readonly DocumentKind[] = ['idCard', 'proofOfAddress', 'payslip', 'bankStatement']
 
-export const ADULT_AGE = 18
+const ADULT_AGE = 18
 
 export type Obstacle = 'consentMissing' | 'required' | 'invalidTaxId' | 'underAge' | 'documentMissing' | 'documentNotUploaded'
 export type ObstaclePath = `customer.${keyof CustomerDetails | 'consent'}` | `documents.${DocumentKind}`

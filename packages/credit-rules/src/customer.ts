@@ -1,7 +1,7 @@
 import { ApiError, type CustomerChange, type CustomerData, type CustomerDetails, type Instant } from '@credit/types'
 import { isValidTaxId, normalizeTaxId } from './identity'
 
-export const EMPTY_DETAILS: CustomerDetails = {
+const EMPTY_DETAILS: CustomerDetails = {
   fullName: '',
   representativeName: '',
   taxId: '',

@@ -3,7 +3,7 @@ import { lisbonDay } from './calendar'
 import { matchesSearch } from './search'
 
 /** The selected offer, or else the lowest payment. */
-export const leadingOffer = ({ offers, selectedFinancierId }: Pick<Simulation, 'offers' | 'selectedFinancierId'>) => {
+const leadingOffer = ({ offers, selectedFinancierId }: Pick<Simulation, 'offers' | 'selectedFinancierId'>) => {
   const eligible = offers.filter((offer) => offer.eligible)
   return eligible.find((offer) => offer.financierId === selectedFinancierId)
     ?? eligible.sort((a, b) => a.monthlyPayment - b.monthlyPayment)[0]
@@ -51,8 +51,10 @@ export const proposalRow = (proposal: ListedProposal): HistoryRow => ({
 /** The text that a search reads. */
 export const searchableText = (row: HistoryRow) => `${row.customerName ?? ''} ${row.vehicleDescription}`
 
+export type HistoryFilters = Omit<HistorySearch, 'companyId' | 'cursor'>
+
 /** History's filters, for rows that are already in memory. */
-export const matchesFilters = (row: HistoryRow, filters: Omit<HistorySearch, 'companyId' | 'cursor'>) => {
+export const matchesFilters = (row: HistoryRow, filters: HistoryFilters) => {
   const { type, status, financierId, from, to, text } = filters
   return (!type || row.type === type)
     && (!status || row.status === status)

@@ -5,6 +5,18 @@ import { addDays } from './calendar'
 export const dealOf = ({ price, downPayment, termMonths, balloon, customerType, productType }: Deal): Deal =>
   ({ price, downPayment, termMonths, balloon, customerType, productType })
 
+/** A proposal's own copy of a simulation's deal and selected offer. Throws `noOfferSelected` without one. */
+export const proposalQuoteOf = (simulation: Simulation) => {
+  const { id, companyId, vehicleDescription, offers, selectedFinancierId, rateBookVersion, quotedOn } = simulation
+  const offer = offers.find(({ financierId }) => financierId === selectedFinancierId)
+  if (!offer?.eligible) {
+    throw new ApiError('noOfferSelected', 'Select one of the simulation\'s offers first.')
+  }
+  return { simulationId: id, companyId, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
+}
+
+export type ProposalQuote = ReturnType<typeof proposalQuoteOf>
+
 type PricingInputs = Deal & Pick<Simulation, 'addOnIds' | 'rateBookVersion' | 'quotedOn'>
 
 /** Whether an edit calls for new figures. A name, a note or a selection does not. */

@@ -7,6 +7,6 @@ const MOVES: Record<Mover, Partial<Record<ProposalStatus, readonly ProposalStatu
   backOffice: { submitted: ['underReview'], underReview: ['approved', 'rejected'] },
 }
 
-export const nextStatuses = (from: ProposalStatus, mover: Mover) => MOVES[mover][from] ?? []
+const nextStatuses = (from: ProposalStatus, mover: Mover) => MOVES[mover][from] ?? []
 
 export const canMove = (from: ProposalStatus, to: ProposalStatus, mover: Mover) => nextStatuses(from, mover).includes(to)

@@ -16,7 +16,10 @@ export const userSchema = z.object({
 })
 export type User = z.infer<typeof userSchema>
 
-const secretSchema = z.string().min(1).max(512)
+/** The longest password or token that the server reads. */
+export const MAX_SECRET_LENGTH = 512
+
+const secretSchema = z.string().min(1).max(MAX_SECRET_LENGTH)
 
 export const passwordSignInSchema = z.object({
   email: emailSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** Every code that the server answers with, and its HTTP status. 401 and 403 sign the app out. */
-export const ERROR_STATUS = {
+const ERROR_STATUS = {
   invalidInput: 400,
   httpsRequired: 400,
   wrongCredentials: 401,
@@ -41,7 +41,6 @@ export const errorBodySchema = z.object({
   /** The cause for each field at fault, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
 })
-export type ErrorBody = z.infer<typeof errorBodySchema>
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = { ...ERROR_STATUS, network: 0, timeout: 0 }
 

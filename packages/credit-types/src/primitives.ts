@@ -21,6 +21,10 @@ export const idSchema = z.string().min(1).max(64)
 export const daySchema = z.iso.date()
 export type Day = string
 
+const DAY_MS = 24 * 60 * 60 * 1000
+
+export const addDays = (day: Day, days: number): Day => new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10)
+
 /** A moment in UTC, as `Date.toISOString` writes it. */
 export const instantSchema = z.iso.datetime()
 export type Instant = string

@@ -1,3 +1,4 @@
+import { chosenAddOns } from '@credit/engine'
 import { effortPercent, formatDay, formatInstant } from '@credit/rules'
 import type { DeskProposal } from '@credit/types/back-office'
 import Alert from '@mui/material/Alert'
@@ -18,7 +19,7 @@ const ProposalSheet = ({ proposal }: ProposalSheetProps) => {
   const { t, money, percent } = useLocale()
   const { customer, deal, offer } = proposal
   const effort = effortPercent(offer.monthlyPayment, customer.monthlyIncome)
-  const addOns = offer.addOns.filter(({ id }) => offer.addOnIds.includes(id))
+  const addOns = chosenAddOns(offer)
 
   const customerFacts: Fact[] = [
     [t('NAME'), customer.fullName],

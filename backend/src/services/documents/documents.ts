@@ -4,10 +4,10 @@ import { ApiError, MAX_DOCUMENTS, type DocumentKind, type PendingDocument } from
 import FileInspector, { assertFileSize } from '../../utils/files/FileInspector'
 import { cleanFileName } from '../../utils/files/fileName'
 import { notFound, orNotFound } from '../../utils/notFound'
-import type { Actor, Seller } from '../actor'
+import { ownedBy, type Actor, type Seller } from '../actor'
 import { audit } from '../audit'
 import { assertConsent, assertDraft } from '../proposals/guards'
-import { changeProposal, ownedBy, ownProposal, requireProposal, type ProposalFilter } from '../proposals/proposalStore'
+import { changeProposal, ownProposal, requireProposal, type ProposalFilter } from '../proposals/proposalStore'
 import { toDocument, type HeldDocument, type HeldProposal } from '../proposals/sealedProposal'
 import { discardFiles, readFile, writeFile } from './fileStore'
 

@@ -43,5 +43,3 @@ export const writeProposalRow = (proposal: Proposal, session: ClientSession) => 
 export const removeHistoryRows = async (ids: string[], session: ClientSession) => {
   await rawCollection(HistoryRows).deleteMany({ _id: { $in: ids } }, { session })
 }
-
-export const removeHistoryRow = (id: string, session: ClientSession) => removeHistoryRows([id], session)

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { applyCustomerChange, dealOf, detailsOf, EMPTY_CUSTOMER } from '@credit/rules'
-import { ApiError, type CustomerChange, type CustomerData, type NewProposal, type ProposalChange, type ProposalQuery } from '@credit/types'
+import { applyCustomerChange, detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
+import type { CustomerChange, CustomerData, NewProposal, ProposalChange, ProposalQuery } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import Proposals from '../../models/Proposal'
 import { inTransaction } from '../../utils/database'
@@ -16,16 +16,8 @@ import { assertConsent, assertDraft } from './guards'
 import { changeProposal, findProposal, insertProposal, ownProposal, removeProposals, requireProposal } from './proposalStore'
 import { openProposal, toProposal, type HeldProposal } from './sealedProposal'
 
-/** The proposal's own copy of a simulation's deal and selected offer. */
-const copyQuote = async (seller: Seller, simulationId: string, session: ClientSession) => {
-  const simulation = await getSimulation(seller, simulationId, session)
-  const offer = simulation.offers.find(({ financierId }) => financierId === simulation.selectedFinancierId)
-  if (!offer?.eligible) {
-    throw new ApiError('noOfferSelected', 'Select one of the simulation\'s offers first.')
-  }
-  const { companyId, vehicleDescription, rateBookVersion, quotedOn } = simulation
-  return { simulationId, companyId, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
-}
+const copyQuote = async (seller: Seller, simulationId: string, session: ClientSession) =>
+  proposalQuoteOf(await getSimulation(seller, simulationId, session))
 
 const changeCustomer = async (customer: CustomerData, change: CustomerChange, now: Date, session: ClientSession) => {
   const noticeVersion = customer.noticeVersion ?? (await getPrivacyNotice(session)).version

@@ -3,15 +3,12 @@ import Proposals, { type StoredProposal } from '../../models/Proposal'
 import { inTransaction, rawCollection } from '../../utils/database'
 import { orNotFound } from '../../utils/notFound'
 import { withUnique } from '../../utils/uniqueness'
-import type { Seller } from '../actor'
+import { ownedBy, type Seller } from '../actor'
 import { discardFiles, holdFiles, releaseFiles } from '../documents/fileStore'
 import { removeHistoryRows, writeProposalRow } from '../history/historyRows'
 import { openProposal, sealProposal, toProposal, type HeldProposal } from './sealedProposal'
 
 export type ProposalFilter = mongo.Filter<StoredProposal>
-
-/** A seller reaches their own proposals, in the companies that they still have. */
-export const ownedBy = (seller: Seller) => ({ ownerId: seller.id, companyId: { $in: seller.companyIds } })
 
 export const ownProposal = (seller: Seller, id: string) => ({ _id: id, ...ownedBy(seller) })
 

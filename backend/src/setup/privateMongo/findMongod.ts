@@ -2,17 +2,14 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { homedir } from 'node:os'
-import { delimiter, join } from 'node:path'
+import { join } from 'node:path'
+import which from 'which'
 import { SetupError } from '../SetupError'
 
 const SERIES = '8.0'
 const MAKERS_RELEASE = '8.0.17'
 
-const onPath = (program: string) => (process.env.PATH ?? '')
-  .split(delimiter)
-  .filter(Boolean)
-  .map((folder) => join(folder, process.platform === 'win32' ? `${program}.exe` : program))
-  .find((file) => existsSync(file))
+const onPath = (program: string) => which.sync(program, { nothrow: true })
 
 const cacheFolder = (name: string) => join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'credit-simulation-sales', name)
 

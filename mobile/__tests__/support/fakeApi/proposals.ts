@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { isOfferCurrent } from '@credit/engine'
-import { applyCustomerChange, canMove, dealOf, detailsOf, EMPTY_CUSTOMER, findObstacles, type Mover } from '@credit/rules'
+import { applyCustomerChange, canMove, detailsOf, EMPTY_CUSTOMER, findObstacles, proposalQuoteOf, type Mover } from '@credit/rules'
 import {
   ApiError, newProposalSchema, parseInput, proposalChangeSchema,
   type NewProposal, type Proposal, type ProposalChange, type ProposalStatus, type Submission, type User,
@@ -11,15 +11,7 @@ import { getSimulation } from './simulations'
 
 const consentStamp = () => ({ at: nowInstant(), noticeVersion: fakeBackend.privacyNotice.version })
 
-const copyQuote = (user: User, simulationId: string) => {
-  const simulation = overTheWire(getSimulation(user, simulationId))
-  const { companyId, vehicleDescription, rateBookVersion, quotedOn } = simulation
-  const offer = simulation.offers.find(({ financierId }) => financierId === simulation.selectedFinancierId)
-  if (!offer?.eligible) {
-    throw new ApiError('noOfferSelected', 'Select an offer first.')
-  }
-  return { simulationId, companyId, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
-}
+const copyQuote = (user: User, simulationId: string) => proposalQuoteOf(overTheWire(getSimulation(user, simulationId)))
 
 export const getProposal = (user: User, id: string) => found(findOwn(user, fakeBackend.proposals, id))
 

@@ -1,4 +1,4 @@
-import type { Day, RateTable } from '@credit/types'
+import { addDays, type Day, type RateTable } from '@credit/types'
 import { TERMS } from '../dealLimits'
 import { toCents } from '../pricing/money'
 import { isInForce } from './shelves'
@@ -42,11 +42,9 @@ const checkDay = (inForce: RateTable[], report: Report) => {
   }
 }
 
-const dayAfter = (day: Day) => new Date(Date.parse(day) + 24 * 60 * 60 * 1000).toISOString().slice(0, 10)
-
 /** `tables` are one financier's for a product and a customer, by their least amount. */
 const checkShelf = (tables: RateTable[], from: Day, report: Report) => {
-  const turningDays = tables.flatMap(({ validFrom, validTo }) => validTo ? [validFrom, dayAfter(validTo)] : [validFrom])
+  const turningDays = tables.flatMap(({ validFrom, validTo }) => validTo ? [validFrom, addDays(validTo, 1)] : [validFrom])
   let lastInForce: RateTable | undefined
   let hasSkippedDay = false
   for (const day of [...new Set([from, ...turningDays.filter((turning) => turning > from)])].sort()) {

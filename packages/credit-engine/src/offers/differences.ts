@@ -20,7 +20,7 @@ export interface OfferChange {
   difference: OfferDifference | null
 }
 
-export const diffOffer = (before: EligibleOffer, after: EligibleOffer): OfferDifference => ({
+const diffOffer = (before: EligibleOffer, after: EligibleOffer): OfferDifference => ({
   monthlyPayment: subtractEuros(after.monthlyPayment, before.monthlyPayment),
   totalDue: subtractEuros(after.totalDue, before.totalDue),
   taegPercent: (Math.round(after.taegPercent * 10) - Math.round(before.taegPercent * 10)) / 10,

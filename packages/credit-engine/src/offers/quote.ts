@@ -47,8 +47,10 @@ const OFFER_TERMS = [
   'openingFee', 'monthlyFee', 'stampDuty', 'interestDutyPercent', 'commission',
 ] as const satisfies (keyof EligibleOffer)[]
 
-const chosenPrices = ({ addOns, addOnIds }: EligibleOffer) =>
-  addOns.filter(({ id }) => addOnIds.includes(id)).map(({ id, monthlyPrice }) => `${id} ${monthlyPrice}`).sort().join()
+/** The add-ons that are in an offer's monthly payment. */
+export const chosenAddOns = ({ addOns, addOnIds }: EligibleOffer) => addOns.filter(({ id }) => addOnIds.includes(id))
+
+const chosenPrices = (offer: EligibleOffer) => chosenAddOns(offer).map(({ id, monthlyPrice }) => `${id} ${monthlyPrice}`).sort().join()
 
 /**
  * Whether a saved offer still stands: its own table is in force and gives the deal the same terms, chosen add-ons included.
