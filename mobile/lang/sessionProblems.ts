@@ -21,5 +21,6 @@ export const sessionErrorText = ({ t, errorText }: Locale, error: unknown) => {
   if (!(error instanceof ApiError)) {
     return t('SECURE_STORAGE_FAILED')
   }
-  return error.retryAfterSeconds ? t('SIGN_IN_WAIT', { count: Math.ceil(error.retryAfterSeconds / 60) }) : errorText(error)
+  const { code, retryAfterSeconds } = error
+  return code === 'tooManyRequests' && retryAfterSeconds ? t('SIGN_IN_WAIT', { count: Math.ceil(retryAfterSeconds / 60) }) : errorText(error)
 }

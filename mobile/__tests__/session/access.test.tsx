@@ -1,3 +1,4 @@
+import { ApiError } from '@credit/types'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, within } from '@testing-library/react-native'
 import { Platform } from 'react-native'
@@ -51,6 +52,11 @@ describe('sign-in', () => {
     await screen.findByText('Wrong email or password.')
     await typeSignIn('inactive@demo.example')
     await screen.findByText(/account is deactivated/)
+    for (const [code, text] of [['tooManyRequests', 'Too many tries. Try again in 2 minutes.'], ['unavailable', /server is unavailable/]]) {
+      jest.spyOn(api, 'signIn').mockRejectedValueOnce(new ApiError(code, 'Not now.', { retryAfterSeconds: 90 }))
+      await typeSignIn()
+      await screen.findByText(text)
+    }
     await setOffline(true)
     await typeSignIn()
     expect(await screen.findByText(/out of reach/)).toBeOnTheScreen()
