@@ -1,6 +1,9 @@
 /** Dependencies that ship source or ES modules, which Jest must transform. Each is the start of a name. */
 const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
 
+/** Those that need nothing of Expo's Babel preset. SWC is many times faster. */
+const PLAIN = ['react-native-(paper|reanimated|worklets|svg|screens)/', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -11,6 +14,8 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math', 'String', 'Reflect'],
+  transform: { [`/node_modules/(${PLAIN.join('|')}).*\\.[jt]sx?$`]: ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

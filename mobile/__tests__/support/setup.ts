@@ -1,5 +1,6 @@
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
 jest.mock('@react-native-community/netinfo', () => require('./device/netInfo'))
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('expo-secure-store', () => require('./device/secureStore'))
@@ -20,5 +21,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true, useFonts: () => [true, null] }))
 jest.mock('@/services/api/httpApi', () => ({ createHttpApi: (_url, link) => require('./fakeApi').createFakeApi(link) }))
 
+// React records a stack for every element, and Jest asks for a hundred frames of each.
+Error.stackTraceLimit = 10
+
 export {}
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
