@@ -77,6 +77,7 @@ test('from sign-in to a submitted proposal with real files and the camera, and o
   await button(page, 'Camera: ID card').click()
   for (const next of ['Retake', 'Another page', 'Use photo']) {
     await page.waitForFunction(() => document.querySelector('video')?.readyState === 4)
+    await expect(page.locator('video'), 'a page does not read backwards').toHaveCSS('transform', 'none')
     await look(page, 'camera')
     await button(page, 'Take photo').click()
     await expect(button(page, next)).toBeVisible()
