@@ -1,7 +1,8 @@
 import { proposalRow, type HistoryFilters } from '@credit/rules'
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
+import type { HistoryRow, HomeSummary, Proposal } from '@credit/types'
+import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import { api } from './api'
-import { queryClient } from './queryClient'
+import { queryClient, refreshLists } from './queryClient'
 import { queryKeys } from './queryKeys'
 
 export const hasFilters = (filters: HistoryFilters) => Object.values(filters).some(Boolean)
@@ -27,3 +28,20 @@ export const proposalsOfQuery = (companyId: string, simulationId: string) => que
   queryKey: queryKeys.proposalsOf(simulationId),
   queryFn: async () => (await api.listProposals({ companyId, simulationId })).items.map(proposalRow),
 })
+
+type List = HistoryRow[] | HomeSummary | InfiniteData<{ items: HistoryRow[] }>
+
+const rowsOf = (list: List = []) => {
+  if (Array.isArray(list)) {
+    return list
+  }
+  return 'recent' in list ? list.recent : list.pages.flatMap((page) => page.items)
+}
+
+/** The desk moves a proposal with no word to the phone, so the lists that lead to it may not know yet. */
+export const refreshListsBehind = ({ id, status }: Proposal) => {
+  const rows = queryClient.getQueriesData<List>({ queryKey: queryKeys.lists() }).flatMap(([, list]) => rowsOf(list))
+  if (rows.some((row) => row.type === 'proposal' && row.id === id && row.status !== status)) {
+    refreshLists()
+  }
+}

@@ -2,6 +2,7 @@ import { ApiError, type Proposal } from '@credit/types'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { api } from '@/services/api'
+import { refreshListsBehind } from '@/services/history'
 import { isCreated, isUnsaved, useDraftStore, withChanges } from '@/services/proposals/draftStore'
 import { queryKeys } from '@/services/queryKeys'
 
@@ -12,7 +13,11 @@ export const useProposal = (id: string) => {
   const draft = useDraft(id)
   const { data, error, refetch } = useQuery({
     queryKey: queryKeys.proposal(id),
-    queryFn: () => api.getProposal(id),
+    queryFn: async () => {
+      const read = await api.getProposal(id)
+      refreshListsBehind(read)
+      return read
+    },
     enabled: !draft || isCreated(draft),
   })
   // Deleted elsewhere. Unsaved edits stay on screen until the seller gives them up.
