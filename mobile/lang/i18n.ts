@@ -1,9 +1,10 @@
 import { formatAmount, formatDay, formatFileSize, formatInstant, formatMoney, formatPercent, formatShortMoney, type Language } from '@credit/rules'
-import { ApiError } from '@credit/types'
+import { ApiError, type ProductType } from '@credit/types'
 import { I18n } from 'i18n-js'
 import * as en from './en'
 import { ERROR_KEYS } from './labels'
 import * as pt from './pt'
+import ptLeasing from './pt/leasing'
 
 type Subjects = typeof en
 
@@ -12,16 +13,20 @@ export type TextValues = Record<string, string | number>
 
 const joinSubjects = (subjects: Record<keyof Subjects, object>): Record<TextKey, unknown> => Object.assign({}, ...Object.values(subjects))
 
-const texts = { en: joinSubjects(en), pt: joinSubjects(pt) }
+const texts = {
+  en: joinSubjects(en),
+  pt: joinSubjects(pt),
+  ptLeasing: { ...joinSubjects(pt), ...ptLeasing },
+}
 const i18n = new I18n(texts)
 
 export const isTextKey = (text: string): text is TextKey => Object.hasOwn(texts.en, text)
 
-const createLocale = (language: Language) => {
+const createLocale = (language: Language, wording: keyof typeof texts = language) => {
   const t = (key: TextKey, values?: TextValues): string => {
-    const text = texts[language][key]
+    const text = texts[wording][key]
     // Most texts are plain, and a screen of offers asks for hundreds on each keystroke.
-    return typeof text === 'string' && !values ? text : i18n.t(key, { ...values, locale: language })
+    return typeof text === 'string' && !values ? text : i18n.t(key, { ...values, locale: wording })
   }
 
   return {
@@ -44,6 +49,10 @@ const createLocale = (language: Language) => {
 export type Locale = ReturnType<typeof createLocale>
 
 const LOCALES: Record<Language, Locale> = { en: createLocale('en'), pt: createLocale('pt') }
+const LEASING_LOCALES: Record<Language, Locale> = { ...LOCALES, pt: createLocale('pt', 'ptLeasing') }
 
-/** The texts and formatters of a language. The same object each time, so it is safe as a dependency. */
-export const localeFor = (language: Language) => LOCALES[language]
+/**
+ * The texts and formatters of a language. The same object each time, so it is safe as a dependency.
+ * Give the deal's product wherever its payment is named, since leasing has words of its own.
+ */
+export const localeFor = (language: Language, productType?: ProductType) => (productType === 'leasing' ? LEASING_LOCALES : LOCALES)[language]

@@ -2,6 +2,7 @@ import { contrastRatio, mixColors } from '@credit/rules'
 import { act, screen } from '@testing-library/react-native'
 import { createTheme } from '@/config/theme'
 import * as en from '@/lang/en'
+import { localeFor } from '@/lang/i18n'
 import * as pt from '@/lang/pt'
 import { useBrand } from '@/services/brand'
 import { setLanguage, useLanguage } from '@/services/language'
@@ -18,6 +19,14 @@ test('no two subjects share a text key, and both languages fill the same blanks'
 
   const blanksOf = (subjects) => Object.fromEntries(entriesOf(subjects).map(([key, text]) => [key, new Set(JSON.stringify(text).match(/%\{\w+\}/g))]))
   expect(blanksOf(pt)).toEqual(blanksOf(en))
+})
+
+test('in Portuguese, a lease is never paid in a loan’s words', () => {
+  const { t } = localeFor('pt', 'leasing')
+  const said = entriesOf(pt).map(([key]) => t(key, { count: 48 }))
+  expect(said.filter((text) => /prestaç/i.test(text))).toEqual([])
+  expect(said).toEqual(expect.arrayContaining(['Renda mensal', '48 rendas de']))
+  expect(localeFor('pt', 'balloon').t('OFFER_MONTHLY_PAYMENT')).toBe('Prestação mensal')
 })
 
 test('text is readable on any pair of brand colours, in light and dark', () => {

@@ -26,7 +26,7 @@ const ROOMY_WIDTH = 440
 const CHARACTER_WIDTH = 0.62
 
 const OfferPanel = ({ offer, deal, width, paymentLength }: OfferPanelProps) => {
-  const { t, money, shortMoney, percent } = useLocale()
+  const { t, money, shortMoney, percent } = useLocale(deal.productType)
   const { colors } = useTheme()
   const { height } = useWindowDimensions()
   const paymentSize = Math.floor(Math.min(MAX_PAYMENT_SIZE, height / 6, (width - 2 * PADDING) / (paymentLength * CHARACTER_WIDTH)))

@@ -1,5 +1,5 @@
 import { chosenAddOns, type OfferChange } from '@credit/engine'
-import type { EligibleOffer } from '@credit/types'
+import type { EligibleOffer, ProductType } from '@credit/types'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/ui/Card'
 import Chip from '@/components/ui/Chip'
@@ -25,12 +25,13 @@ const verdictOf = ({ change, difference }: OfferChange, locale: Locale): { tone:
 
 interface OfferDifferenceProps {
   change: OfferChange
+  productType: ProductType
   selected?: boolean
 }
 
 /** One financier's quoted offer beside today's. */
-const OfferDifference = ({ change, selected }: OfferDifferenceProps) => {
-  const locale = useLocale()
+const OfferDifference = ({ change, productType, selected }: OfferDifferenceProps) => {
+  const locale = useLocale(productType)
   const { t, money, percent } = locale
   const { financierName, before, after } = change
   const withdrawn = after && before && chosenAddOns(before).filter(({ id }) => !after.addOnIds.includes(id))

@@ -1,4 +1,5 @@
 import type { OfferChange } from '@credit/engine'
+import type { Simulation } from '@credit/types'
 import { useMutation } from '@tanstack/react-query'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
@@ -9,14 +10,14 @@ import { toast } from '@/services/toast'
 import OfferDifference from './OfferDifference'
 
 interface RequoteSheetProps {
+  simulation: Simulation
   changes: OfferChange[]
-  selectedFinancierId: string | null
   onAccept: () => unknown
   onClose: () => void
 }
 
 /** The difference that today's rates make, with the selected offer first. Nothing changes until the seller accepts. */
-const RequoteSheet = ({ changes, selectedFinancierId, onAccept, onClose }: RequoteSheetProps) => {
+const RequoteSheet = ({ simulation: { productType, selectedFinancierId }, changes, onAccept, onClose }: RequoteSheetProps) => {
   const { t, errorText } = useLocale()
   const accept = useMutation({
     mutationFn: async () => onAccept(),
@@ -42,7 +43,7 @@ const RequoteSheet = ({ changes, selectedFinancierId, onAccept, onClose }: Requo
     >
       {changes.length === 0 && <Text color="muted">{t('REQUOTE_NO_OFFERS')}</Text>}
       {[...changes].sort((a, b) => placeOf(a) - placeOf(b)).map((change) => (
-        <OfferDifference key={change.financierId} change={change} selected={change.financierId === selectedFinancierId} />
+        <OfferDifference key={change.financierId} change={change} productType={productType} selected={change.financierId === selectedFinancierId} />
       ))}
     </Sheet>
   )

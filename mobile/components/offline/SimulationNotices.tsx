@@ -65,8 +65,8 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
       )}
       {shown && (
         <RequoteSheet
+          simulation={simulation}
           changes={shown.changes}
-          selectedFinancierId={simulation.selectedFinancierId}
           onAccept={() => onRequote(shown.rates)}
           onClose={() => setShown(undefined)}
         />

@@ -22,7 +22,7 @@ const ICON = 'picture-as-pdf'
 
 /** Opens the record's PDF, from where it is shared. */
 const PdfButton = ({ record, as = 'button', ...look }: PdfButtonProps) => {
-  const locale = useLocale()
+  const locale = useLocale('offers' in record ? record.productType : record.deal.productType)
   const company = useCompany()
   const navigation = useNavigation()
 

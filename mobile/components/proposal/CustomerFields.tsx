@@ -40,7 +40,7 @@ const CustomerFields = ({ proposal, form: { control, getValues, setValue, setFoc
   const hints: Partial<TypedCustomer> = {
     taxId: slips.taxId && t('HINT_TAX_ID_NOT_PERSONAL'),
     idNumber: t(slips.idNumber ? 'HINT_CITIZEN_CARD' : 'CUSTOMER_ID_HINT'),
-    birthDate: t('CUSTOMER_DATE_PATTERN'),
+    birthDate: t('DAY_PATTERN'),
   }
 
   const edit = (name: CustomerField, text: string) => {

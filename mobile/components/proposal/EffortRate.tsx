@@ -9,8 +9,8 @@ interface EffortRateProps {
   proposal: Proposal
 }
 
-const EffortRate = ({ proposal: { offer, customer } }: EffortRateProps) => {
-  const { t, percent } = useLocale()
+const EffortRate = ({ proposal: { deal, offer, customer } }: EffortRateProps) => {
+  const { t, percent } = useLocale(deal.productType)
   const effort = effortPercent(offer.monthlyPayment, customer.monthlyIncome)
   return effort !== null && (
     <View>

@@ -44,7 +44,7 @@ const OutOfDateSheet = ({ proposal: { id, offer }, requoted, onKeep, onChooseOff
   return (
     <Sheet visible title={t('OUTDATED_TITLE')} onClose={onClose} footer={footer}>
       <Text color="muted">{t(change?.after ? 'OUTDATED_TEXT' : 'OUTDATED_GONE', { financier: offer.financierName })}</Text>
-      {change && <OfferDifference change={change} />}
+      {change && <OfferDifference change={change} productType={requoted.productType} />}
     </Sheet>
   )
 }

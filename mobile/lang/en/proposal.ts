@@ -63,7 +63,6 @@ export default {
   CUSTOMER_ID_HINT: 'Citizen card, passport or residence permit',
   CUSTOMER_BIRTH_DATE: 'Date of birth',
   CUSTOMER_REPRESENTATIVE_BIRTH_DATE: 'Representative’s date of birth',
-  CUSTOMER_DATE_PATTERN: 'DD/MM/YYYY',
   CUSTOMER_ADDRESS: 'Address',
   CUSTOMER_COMPANY_ADDRESS: 'Registered office',
   CUSTOMER_EMPLOYMENT: 'Employment',

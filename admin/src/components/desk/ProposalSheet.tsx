@@ -36,6 +36,7 @@ const ProposalSheet = ({ proposal }: ProposalSheetProps) => {
   ]
 
   const dealFacts: Fact[] = [
+    [t('STATE'), <StatusTag key="status" status={proposal.status} />],
     [t('VEHICLE'), proposal.vehicleDescription],
     [t('PRODUCT_LABEL'), t(`PRODUCT.${deal.productType}`)],
     [t('PRICE'), money(deal.price)],

@@ -17,7 +17,7 @@ export default {
   ADD_ON_PRICING: { monthlyFixed: 'Valor fixo', percentOfFinanced: 'Percentagem do montante financiado' },
   ADD_ON_PRICE: { monthlyFixed: '%{price} por mês', percentOfFinanced: '%{price} do montante financiado, por mês' },
   ADD_ON_VALUE: 'Preço mensal',
-  ADD_ON_VALUE_HINT: 'Acresce a cada prestação.',
+  ADD_ON_VALUE_HINT: 'Acresce a cada mensalidade.',
   ADD_ON_REMOVE: 'Remover serviço',
   ADD_ON_REMOVE_MESSAGE: '%{name} deixa de ser proposto. As simulações e propostas guardadas mantêm-no.',
   ADD_ON_REMOVED: 'Serviço removido',

@@ -27,7 +27,7 @@ export default {
   QUOTED_ON: 'Simulada em',
   REFERENCE: 'Referência',
   OFFER: 'Oferta',
-  MONTHLY_PAYMENT: 'Prestação mensal',
+  MONTHLY_PAYMENT: 'Mensalidade',
   INCLUDES: 'Inclui %{name}',
   FINANCED_AMOUNT: 'Montante financiado',
   TOTAL_DUE: 'Total a pagar',
