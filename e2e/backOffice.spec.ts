@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
+import ExcelJS from 'exceljs'
 import { samplePdf, samplePng } from '../backend/__tests__/support/sampleFiles'
 import { expectAccessible } from './support/accessibility'
 import { act, choose, fillIn, goTo, openBackOffice, press, save } from './support/backOffice'
@@ -33,7 +34,18 @@ const pickSheet = (page: Page, buffer: Buffer) => pickFile(page, 'Choose a file'
 const choosePassword = (page: Page, current: string) =>
   fillIn(page, { 'Current password': current, 'New password': PASSWORD, 'Repeat the new password': PASSWORD })
 
-test('a group is run from an empty database to an approved proposal, a rate change and a dismissal', async ({ page: office, browser, server }) => {
+const decide = async (office: Page, decision: 'Approve' | 'Reject', note: string) => {
+  await expect(office.getByRole('button', { name: decision })).toBeHidden()
+  await press(office, 'Start the review')
+  await save(office, 'Start the review')
+  await press(office, decision)
+  await fillIn(office, { 'Note for the seller': note })
+  await save(office, decision)
+  await expect(office.getByRole('region', { name: 'Timeline' })).toContainText(note)
+  await press(office, 'Close')
+}
+
+test('a group is run from an empty database to an approval, a rate change, a rejection and a dismissal', async ({ page: office, browser, server }) => {
   // A window of its own: a tab in the background is throttled.
   const phone = await browser.newPage()
   const look = async (name: string) => {
@@ -114,6 +126,7 @@ test('a group is run from an empty database to an approved proposal, a rate chan
 
     await signIn(phone, SELLER.Email, temporary)
     await choosePassword(phone, temporary)
+    await expectAccessible(phone)
     await press(phone, 'Change password')
     await press(phone, 'Not now')
     await simulate(phone)
@@ -157,14 +170,7 @@ test('a group is run from an empty database to an approved proposal, a rate chan
     await screenshot(office, 'admin-en-document')
     await press(office, 'Close')
 
-    await expect(office.getByRole('button', { name: 'Approve' })).toBeHidden()
-    await press(office, 'Start the review')
-    await save(office, 'Start the review')
-    await press(office, 'Approve')
-    await fillIn(office, { 'Note for the seller': 'Contrato pronto a assinar.' })
-    await save(office, 'Approve')
-    await expect(office.getByRole('region', { name: 'Timeline' })).toContainText('Approved')
-    await press(office, 'Close')
+    await decide(office, 'Approve', 'Contrato pronto a assinar.')
   })
 
   await test.step('a rate is changed, with a sample offer, and the old version is kept', async () => {
@@ -199,6 +205,50 @@ test('a group is run from an empty database to an approved proposal, a rate chan
     await expect(offerOf(phone, FINANCIER).getByTestId('monthly-payment')).toHaveText('€415.17')
   })
 
+  await test.step('an exported workbook is edited and imported, which overtakes a duplicate of the proposal', async () => {
+    await press(phone, 'Home')
+    await press(phone, 'Discard')
+    await phone.getByTestId('record').filter({ hasText: 'Approved' }).click()
+    await press(phone, 'Duplicate')
+    await press(phone, 'Compare offers')
+    await press(phone, 'Duplicate proposal')
+    await phone.getByRole('switch', { name: /The customer consents/ }).click()
+    await expect(phone.getByTestId('proposal-form').getByText(/^Uploaded, /)).toHaveCount(4)
+
+    const download = office.waitForEvent('download')
+    await press(office, 'Export XLSX')
+    const name = (await download).suggestedFilename()
+    const workbook = await new ExcelJS.Workbook().xlsx.readFile(await (await download).path())
+    const tan = workbook.worksheets[0].getCell('H2')
+    expect(tan.value).toBe(0.09)
+    tan.value = 0.07
+    await press(office, 'Import a sheet')
+    await pickFile(office, 'Choose a file', { name, mimeType: 'application/octet-stream', buffer: Buffer.from(await workbook.xlsx.writeBuffer()) })
+    await expect(office.getByText('Changed: 1')).toBeVisible()
+    await save(office, 'Apply')
+
+    await press(phone, 'Submit')
+    await press(phone, 'Confirm and submit')
+    await expect(phone.getByTestId('offer-difference')).toContainText('€415.17€396.02')
+    await expectAccessible(phone)
+    await press(phone, 'Submit as quoted')
+    await expect(phone.getByText('Proposal submitted')).toBeVisible()
+    await press(phone, 'Back')
+    await expect(phone.getByTestId('record').first()).toContainText('Submitted')
+  })
+
+  await test.step('the desk rejects it, and Home follows once the seller has read why', async () => {
+    await goTo(office, 'Proposals')
+    await office.getByRole('row', { name: 'Out-of-date rates' }).getByRole('link').click()
+    await decide(office, 'Reject', 'Taxa de esforço alta.')
+
+    await phone.getByTestId('record').first().click()
+    await expect(phone.getByTestId('timeline')).toContainText(/Rejected.*Taxa de esforço alta\./)
+    await press(phone, 'Back')
+    await expect(phone.getByTestId('record').first()).toContainText('Rejected')
+    await simulate(phone)
+  })
+
   await test.step('deactivating the seller signs the app out on its next call', async () => {
     await goTo(office, 'Sellers')
     await act(office, SELLER.Name, 'Deactivate')
@@ -211,6 +261,31 @@ test('a group is run from an empty database to an approved proposal, a rate chan
     await goTo(office, 'Audit trail')
     await expect(office.getByRole('row', { name: 'Approved a proposal' })).toContainText('ana@grupo.example')
     await expect(office.getByRole('grid')).not.toContainText(/João|123456789/)
+  })
+
+  await test.step('a second administrator is created, and takes over after a sign-out that asks about unsaved edits', async () => {
+    await goTo(office, 'Administrators')
+    await press(office, 'New administrator')
+    await fillIn(office, { Name: 'Bruno Gestor', Email: 'bruno@grupo.example' })
+    await save(office)
+    const temporary = await office.getByRole('textbox', { name: 'Temporary password' }).inputValue()
+    await press(office, 'Close')
+
+    await goTo(office, 'Privacy')
+    await fillIn(office, { 'Group’s name': 'Por guardar' })
+    for (const answer of ['Keep editing', 'Discard']) {
+      await expect(office.getByLabel('Group’s name')).toHaveValue('Por guardar')
+      await press(office, /Ana Gestora/)
+      await office.getByRole('menuitem', { name: /^Sign out/ }).click()
+      await press(office, answer)
+    }
+
+    await fillIn(office, { Email: 'bruno@grupo.example', Password: temporary })
+    await press(office, 'Sign in')
+    await choosePassword(office, temporary)
+    await look('first-password')
+    await press(office, 'Save')
+    await expect(office.getByLabel('Group’s name')).toHaveValue('Grupo Girassol')
   })
 
   await phone.close()

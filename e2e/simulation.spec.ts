@@ -97,6 +97,12 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
         texts.filter((text) => text.getBoundingClientRect().right > window.innerWidth && text.textContent.length > 1 && !text.closest('[aria-hidden]'))
           .map((text) => text.textContent))
       expect(overflowing).toEqual([])
+      const wrapping = await page.locator('[role="button"] > [dir="auto"]:visible').evaluateAll((texts) => texts.filter((text) => {
+        const { textTransform, fontSize, lineHeight } = getComputedStyle(text)
+        const labelsMainButton = textTransform === 'uppercase' && fontSize === '15px'
+        return labelsMainButton && text.clientHeight > 1.5 * Number.parseFloat(lineHeight)
+      }).map((text) => text.textContent))
+      expect(wrapping).toEqual([])
       await screenshot(page, name)
     }
 
@@ -120,6 +126,7 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
 
     await button(page, 'Guardar').click()
     await expect(button(page, 'Guardada')).toBeVisible()
+    await expectToFit('small-saved')
     await button(page, 'Início').click()
     await button(page, 'Histórico').click()
     await button(page, 'Filtros').click()
@@ -127,5 +134,16 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
     await page.getByRole('button', { name: /^Mercedes/ }).click()
     await expect(button(page, 'Duplicar')).toBeVisible()
     await expectToFit('small-detail')
+
+    await button(page, 'Voltar').click()
+    await page.route('**/history/search', async (route) => {
+      const { items: [row] } = await (await route.fetch()).json()
+      await route.fulfill({ json: { items: [{ ...row, vehicleDescription: { cannotBe: 'drawn' } }], nextCursor: null } })
+    })
+    await button(page, 'Simulações').click()
+    await expect(button(page, 'Continuar')).toBeVisible()
+    await expectToFit('small-crash')
+    await button(page, 'Continuar').click()
+    await expect(page.getByTestId('record').first()).toContainText('Mercedes')
   })
 })
