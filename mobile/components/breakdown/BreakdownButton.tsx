@@ -1,22 +1,49 @@
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import Icon from '@/components/ui/Icon'
 import Sheet from '@/components/ui/Sheet'
-import Breakdown, { type BreakdownProps } from './Breakdown'
-import BreakdownLink from './BreakdownLink'
+import Text from '@/components/ui/Text'
+import Touchable from '@/components/ui/Touchable'
+import { SPACE } from '@/config/theme'
+import { useShownOffer } from '@/hooks/simulation/useShownOffer'
+import { useLocale } from '@/hooks/useLocale'
+import { useTheme } from '@/hooks/useTheme'
+import Breakdown from './Breakdown'
 
-/** A link for an offer's card, which opens its breakdown and schedule in a sheet. */
-const BreakdownButton = ({ deal, offer }: BreakdownProps) => {
+interface BreakdownSheetProps {
+  onClose: () => void
+}
+
+const BreakdownSheet = ({ onClose }: BreakdownSheetProps) => {
+  const { deal, offer } = useShownOffer()
+
+  return (
+    <Sheet visible title={offer.financierName} onClose={onClose}>
+      <Breakdown deal={deal} offer={offer} />
+    </Sheet>
+  )
+}
+
+/** A link that opens the breakdown and schedule of the offer in the `OfferContext`. */
+const BreakdownButton = () => {
+  const { t } = useLocale()
+  const { colors } = useTheme()
   const [isOpen, setOpen] = useState(false)
 
   return (
     <>
-      <BreakdownLink onOpen={setOpen} />
-      {isOpen && (
-        <Sheet visible title={offer.financierName} onClose={() => setOpen(false)}>
-          <Breakdown deal={deal} offer={offer} />
-        </Sheet>
-      )}
+      <Touchable aria-label={t('BREAKDOWN')} onPress={() => setOpen(true)} style={styles.link}>
+        <Text variant="tag" color="brandText" style={styles.label}>{t('BREAKDOWN')}</Text>
+        <Icon name="chevron-right" size={20} color={colors.brandText} />
+      </Touchable>
+      {isOpen && <BreakdownSheet onClose={() => setOpen(false)} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', marginVertical: -SPACE.md },
+  label: { flexShrink: 1 },
+})
 
 export default BreakdownButton

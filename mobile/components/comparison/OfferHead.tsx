@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import Icon from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
@@ -33,4 +32,4 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
 })
 
-export default memo(OfferHead)
+export default OfferHead

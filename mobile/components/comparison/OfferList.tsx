@@ -4,12 +4,11 @@ import { useDeferredValue, useMemo, useState } from 'react'
 import Banner from '@/components/ui/Banner'
 import Choice from '@/components/ui/Choice'
 import Text from '@/components/ui/Text'
+import { useSteadyOrder } from '@/hooks/simulation/useSteadyOrder'
 import { useLocale } from '@/hooks/useLocale'
+import CardSlot from './CardSlot'
 import IneligibleList, { type WaysToYes } from './IneligibleList'
 import OfferCard from './OfferCard'
-
-/** As many cards as a phone shows at once. */
-const CARDS_IN_VIEW = 2
 
 export interface OfferListProps {
   simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
@@ -28,11 +27,8 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
     const deal = { downPayment, termMonths, balloon }
     return rankOffers(offers, order).map((card) => ({ ...card, deal }))
   }, [offers, order, downPayment, termMonths, balloon])
-  // The first cards follow a keystroke at once, and React redraws the rest straight after, without holding up the next.
-  const settled = useDeferredValue(ranked)
+  const cards = useSteadyOrder(ranked)
   const settledOffers = useDeferredValue(offers)
-  const first = ranked.slice(0, CARDS_IN_VIEW)
-  const cards = [...first, ...settled.filter(({ offer }) => !first.some((card) => card.offer.financierId === offer.financierId))]
   const hasRivals = ranked.length > 1
 
   const sorter = useMemo(() => (
@@ -53,18 +49,22 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
         <Banner tone="info" title={t('COMPARISON_NO_OFFER_TITLE')} text={t(offers.length > 0 ? 'COMPARISON_NO_OFFER_TEXT' : 'COMPARISON_NO_FINANCIER_TEXT')} />
       )}
       {hasRivals && sorter}
-      {cards.map(({ offer, deal, extraPayment, extraTotal }) => (
-        <OfferCard
-          key={offer.financierId}
-          offer={offer}
-          deal={deal}
-          selected={offer.financierId === selectedFinancierId}
-          extraPayment={hasRivals ? extraPayment : undefined}
-          extraTotal={hasRivals ? extraTotal : undefined}
-          onSelect={onSelect}
-          onToggleAddOn={onToggleAddOn}
-        />
-      ))}
+      {cards.map((shown) => {
+        const { financierId, financierName, addOns, addOnIds } = shown.offer
+        return (
+          <CardSlot key={financierId} shown={shown}>
+            <OfferCard
+              financierId={financierId}
+              financierName={financierName}
+              selected={financierId === selectedFinancierId}
+              hasRivals={hasRivals}
+              hasAddOns={(onToggleAddOn ? addOns : addOnIds).length > 0}
+              onSelect={onSelect}
+              onToggleAddOn={onToggleAddOn}
+            />
+          </CardSlot>
+        )
+      })}
       {ranked.length > 0 && <Text variant="caption" color="muted">{t('OFFER_SMALL_PRINT')}</Text>}
       <IneligibleList offers={settledOffers} waysToYes={waysToYes} />
     </>

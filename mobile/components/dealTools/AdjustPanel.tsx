@@ -8,12 +8,10 @@ import MoneyField from '@/components/ui/MoneyField'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { changeQuote, getQuote, useQuotes } from '@/services/simulation/quotes'
+import { noteKeystroke } from '@/services/simulation/typing'
 import { ERROR_DELAY_MS, readDeal, simulationResolver, toFormValues } from '@/utils/simulationForm'
 import AdjustOutcome from './AdjustOutcome'
 import TermStepper from './TermStepper'
-
-/** Paper replays a field's label animation on each keystroke, which would compete with the cards. */
-const STILL = { animation: { scale: 0 } }
 
 const haveSameAmounts = (a: Deal, b: Deal) => a.downPayment === b.downPayment && a.balloon === b.balloon
 
@@ -43,11 +41,12 @@ const AdjustPanel = ({ quoteId, onDone }: AdjustPanelProps) => {
 
   const applyAmounts = () => {
     const { deal, isValid } = readDeal(getValues(), locale)
+    noteKeystroke()
     if (isValid) {
       changeQuote(quoteId, { downPayment: deal.downPayment, balloon: deal.balloon })
     }
   }
-  const field = { control, returnKeyType: 'done', onChangeText: applyAmounts, theme: STILL, style: styles.field } as const
+  const field = { control, returnKeyType: 'done', onChangeText: applyAmounts, style: styles.field } as const
   const downPayment = { ...field, name: 'downPayment', label: t('DEAL_DOWN_PAYMENT') } as const
 
   return (

@@ -8,6 +8,7 @@ import Card from '@/components/ui/Card'
 import Divider from '@/components/ui/Divider'
 import Text from '@/components/ui/Text'
 import ValueRow from '@/components/ui/ValueRow'
+import { OfferContext } from '@/context/OfferContext'
 import { useLocale } from '@/hooks/useLocale'
 import { customerFields } from '@/lang/proposalLabels'
 import { showCustomerField } from '@/utils/customerForm'
@@ -26,15 +27,17 @@ const ProposalSummary = ({ proposal }: ProposalSummaryProps) => {
 
   return (
     <>
-      <Card title={offer.financierName}>
-        <OfferFigures offer={offer} balloon={deal.balloon} />
-        {addOns.length > 0 && <Divider />}
-        {addOns.map(({ id, name, monthlyPrice }) => <ValueRow key={id} label={name} value={`${money(monthlyPrice)} ${t('OFFER_PER_MONTH')}`} />)}
-        <Text variant="caption" color="muted">
-          {t('PROPOSAL_QUOTE_NOTE', { day: day(proposal.quotedOn) })}{addOns.length > 0 && ` ${t('PROPOSAL_ADD_ONS_NOTE')}`}
-        </Text>
-        <BreakdownButton deal={deal} offer={offer} />
-      </Card>
+      <OfferContext value={{ deal, offer }}>
+        <Card title={offer.financierName}>
+          <OfferFigures />
+          {addOns.length > 0 && <Divider />}
+          {addOns.map(({ id, name, monthlyPrice }) => <ValueRow key={id} label={name} value={`${money(monthlyPrice)} ${t('OFFER_PER_MONTH')}`} />)}
+          <Text variant="caption" color="muted">
+            {t('PROPOSAL_QUOTE_NOTE', { day: day(proposal.quotedOn) })}{addOns.length > 0 && ` ${t('PROPOSAL_ADD_ONS_NOTE')}`}
+          </Text>
+          <BreakdownButton />
+        </Card>
+      </OfferContext>
       <DealSummary deal={{ ...deal, vehicleDescription }} />
       <Card title={t('CUSTOMER_TITLE')}>
         {customer.consent

@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Text from '@/components/ui/Text'
 import { SPACE } from '@/config/theme'
 
 interface StatsProps {
-  stats: { label: string, value: string, testID?: string }[]
+  stats: { label: string, value: ReactNode, testID?: string }[]
 }
 
 /** A few figures side by side, each under its label. */

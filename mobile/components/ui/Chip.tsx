@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { SPACE, type Tone } from '@/config/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -7,7 +7,7 @@ import Text from './Text'
 import Touchable from './Touchable'
 
 interface ChipProps {
-  label: string
+  label: ReactNode
   tone?: Tone
   icon?: IconName
   selected?: boolean

@@ -1,65 +1,23 @@
-import type { ComponentProps, Ref } from 'react'
-import { StyleSheet, View, type StyleProp, type TextInput as NativeInput, type ViewStyle } from 'react-native'
-import { TextInput } from 'react-native-paper'
-import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/config/theme'
-import { useTheme } from '@/hooks/useTheme'
-import FieldMessage from './FieldMessage'
-import IconButton, { type IconButtonProps } from './IconButton'
-import Text from './Text'
+import { useState } from 'react'
+import type { StyleProp, TextInputProps, TextStyle } from 'react-native'
+import InputFrame, { type InputFrameProps } from './InputFrame'
+import { FieldContext } from './NativeField'
 
-const SUFFIX_WIDTH = 30
-
-export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'style' | 'ref'> {
-  label: string
-  error?: string
-  hint?: string
-  /** A unit at the end of the field. */
-  suffix?: string
-  /** A button at the end of the field. */
-  action?: IconButtonProps
-  style?: StyleProp<ViewStyle>
-  ref?: Ref<NativeInput>
+export interface InputProps extends Omit<InputFrameProps, 'inUse' | 'onFocusChange'>, Omit<TextInputProps, 'style'> {
+  value: string
+  contentStyle?: StyleProp<TextStyle>
 }
 
-const Input = ({ label, error, hint, suffix, action, style, ...props }: InputProps) => {
-  const { colors, dark } = useTheme()
-  // An empty field needs its whole width for the label.
-  const hasEnd = Boolean(action ?? (suffix && props.value))
+/** A labelled field. A keystroke redraws its text alone, as the frame takes several times as long. */
+const Input = ({ label, placeholder, error, hint, suffix, action, multiline, style, ref, contentStyle, ...field }: InputProps) => {
+  const [isFocused, setFocused] = useState(false)
+  const frame = { label, placeholder, error, hint, suffix, action, multiline, style, ref }
 
   return (
-    <View style={style}>
-      <View>
-        <TextInput
-          mode="outlined"
-          label={label}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
-          error={Boolean(error)}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          {...props}
-          outlineStyle={styles.outline}
-          contentStyle={[hasEnd && (action ? styles.beforeAction : styles.beforeSuffix), props.contentStyle]}
-          style={[props.multiline && styles.multiline, { backgroundColor: colors.card }]}
-        />
-        {hasEnd && (
-          <View style={[styles.end, !action && styles.untouchable]}>
-            {action ? <IconButton {...action} /> : <Text color="muted" aria-hidden>{suffix}</Text>}
-          </View>
-        )}
-      </View>
-      <FieldMessage error={error} hint={hint} />
-    </View>
+    <FieldContext value={{ ...field, style: contentStyle }}>
+      <InputFrame {...frame} inUse={isFocused || Boolean(field.value)} onFocusChange={setFocused} />
+    </FieldContext>
   )
 }
-
-const styles = StyleSheet.create({
-  outline: { borderRadius: RADIUS.control },
-  multiline: { minHeight: CONTROL_HEIGHT * 1.6 },
-  beforeAction: { paddingRight: TOUCH_TARGET + SPACE.xs },
-  beforeSuffix: { paddingRight: SUFFIX_WIDTH },
-  end: { position: 'absolute', right: SPACE.xs, bottom: 0, height: CONTROL_HEIGHT, minWidth: SUFFIX_WIDTH, alignItems: 'center', justifyContent: 'center' },
-  untouchable: { pointerEvents: 'none' },
-})
 
 export default Input

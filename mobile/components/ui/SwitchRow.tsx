@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACE } from '@/config/theme'
 import Text from './Text'
@@ -6,7 +7,7 @@ import Touchable from './Touchable'
 
 interface SwitchRowProps {
   label: string
-  detail?: string
+  detail?: ReactNode
   value: boolean
   onChange: (value: boolean) => void
   disabled?: boolean
