@@ -1,8 +1,8 @@
 /** Dependencies that ship source or ES modules, which Jest must transform. Each is the start of a name. */
-const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/', '@shopify/flash-list']
 
 /** Those that need nothing of Expo's Babel preset. SWC is many times faster. */
-const PLAIN = ['react-native-(paper|reanimated|worklets|svg|screens)/', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+const PLAIN = ['react-native-(paper|reanimated|worklets|svg|screens)/', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/', '@shopify/flash-list']
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

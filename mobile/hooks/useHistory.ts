@@ -11,7 +11,7 @@ export const useHistory = (filters: HistoryFilters) => {
   const query = useInfiniteQuery(historyQuery(companyId, filters))
   const { data: all } = useInfiniteQuery({ ...historyQuery(companyId), enabled: false })
   const { data: home } = useQuery({ ...homeQuery(companyId), enabled: false })
-  const { data, isError, isFetchNextPageError } = query
+  const { data, isError, isRefetching, isFetchNextPageError } = query
 
   const known = useMemo(() => {
     if (data && (!isError || isFetchNextPageError)) {
@@ -22,5 +22,13 @@ export const useHistory = (filters: HistoryFilters) => {
     return [...new Map(held.map((row) => [`${row.type}:${row.id}`, row])).values()].filter((row) => matchesFilters(row, filters))
   }, [data, isError, isFetchNextPageError, all, home, filters])
 
-  return { rows: useRowsWithUnsent(known, filters), query }
+  /** The list says only once that its end is near, so a refresh that is under way delays the next page and does not drop it. */
+  const loadMore = async () => {
+    const current = isRefetching ? await query.refetch({ cancelRefetch: false }) : query
+    if (current.data?.pages.at(-1)?.nextCursor && !current.isError) {
+      await query.fetchNextPage({ cancelRefetch: false })
+    }
+  }
+
+  return { rows: useRowsWithUnsent(known, filters), loadMore, query }
 }

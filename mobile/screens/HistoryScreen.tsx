@@ -1,7 +1,8 @@
 import type { HistoryFilters } from '@credit/rules'
 import { ApiError, type HistoryRow } from '@credit/types'
+import { FlashList } from '@shopify/flash-list'
 import { useCallback, useState } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import FilterPanel from '@/components/history/FilterPanel'
 import RecordRow from '@/components/history/RecordRow'
 import SearchField from '@/components/history/SearchField'
@@ -19,10 +20,15 @@ import { useRefresh } from '@/hooks/useRefresh'
 import { hasFilters } from '@/services/history'
 import type { ScreenProps } from '@/utils/routes'
 
-/** Screens of rows that stay mounted. The list redraws every one of them as it scrolls, and by default keeps 21. */
-const WINDOW_SIZE = 7
+const renderRow = ({ item }: { item: HistoryRow }) => <View style={styles.row}><RecordRow row={item} /></View>
 
-const renderRow = ({ item }: { item: HistoryRow }) => <RecordRow row={item} />
+const keyOf = ({ type, id }: HistoryRow) => `${type}:${id}`
+
+/** The list reuses a row that has scrolled away for the next of its type, which then changes only its texts. */
+const typeOf = ({ type }: HistoryRow) => type
+
+/** A new record is shown at the top, and not hidden above the row that was first. */
+const FROM_THE_TOP = { disabled: true }
 
 const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
   const { t, errorText } = useLocale()
@@ -30,7 +36,7 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
   const [filters, setFilters] = useState<HistoryFilters>({ status: route.params?.status })
   // The fields hold their own text, so clearing mounts them afresh.
   const [timesCleared, setTimesCleared] = useState(0)
-  const { rows, query: { error, isPending, isFetching, isFetchingNextPage, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } } = useHistory(filters)
+  const { rows, loadMore, query: { error, isPending, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } } = useHistory(filters)
   const refresh = useRefresh(refetch)
   const change = useCallback((changed: HistoryFilters) => setFilters((current) => ({ ...current, ...changed })), [])
   const search = useCallback((text: string | undefined) => change({ text }), [change])
@@ -58,18 +64,18 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
 
   return (
     <Screen testID="history" title={t('HOME_HISTORY')} scroll={false} actions={<IconButton icon="refresh" label={t('HISTORY_REFRESH')} onPress={refresh.onRefresh} />}>
-      <FlatList
+      <FlashList
         {...refresh}
         testID="history-list"
         data={rows}
         renderItem={renderRow}
-        windowSize={WINDOW_SIZE}
-        onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        onEndReached={loadMore}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
-        // On Android, clipping the header takes the focus from its fields.
-        removeClippedSubviews={false}
         contentContainerStyle={styles.list}
         ListHeaderComponent={(isFiltered || rows.length > 0 || timesCleared > 0) ? (
           <View key={timesCleared} style={styles.header}>
@@ -87,8 +93,9 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
 }
 
 const styles = StyleSheet.create({
-  list: { ...COLUMN, flexGrow: 1 },
-  header: { gap: SPACE.md },
+  list: { ...COLUMN, flexGrow: 1, gap: 0 },
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
+  row: { paddingBottom: SPACE.md },
 })
 
 export default HistoryScreen

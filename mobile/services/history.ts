@@ -1,5 +1,5 @@
 import { proposalRow, type HistoryFilters } from '@credit/rules'
-import type { HistoryRow, HomeSummary, Proposal } from '@credit/types'
+import type { HistoryRow, HomeSummary, Page, Proposal } from '@credit/types'
 import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import { api } from './api'
 import { queryClient, refreshLists } from './queryClient'
@@ -18,9 +18,23 @@ export const historyQuery = (companyId: string, filters: HistoryFilters = {}) =>
   gcTime: hasFilters(filters) ? 0 : Infinity,
 })
 
+/** How much of the list is held while History is closed, in memory and on the device. */
+export const KEPT_HISTORY_PAGES = 5
+
+export type HistoryPages = InfiniteData<Page<HistoryRow>>
+
+export const keptPages = ({ pages, pageParams }: HistoryPages): HistoryPages =>
+  ({ pages: pages.slice(0, KEPT_HISTORY_PAGES), pageParams: pageParams.slice(0, KEPT_HISTORY_PAGES) })
+
 /** So that History is right offline, even if it is never opened. It asks only after a launch or a write. */
 export const keepHistoryAtHand = (companyId: string) => {
-  void queryClient.prefetchInfiniteQuery({ ...historyQuery(companyId), staleTime: Infinity })
+  const options = historyQuery(companyId)
+  const held = queryClient.getQueryCache().find<HistoryPages>({ queryKey: options.queryKey })
+  // A refresh asks again for every page that is held, one after another.
+  if (held?.state.data && held.state.data.pages.length > KEPT_HISTORY_PAGES) {
+    held.setState({ data: keptPages(held.state.data) })
+  }
+  void queryClient.prefetchInfiniteQuery({ ...options, staleTime: Infinity })
 }
 
 /** The latest proposals that were made from a simulation, as rows. */

@@ -36,6 +36,29 @@ test('adjusting reprices every card, and keeps the toggles and the selection', a
   expect(fakeBackend.simulations).toMatchObject([{ downPayment: 5000, termMonths: 48, addOnIds: ['warranty'], selectedFinancierId: 'short' }])
 })
 
+test('while an amount is typed the cards show its figures in their old places, and are sorted at the pause', async () => {
+  publishFakeRates((book) => {
+    const shared = book.rateTables.find((table) => table.id === 'shared-loan')
+    book.rateTables.push({ ...shared, id: 'shared-small', maxAmount: 12000, tanPercent: 0, openingFee: 0, monthlyFee: 0, validFrom: '2021-01-01' })
+    book.rateTables.find((table) => table.id === 'plain-loan').tanPercent = 0.5
+  })
+  const order = () => screen.getAllByTestId('offer').map((card) => card.props['aria-label'])
+  await renderApp()
+  await simulate()
+  await press('Adjust')
+  expect(order()).toEqual(['Plain Credit', 'Shared Bank'])
+
+  jest.useFakeTimers()
+  await type('Down payment', '8000')
+  expect(paymentOf('Shared Bank')).toHaveTextContent('€200.00')
+  expect(offerOf('Shared Bank').getByText('Lowest payment')).toBeVisible()
+  expect(order()).toEqual(['Plain Credit', 'Shared Bank'])
+
+  await act(async () => jest.advanceTimersByTime(1000))
+  jest.useRealTimers()
+  expect(order()).toEqual(['Shared Bank', 'Plain Credit'])
+})
+
 test('offline, a budget is answered with the add-ons counted, and one tap applies it', async () => {
   await renderApp()
   await setOffline(true)

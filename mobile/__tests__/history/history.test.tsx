@@ -11,7 +11,7 @@ const DEAL = { companyId: 'blue', price: 20000, downPayment: 0, termMonths: 60, 
 
 const addSimulation = (fields = {}) => api.createSimulation({ ...DEAL, vehicleDescription: 'Renault Clio', ...fields })
 
-const list = () => screen.getByTestId('history-list')
+const list = () => screen.UNSAFE_getByProps({ testID: 'history-list' })
 
 const expectRows = (count: number) => waitFor(() => expect(list().props.data).toHaveLength(count), { timeout: 5000 })
 
@@ -60,6 +60,32 @@ test('History pages as it scrolls, filters, and refreshes at a pull', async () =
   await api.deleteSimulation(fakeBackend.simulations[0].id)
   await act(async () => fireEvent(list(), 'refresh'))
   await expectRows(0)
+})
+
+test('the end of the list, reached during a refresh, still brings the next page, and a long list is let go on leaving', async () => {
+  for (let count = 0; count < 125; count++) {
+    await addSimulation()
+  }
+  await renderApp()
+  await press('History')
+  await expectRows(20)
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0))
+
+  Object.assign(fakeBackend, { mode: 'slow', slowDelayMs: 50 })
+  await act(async () => {
+    fireEvent(list(), 'refresh')
+  })
+  await act(() => fireEvent(list(), 'endReached'))
+  await expectRows(40)
+
+  fakeBackend.mode = 'online'
+  for (const count of [60, 80, 100, 120, 125]) {
+    await act(() => fireEvent(list(), 'endReached'))
+    await expectRows(count)
+  }
+  await press('Back')
+  await press('History')
+  await expectRows(100)
 })
 
 test('offline, History filters the rows that the phone holds, even if it was never opened', async () => {

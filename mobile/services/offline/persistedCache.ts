@@ -1,9 +1,10 @@
-import type { HistoryRow, HomeSummary, Page } from '@credit/types'
+import type { HistoryRow, HomeSummary } from '@credit/types'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query'
+import type { Query, QueryKey } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client'
 import { forgetCompanyId } from '../companies'
+import { KEPT_HISTORY_PAGES, keptPages, type HistoryPages } from '../history'
 import { queryClient } from '../queryClient'
 import { onSessionEnd } from '../session/sessionEnd'
 import { useSessionStore } from '../session/sessionStore'
@@ -12,8 +13,6 @@ const STORAGE_KEY = 'queryCache'
 
 /** Raise it when the shape of a kept query changes, and older caches are dropped. */
 const FORMAT = 1
-
-const KEPT_HISTORY_PAGES = 5
 
 const withoutNames = (rows: HistoryRow[]) => rows.map((row) => ({ ...row, customerName: null }))
 
@@ -24,12 +23,9 @@ const keepHome = (data: unknown): HomeSummary => {
   return { recent: withoutNames(recent), counts }
 }
 
-const keepHistory = (data: unknown): InfiniteData<Page<HistoryRow>> => {
-  const { pages, pageParams } = data as InfiniteData<Page<HistoryRow>>
-  return {
-    pages: pages.slice(0, KEPT_HISTORY_PAGES).map(({ items, nextCursor }) => ({ items: withoutNames(items), nextCursor })),
-    pageParams: pageParams.slice(0, KEPT_HISTORY_PAGES),
-  }
+const keepHistory = (data: unknown): HistoryPages => {
+  const { pages, pageParams } = keptPages(data as HistoryPages)
+  return { pages: pages.map(({ items, nextCursor }) => ({ items: withoutNames(items), nextCursor })), pageParams }
 }
 
 /** A search may hold a customer's name, in its key and by what it finds. */
@@ -51,7 +47,7 @@ const isKept = (query: Query) => query.state.data !== undefined && keeperOf(quer
 
 /** A save writes the rate book too, so scrolling past the kept pages must not cause one. */
 const isUnkeptPage = ({ state }: Query) =>
-  state.fetchMeta?.fetchMore !== undefined && (state.data as InfiniteData<unknown>).pages.length > KEPT_HISTORY_PAGES
+  state.fetchMeta?.fetchMore !== undefined && (state.data as HistoryPages).pages.length > KEPT_HISTORY_PAGES
 
 /** Each query is stored as a success that is due for a refresh, which is what the next launch should find. */
 const serialize = ({ clientState, ...client }: PersistedClient) => JSON.stringify({
