@@ -73,7 +73,7 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
         getItemType={typeOf}
         maintainVisibleContentPosition={FROM_THE_TOP}
         onEndReached={loadMore}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.list}

@@ -1,10 +1,13 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import Icon from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
 import { SPACE } from '@/config/theme'
 import { useLocale } from '@/hooks/useLocale'
 import { useTheme } from '@/hooks/useTheme'
+
+/** On a narrower screen, or in larger text, the name needs the room of the word beside the mark. */
+const MIN_WIDTH_FOR_WORD = 360
 
 interface OfferHeadProps {
   financierId: string
@@ -17,11 +20,12 @@ interface OfferHeadProps {
 const OfferHead = ({ financierId, financierName, selected, onSelect }: OfferHeadProps) => {
   const { t } = useLocale()
   const { colors } = useTheme()
+  const { width, fontScale } = useWindowDimensions()
 
   return (
     <Touchable role="radio" aria-checked={selected} aria-label={financierName} onPress={() => onSelect(selected ? null : financierId)} style={styles.head}>
       <Text variant="title" style={styles.name}>{financierName}</Text>
-      <Text variant="tag" color="brandText">{t(selected ? 'COMPARISON_SELECTED' : 'COMPARISON_SELECT')}</Text>
+      {width / fontScale >= MIN_WIDTH_FOR_WORD && <Text variant="tag" color="brandText">{t(selected ? 'COMPARISON_SELECTED' : 'COMPARISON_SELECT')}</Text>}
       <Icon name={selected ? 'check-circle' : 'radio-button-unchecked'} color={colors.brandText} />
     </Touchable>
   )
@@ -29,7 +33,7 @@ const OfferHead = ({ financierId, financierName, selected, onSelect }: OfferHead
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: -SPACE.sm, marginBottom: -SPACE.md },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: SPACE.sm },
 })
 
 export default OfferHead

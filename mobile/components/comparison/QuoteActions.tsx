@@ -28,7 +28,6 @@ const QuoteActions = ({ quote }: QuoteActionsProps) => {
       <View style={styles.actions}>
         <Button
           label={t(unsaved ? 'SAVE' : 'COMPARISON_SAVED')}
-          icon={unsaved ? undefined : 'check'}
           variant="secondary"
           disabled={!unsaved}
           loading={save.isPending}

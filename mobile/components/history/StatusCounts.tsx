@@ -40,7 +40,7 @@ const StatusCounts = ({ counts }: StatusCountsProps) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  tile: { flexGrow: 1, flexBasis: '30%', gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 10 },
+  tile: { flexGrow: 1, flexBasis: '30%', justifyContent: 'space-between', gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 10 },
 })
 
 export default StatusCounts
