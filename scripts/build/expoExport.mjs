@@ -7,17 +7,17 @@ import { fingerprint } from './fingerprint.mjs'
 /** What mobile/app.config.ts puts into a bundle. */
 export const APP_SETTINGS = ['API_URL', 'SENTRY_DSN']
 
-const expoExport = (output, ...options) => {
+const expoExport = (output, options, env) => {
   // Metro caches in the temporary folder, and does not notice that the app config it inlined has changed.
   const cache = join(tmpdir(), `credit-metro-${process.getuid?.() ?? ''}-${fingerprint(['mobile/app.config.ts'], APP_SETTINGS)}`)
   mkdirSync(cache, { recursive: true, mode: 0o700 })
   return runOrFail([...tool('expo'), 'export', '--output-dir', join(ROOT, output), ...options], {
     cwd: 'mobile',
-    env: { CI: '1', NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: cache, TEMP: cache },
+    env: { CI: '1', NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: cache, TEMP: cache, ...env },
   })
 }
 
-export const exportWeb = (output) => expoExport(output, '--platform', 'web')
+export const exportWeb = (output) => expoExport(output, ['--platform', 'web'])
 
 const assertNoTestCode = (folder) => {
   const sources = readdirSync(folder, { recursive: true })
@@ -32,10 +32,19 @@ const assertNoTestCode = (folder) => {
   }
 }
 
-/** Exports a phone bundle, and fails if the fake Api or any other test code is in it. */
-export const exportNative = async (output, platform) => {
+/** Exports phone bundles, and fails if the fake Api or any other test code is in one. */
+const exportNative = async (output, options, env) => {
   // Hermes ships no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []
-  await expoExport(output, '--platform', platform, '--source-maps', ...bytecode)
+  await expoExport(output, [...options, '--source-maps', ...bytecode], env)
   assertNoTestCode(join(ROOT, output))
 }
+
+export const exportPhone = (output, platform) => exportNative(output, ['--platform', platform])
+
+/** Both bundles in one run, for the tests. There is one worker, since it remembers what the two share. */
+export const exportBothPhones = (output) => exportNative(
+  output,
+  ['--platform', 'android', '--platform', 'ios', '--max-workers', '1'],
+  { EXPO_OVERRIDE_METRO_CONFIG: join(ROOT, 'scripts/build/bothPhones/metro.config.js') },
+)

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { Failure, readJson, report, ROOT, runOrFail, secondsSince, tool } from '../setup/run.mjs'
-import { APP_SETTINGS, exportNative, exportWeb } from './expoExport.mjs'
+import { APP_SETTINGS, exportBothPhones, exportPhone, exportWeb } from './expoExport.mjs'
 import { fingerprint } from './fingerprint.mjs'
 
 const STAMPS = join(ROOT, 'node_modules', '.cache', 'build')
@@ -40,8 +40,9 @@ export const TARGETS = {
     output: 'admin/dist',
     make: () => runOrFail([...tool('vite'), 'build'], { cwd: 'admin', env: { NODE_ENV: 'production' } }),
   },
-  android: app('android', 'the Android bundle', (output) => exportNative(output, 'android')),
-  ios: app('ios', 'the iOS bundle', (output) => exportNative(output, 'ios')),
+  android: app('android', 'the Android bundle', (output) => exportPhone(output, 'android')),
+  ios: app('ios', 'the iOS bundle', (output) => exportPhone(output, 'ios')),
+  phones: app('phones', 'the Android and iOS bundles', exportBothPhones),
 }
 
 /** What the server needs, and the package holds. */

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs'
 import { basename, dirname, join } from 'node:path'
-import { buildTarget, SERVED, TARGETS } from '../build/targets.mjs'
+import { buildTarget, SERVED } from '../build/targets.mjs'
 import { ensureChromium } from '../setup/chromium.mjs'
 import { readJson, ROOT, run, tool } from '../setup/run.mjs'
 
@@ -75,10 +75,10 @@ const types = (folder) => check(`types:${basename(folder)}`, [
 export const listStages = () => [
   ...SERVED.map(build),
   browser,
+  build('phones'),
   ...['ios', 'android'].map((platform) => jest(`app:${platform}`, 'mobile/jest.config.js', { options: ['--selectProjects', platform] })),
   jest('backend', 'backend/jest.config.js', { needs: ['build:server'] }),
   check('lint', [...tool('eslint'), '.', '--max-warnings=0']),
-  ...Object.keys(TARGETS).filter((target) => !SERVED.includes(target)).map(build),
   jest('contract', 'mobile/__tests__/contract/jest.config.js', { needs: ['build:server'] }),
   jest('packages', 'packages/jest.config.js'),
   jest('admin', 'admin/jest.config.cjs'),
