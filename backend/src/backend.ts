@@ -3,6 +3,7 @@ import { setSettings, type Settings } from './config/settings'
 // Loads every model, so that each gets its collection and indexes.
 import './routes'
 import { checkEncryptionKeys } from './services/proposals/keyRotation'
+import { stopSheetThread } from './services/rateSheet/thread/pool'
 import { checkDatabaseFormat } from './setup/databaseFormat'
 import { SetupError } from './setup/SetupError'
 import { connectDatabase, database, disconnectDatabase } from './utils/database'
@@ -43,4 +44,6 @@ export const openBackend = async (settings: Settings) => {
   }
 }
 
-export const closeBackend = disconnectDatabase
+export const closeBackend = async () => {
+  await Promise.all([stopSheetThread(), disconnectDatabase()])
+}

@@ -14,7 +14,7 @@ const bundleServer = async (output) => {
   const draft = join(ROOT, `${output}.${process.pid}`)
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['backend/src/cli/index.ts'],
+    entryPoints: ['backend/src/main.ts'],
     outfile: draft,
     bundle: true,
     platform: 'node',

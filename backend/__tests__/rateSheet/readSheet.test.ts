@@ -170,11 +170,12 @@ describe('a refusal names the row, the column and the cause', () => {
     const whole = Buffer.from(await workbook(() => {}))
     expect((await read(whole.subarray(0, -100))).faults).toEqual([{ cause: 'unreadableFile' }])
 
+    const worksheet = await (await JSZip.loadAsync(whole)).file('xl/worksheets/sheet1.xml').async('string')
     const zip = (await JSZip.loadAsync(whole)).file('xl/worksheets/sheet1.xml', Buffer.alloc(40 * 1024 * 1024, ' '))
     const padded = await zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE', compressionOptions: { level: 1 } })
     expect((await read(padded)).faults).toEqual([{ cause: 'tooManyRows' }])
 
-    zip.file('xl/worksheets/sheet1.xml', `<row>${'<c><v>1</v></c>'.repeat(17)}</row>`.repeat(1 + 20_001))
+    zip.file('xl/worksheets/sheet1.xml', worksheet.replace('</sheetData>', `${'<row><c><v>1</v></c><c><v>2</v></c></row>'.repeat(20_001 - 3)}</sheetData>`))
     expect((await read(await zip.generateAsync({ type: 'nodebuffer' }))).faults).toEqual([{ cause: 'tooManyRows' }])
   })
 })

@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { inspect } from 'node:util'
 import { ApiError } from '@credit/types'
 import { program } from 'commander'

@@ -51,4 +51,19 @@ const schema = new Schema<StoredEntry>({
 schema.index({ kind: 1, key: 1, until: 1 })
 schema.index({ kind: 1, until: 1, financierId: 1, 'value.validTo': 1 })
 
+export const CURRENT_TABLES = { kind: 'rateTable', until: STILL_CURRENT } as const
+
+/** An order of the current tables, and the index that holds it. */
+export const NEWEST_TABLES_FIRST = {
+  'value.validFrom': -1,
+  'value.financierId': 1,
+  'value.productType': 1,
+  'value.customerType': 1,
+  'value.minTermMonths': 1,
+  'value.minAmount': 1,
+  'value.id': 1,
+} as const
+
+schema.index(NEWEST_TABLES_FIRST, { name: 'newestTablesFirst', partialFilterExpression: CURRENT_TABLES })
+
 export default model('RateBookEntry', schema, 'rateBookEntries')

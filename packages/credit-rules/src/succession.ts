@@ -15,11 +15,11 @@ export const identityOf = (table: Scope) =>
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
 /** A large sheet compares millions of pairs, which is many times faster when both sides always have one shape. */
-const reachOf = (table: SheetTerms) => {
+const reachOf = <Table extends SheetTerms>(table: Table) => {
   const { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo } = table
   return { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo, table }
 }
-type Reach = ReturnType<typeof reachOf>
+type Reach<Table extends SheetTerms = SheetTerms> = ReturnType<typeof reachOf<Table>>
 
 /** Whether a later table of the same shelf takes an earlier one's place. */
 export type Replaces = (later: Reach, earlier: Reach) => boolean
@@ -39,10 +39,10 @@ export const overlapsBands: Replaces = (later, earlier) =>
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
 
 /** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
-const shelve = (tables: SheetTerms[]) => {
-  const shelves = new Map<string, Map<Day, Reach[]>>()
+const shelve = <Table extends SheetTerms>(tables: Table[]) => {
+  const shelves = new Map<string, Map<Day, Reach<Table>[]>>()
   for (const table of tables.filter((one) => !isWithdrawn(one)).sort((a, b) => a.validFrom.localeCompare(b.validFrom))) {
-    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, Reach[]>()
+    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, Reach<Table>[]>()
     const starting = shelf.get(table.validFrom) ?? []
     shelves.set(shelfOf(table), shelf.set(table.validFrom, starting))
     starting.push(reachOf(table))
@@ -63,7 +63,7 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
 }
 
 /** Indexes stored tables. The result gives the latest one, begun by a new table's first day, whose bands that table overlaps. */
-export const predecessorAmong = (stored: SheetTerms[]) => {
+export const predecessorAmong = <Stored extends SheetTerms>(stored: Stored[]) => {
   const beside = shelve(stored)
 
   return (table: SheetTerms) => {

@@ -124,6 +124,7 @@ export const VALID_REQUESTS: Record<string, (world: World) => RequestParts | Pro
   'PUT /back-office/add-ons/:id': async () => ({ ...byId((await makeFinancier()).addOn), body: { ...ADD_ON, revision: 1 } }),
   'DELETE /back-office/add-ons/:id': async () => byId((await makeFinancier()).addOn),
   'GET /back-office/rate-tables': ({ company }) => ({ query: { financierId: company.financier.id, period: 'all' } }),
+  'POST /back-office/rate-tables/search': ({ company }) => ({ body: { financierId: company.financier.id, productType: 'loan' } }),
   'POST /back-office/rate-tables': async () => ({ body: { ...tableTerms((await makeFinancier()).id), validFrom: '2080-01-01' } }),
   'PUT /back-office/rate-tables/:id': async () => {
     const { id, table } = await makeFinancier()

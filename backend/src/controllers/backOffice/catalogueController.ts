@@ -1,14 +1,16 @@
+import { lisbonDay } from '@credit/rules'
 import { parseInput } from '@credit/types'
 import {
   MAX_SHEET_BYTES, sheetImportSchema, sheetPreviewSchema,
   type AddOnChange, type AddOnTerms, type FinancierChange, type NewFinancier,
-  type RateTableChange, type RateTableEnd, type RateTableQuery, type RateTableTerms, type SheetExportOptions,
+  type RateTableChange, type RateTableEnd, type RateTableQuery, type RateTableSearch, type RateTableTerms, type SheetExportOptions,
 } from '@credit/types/back-office'
 import { receiveFile } from '../../middlewares/receiveFile'
 import * as financiers from '../../services/catalogue/financiers'
 import * as rateTables from '../../services/catalogue/rateTables'
+import * as tableLists from '../../services/catalogue/tableLists'
 import * as catalogue from '../../services/rateBook/catalogue'
-import * as rateSheet from '../../services/rateSheet'
+import { runSheetJob } from '../../services/rateSheet/thread/pool'
 import type { AdminCall, ById } from '../call'
 
 export const listFinanciers = () => catalogue.listFinanciers()
@@ -23,7 +25,9 @@ export const updateAddOn = ({ admin, params, body }: AdminCall<ById & { body: Ad
 
 export const removeAddOn = ({ admin, params }: AdminCall<ById>) => financiers.removeAddOn(admin, params.id)
 
-export const listRateTables = ({ query }: AdminCall<{ query: RateTableQuery }>) => rateTables.searchRateTables(query)
+export const listRateTables = ({ query }: AdminCall<{ query: RateTableQuery }>) => tableLists.listAllTables(query)
+
+export const searchRateTables = ({ body }: AdminCall<{ body: RateTableSearch }>) => tableLists.searchTables(body)
 
 export const createRateTable = ({ admin, body }: AdminCall<{ body: RateTableTerms }>) => rateTables.createRateTable(admin, body)
 
@@ -35,15 +39,17 @@ export const listRateTableVersions = ({ params }: AdminCall<ById>) => rateTables
 
 export const previewSheet = async ({ req, res }: AdminCall) => {
   const { buffer } = await receiveFile(req, res, MAX_SHEET_BYTES)
-  return rateSheet.previewSheet(buffer, parseInput(sheetPreviewSchema, req.body))
+  const report = await runSheetJob('preview', buffer, parseInput(sheetPreviewSchema, req.body))
+  res.type('json').send(report)
 }
 
 export const importSheet = async ({ admin, req, res }: AdminCall) => {
   const { buffer } = await receiveFile(req, res, MAX_SHEET_BYTES)
-  return rateSheet.importSheet(admin, buffer, parseInput(sheetImportSchema, req.body))
+  const report = await runSheetJob('import', admin, buffer, parseInput(sheetImportSchema, req.body))
+  res.type('json').send(report)
 }
 
 export const exportSheet = async ({ query, res }: AdminCall<{ query: SheetExportOptions }>) => {
-  const { fileName, bytes } = await rateSheet.exportSheet(query)
-  res.attachment(fileName).send(bytes)
+  const bytes = await runSheetJob('export', query)
+  res.attachment(`${query.language === 'pt' ? 'tabelas' : 'rate-tables'}-${lisbonDay(new Date())}.${query.format}`).send(bytes)
 }

@@ -1,7 +1,7 @@
-import { rateTableSchema } from '@credit/types'
+import { pageSchema, rateTableSchema } from '@credit/types'
 import {
   addOnChangeSchema, addOnTermsSchema, financierChangeSchema, managedAddOnSchema, managedFinancierSchema, newFinancierSchema,
-  rateTableChangeSchema, rateTableEndSchema, rateTableQuerySchema, rateTableTermsSchema, rateTableVersionSchema,
+  rateTableChangeSchema, rateTableEndSchema, rateTableQuerySchema, rateTableSearchSchema, rateTableTermsSchema, rateTableVersionSchema,
   sheetExportSchema, sheetImportSchema, sheetPreviewSchema, sheetReportSchema,
 } from '@credit/types/back-office'
 import * as catalogueController from '../../controllers/backOffice/catalogueController'
@@ -65,10 +65,19 @@ export default [
     method: 'get',
     path: '/back-office/rate-tables',
     access: 'admin',
-    summary: 'The latest version of each table',
+    summary: 'The latest version of each table, all at once',
     query: rateTableQuerySchema,
     response: rateTableSchema.array(),
     handler: catalogueController.listRateTables,
+  }),
+  route({
+    method: 'post',
+    path: '/back-office/rate-tables/search',
+    access: 'admin',
+    summary: 'A page of all tables, ended ones too, the latest first day first',
+    body: rateTableSearchSchema,
+    response: pageSchema(rateTableSchema),
+    handler: catalogueController.searchRateTables,
   }),
   route({
     method: 'post',

@@ -1,29 +1,18 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, identityOf, isWithdrawn, lisbonDay, placeNewTable, shelfOf } from '@credit/rules'
+import { addDays, identityOf, isWithdrawn, placeNewTable } from '@credit/rules'
 import { ApiError, invalidInput, type RateTable } from '@credit/types'
-import type { AuditAction, RateTableChange, RateTableEnd, RateTableQuery, RateTableTerms } from '@credit/types/back-office'
+import type { AuditAction, RateTableChange, RateTableEnd, RateTableTerms } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import { orNotFound } from '../../utils/notFound'
 import { assertRevision } from '../../utils/revisions'
 import type { Actor } from '../actor'
 import { audit } from '../audit'
-import { findRateTable, listRateTables, listRateTableVersions } from '../rateBook/catalogue'
+import { currentTables, findRateTable, listRateTableVersions } from '../rateBook/catalogue'
+import { reachingDay, toRateTable } from '../rateBook/entries'
 import { publish } from '../rateBook/publish'
 import { findFinancier } from './financiers'
 
 type TableWrite = Omit<RateTable, 'version'>
-
-const compareText = (a: string, b: string) => a < b ? -1 : Number(a > b)
-
-/** By financier, product and customer type, then by first day and bands. */
-export const searchRateTables = async ({ financierId, period }: RateTableQuery) => {
-  const reaching = period === 'all' ? undefined : lisbonDay(new Date())
-  return (await listRateTables({ financierIds: financierId ? [financierId] : undefined, reaching }))
-    .filter((table) => period === 'all' || !isWithdrawn(table))
-    .map((table) => ({ table, group: `${shelfOf(table)} ${table.validFrom}` }))
-    .sort((a, b) => compareText(a.group, b.group) || a.table.minTermMonths - b.table.minTermMonths || a.table.minAmount - b.table.minAmount)
-    .map(({ table }) => table)
-}
 
 export const getRateTableVersions = async (id: string) => {
   const versions = await listRateTableVersions(id)
@@ -40,7 +29,7 @@ const readForEdit = async (id: string, version: number, session: ClientSession) 
 
 /** Every table that could be the same as this one, withdrawn or not, or end it or be ended by it. */
 const listSiblings = ({ financierId, validFrom }: RateTableTerms, session: ClientSession) =>
-  listRateTables({ financierIds: [financierId], reaching: addDays(validFrom, -1) }, session)
+  currentTables({ financierId, ...reachingDay(addDays(validFrom, -1)) }, session).map(toRateTable).toArray()
 
 const sameTableExists = () => new ApiError(
   'alreadyExists',

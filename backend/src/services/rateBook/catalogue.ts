@@ -1,8 +1,8 @@
-import type { Day } from '@credit/types'
 import type { ManagedAddOn, ManagedFinancier, RateTableVersion } from '@credit/types/back-office'
-import type { ClientSession } from 'mongoose'
-import { STILL_CURRENT } from '../../models/RateBookEntry'
-import { asOf, byName, currentVersion, findEntries, reachingDay, toRateTable } from './entries'
+import type { ClientSession, mongo } from 'mongoose'
+import Entries, { CURRENT_TABLES, type StoredEntry } from '../../models/RateBookEntry'
+import { rawCollection } from '../../utils/database'
+import { asOf, byName, currentVersion, findEntries, toRateTable } from './entries'
 
 /** Every financier of the group as it stands, inactive ones too, with its add-ons. By name. */
 export const listFinanciers = async (session?: ClientSession): Promise<ManagedFinancier[]> => {
@@ -16,19 +16,13 @@ export const listFinanciers = async (session?: ClientSession): Promise<ManagedFi
     .sort(byName)
 }
 
-/** The latest version of each table: of those financiers or of all, and ended ones too unless they must reach a day. */
-export const listRateTables = async ({ financierIds, reaching }: { financierIds?: string[], reaching?: Day }, session?: ClientSession) => {
-  const filter = {
-    ...asOf(await currentVersion(session)),
-    ...financierIds && { financierId: { $in: financierIds } },
-    ...reaching && reachingDay(reaching),
-  }
-  return (await findEntries('rateTable', filter, session)).map(toRateTable)
-}
+/** A cursor over the latest version of each table that `filter` picks. */
+export const currentTables = (filter: mongo.Filter<StoredEntry>, session?: ClientSession) =>
+  rawCollection(Entries).find<StoredEntry<'rateTable'>>({ ...CURRENT_TABLES, ...filter }, { session })
 
 /** The latest version of a table, if there is such a table. */
 export const findRateTable = async (id: string, session?: ClientSession) => {
-  const [entry] = await findEntries('rateTable', { key: id, until: STILL_CURRENT }, session)
+  const [entry] = await currentTables({ key: id }, session).toArray()
   return entry && toRateTable(entry)
 }
 

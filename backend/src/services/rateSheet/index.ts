@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto'
-import { isWithdrawn, lisbonDay, type Language } from '@credit/rules'
+import { isWithdrawn, type Language } from '@credit/rules'
 import { invalidInput } from '@credit/types'
 import { MAX_LISTED_SHEET_PROBLEMS, type SheetExportOptions, type SheetProblem, type SheetReport } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import { staleRevision } from '../../utils/revisions'
 import type { Actor } from '../actor'
 import { audit } from '../audit'
-import { searchRateTables } from '../catalogue/rateTables'
-import { listFinanciers, listRateTables } from '../rateBook/catalogue'
+import { listAllTables } from '../catalogue/tableLists'
+import { listFinanciers } from '../rateBook/catalogue'
 import { currentVersion } from '../rateBook/entries'
 import { publish } from '../rateBook/publish'
 import { describeFault, excerpt } from './describeFault'
 import { planImport, type PlannedEntry } from './planImport'
 import { readSheet, type SheetContent } from './readSheet'
+import { findStoredTables } from './storedTables'
 import { writeCsv, writeWorkbook } from './writeSheet'
 
 interface SheetOptions {
@@ -20,16 +21,15 @@ interface SheetOptions {
   language: Language
 }
 
-const read = async (bytes: Buffer, financierId?: string) => {
+const read = async (bytes: Uint8Array, financierId?: string) => {
   const financiers = await listFinanciers()
   if (financierId && !financiers.some(({ id }) => id === financierId)) {
     throw invalidInput({ financierId: 'No such financier' })
   }
-  return readSheet(bytes, financiers, financierId)
+  return readSheet(Buffer.from(bytes), financiers, financierId)
 }
 
-const plan = async ({ rows }: SheetContent, session?: ClientSession) =>
-  planImport(rows, await listRateTables({ financierIds: [...new Set(rows.map(({ terms }) => terms.financierId))] }, session))
+const plan = async ({ rows }: SheetContent, session?: ClientSession) => planImport(rows, await findStoredTables(rows, session))
 
 const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], rateBookVersion: number, language: Language): SheetReport => ({
   rateBookVersion,
@@ -40,7 +40,7 @@ const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], ra
 })
 
 /** What an import of that file would do, or what is wrong with it. */
-export const previewSheet = async (bytes: Buffer, { financierId, language }: SheetOptions) => {
+export const previewSheet = async (bytes: Uint8Array, { financierId, language }: SheetOptions) => {
   // Read first: a publication in between then makes the import stale, and cannot slip past the preview.
   const rateBookVersion = await currentVersion()
   const content = await read(bytes, financierId)
@@ -52,7 +52,7 @@ const placeOf = ({ sheet, row, column }: SheetProblem) => [sheet, row && `row ${
 const MAX_PROBLEMS_IN_ERROR = 20
 
 /** Applies a whole sheet as one version of the rate book. Throws `staleRevision` if the book is no longer the previewed one. */
-export const importSheet = async (admin: Actor, bytes: Buffer, options: SheetOptions & { rateBookVersion?: number }) => {
+export const importSheet = async (admin: Actor, bytes: Uint8Array, options: SheetOptions & { rateBookVersion?: number }) => {
   const content = await read(bytes, options.financierId)
   if (content.faults.length > 0) {
     const problems = content.faults.slice(0, MAX_PROBLEMS_IN_ERROR).map((fault) => describeFault(fault, options.language))
@@ -76,9 +76,6 @@ export const importSheet = async (admin: Actor, bytes: Buffer, options: SheetOpt
 }
 
 export const exportSheet = async ({ format, language = 'en', ...query }: SheetExportOptions) => {
-  const tables = (await searchRateTables(query)).filter((table) => !isWithdrawn(table))
-  return {
-    fileName: `${language === 'pt' ? 'tabelas' : 'rate-tables'}-${lisbonDay(new Date())}.${format}`,
-    bytes: await (format === 'csv' ? writeCsv : writeWorkbook)(tables, await listFinanciers(), language),
-  }
+  const tables = (await listAllTables(query)).filter((table) => !isWithdrawn(table))
+  return (format === 'csv' ? writeCsv : writeWorkbook)(tables, await listFinanciers(), language)
 }

@@ -1,9 +1,10 @@
 import { formatDay, type Language } from '@credit/rules'
 import type { Financier } from '@credit/types'
 import type { SheetField, SheetTerms } from '@credit/types/back-office'
-import ExcelJS from 'exceljs'
 import Papa from 'papaparse'
 import { CHOICES, COLUMNS, FIELDS, type Column } from './vocabulary'
+import { toSerialDay } from './xlsx/numbers'
+import { packWorkbook } from './xlsx/packWorkbook'
 
 type Value = string | number | null
 type Kind = Column['kind']
@@ -51,20 +52,16 @@ const toWorkbookValue = (kind: Kind, value: Value) => {
   if (typeof value === 'number') {
     return kind === 'percent' ? Number(`${value}e-2`) : value
   }
-  return kind === 'day' && value ? new Date(value) : value
+  return kind === 'day' && value ? toSerialDay(value) : value
 }
 
 const MIN_COLUMN_WIDTH = 14
 
-/** Text goes in as text, which a spreadsheet never runs. */
-export const writeWorkbook = async (tables: SheetTerms[], financiers: Financier[], language: Language) => {
-  const workbook = new ExcelJS.Workbook()
-  const worksheet = workbook.addWorksheet(language === 'pt' ? 'Tabelas' : 'Rate tables', { views: [{ state: 'frozen', ySplit: 1 }] })
-  worksheet.columns = FIELDS.map((field) => {
+export const writeWorkbook = (tables: SheetTerms[], financiers: Financier[], language: Language) => {
+  const columns = FIELDS.map((field) => {
     const { kind, [language]: [header] } = COLUMNS[field]
-    return { header, width: Math.max(MIN_COLUMN_WIDTH, header.length + 2), style: { numFmt: NUMBER_FORMATS[kind] } }
+    return { header, width: Math.max(MIN_COLUMN_WIDTH, header.length + 2), numberFormat: NUMBER_FORMATS[kind] }
   })
-  worksheet.getRow(1).font = { bold: true }
-  worksheet.addRows(toRows(tables, financiers, language).map((row) => row.map(({ kind, value }) => toWorkbookValue(kind, value))))
-  return Buffer.from(await workbook.xlsx.writeBuffer())
+  const rows = toRows(tables, financiers, language).map((row) => row.map(({ kind, value }) => toWorkbookValue(kind, value)))
+  return packWorkbook(language === 'pt' ? 'Tabelas' : 'Rate tables', columns, rows)
 }

@@ -6,7 +6,7 @@ import type { Account, AccountChange, AccountGrant, AccountRole, AccountSearch, 
 import type { AuditEntry, AuditSearch } from './audit'
 import type {
   AddOnChange, AddOnTerms, FinancierChange, ManagedAddOn, ManagedFinancier, NewFinancier,
-  RateTableChange, RateTableEnd, RateTableQuery, RateTableTerms, RateTableVersion,
+  RateTableChange, RateTableEnd, RateTableQuery, RateTableSearch, RateTableTerms, RateTableVersion,
 } from './catalogue'
 import type { CompanyChange, Logo, ManagedCompany, NewCompany } from './company'
 import type { DeskProposal, DeskRow, DeskSearch, StatusMove } from './desk'
@@ -62,8 +62,10 @@ export interface BackOfficeApi {
   /** `DELETE /add-ons/{id}`. Saved offers keep it. */
   removeAddOn: (id: string) => Promise<void>
 
-  /** `GET /rate-tables?financierId=&period=`. The latest version of each, unpaged: overlaps and gaps need them all. */
+  /** `GET /rate-tables?financierId=&productType=&period=`. The latest version of each, unpaged: overlaps and gaps need them all. */
   listRateTables: (query: RateTableQuery) => Promise<RateTable[]>
+  /** `POST /rate-tables/search`. Ended tables too, which pile up, so it is paged. The latest first day first. */
+  searchRateTables: (search: RateTableSearch) => Promise<Page<RateTable>>
   /** `POST /rate-tables`. Ends the earlier tables whose bands it covers whole. One with the same identity gives `alreadyExists`. */
   createRateTable: (input: RateTableTerms) => Promise<RateTable>
   /** `PUT /rate-tables/{id}`. Writes a new version. */
@@ -77,7 +79,7 @@ export interface BackOfficeApi {
   previewRateSheet: (file: FileBytes, options: SheetPreviewOptions) => Promise<SheetReport>
   /** `POST /rate-sheets/import`, the same. All or nothing: a sheet with problems gives `invalidInput`. */
   importRateSheet: (file: FileBytes, options: SheetImportOptions) => Promise<SheetReport>
-  /** `GET /rate-sheets/export?format=&language=&financierId=&period=`. With no tables, it is an empty template. */
+  /** `GET /rate-sheets/export?format=&language=&financierId=&productType=&period=`. With no tables, it is an empty template. */
   exportRateSheet: (options: SheetExportOptions) => Promise<Download>
 
   /** `POST /proposals/search`. The latest submission first. */

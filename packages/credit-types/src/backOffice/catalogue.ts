@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { daySchema, eurosSchema, idSchema, instantSchema, percentSchema } from '../primitives'
+import { cursorSchema, daySchema, eurosSchema, idSchema, instantSchema, percentSchema } from '../primitives'
 import { addOnSchema, financierSchema, rateTableSchema } from '../rateBook'
 import { nameSchema, revisionSchema } from './shared'
 
@@ -51,8 +51,12 @@ export const rateTableEndSchema = z.object({
 })
 export type RateTableEnd = z.infer<typeof rateTableEndSchema>
 
-export const rateTableQuerySchema = z.object({
-  financierId: idSchema.optional(),
+const rateTableFilterSchema = z.object({ financierId: idSchema.optional(), productType: rateTableSchema.shape.productType.optional() })
+
+export const rateTableSearchSchema = rateTableFilterSchema.extend({ cursor: cursorSchema.optional() })
+export type RateTableSearch = z.infer<typeof rateTableSearchSchema>
+
+export const rateTableQuerySchema = rateTableFilterSchema.extend({
   /** `open`, the default, is the tables in force today or later. */
   period: z.enum(['open', 'all']).optional(),
 })
