@@ -25,15 +25,15 @@ import { namedOptions, optionsOf } from '@/models/options'
 const RateTables = () => {
   const { t } = useLocale()
   const { data: financiers } = useFinanciers()
-  const { filters: { financierId, productType }, bind, isFiltered } = useFilters<{ financierId?: string, productType?: ProductType }>({})
+  const { filters, bind, isFiltered } = useFilters<{ financierId?: string, productType?: ProductType }>({})
+  const { financierId } = filters
   const [period, setPeriod] = useState<'open' | 'all'>('open')
   const [task, setTask] = useState<TableTask | { kind: 'new' | 'import' }>()
-  const query = useRateTables({ financierId, period })
+  const query = useRateTables(filters)
   const today = lisbonDay(new Date())
   const close = () => setTask(undefined)
 
-  const tables = useMemo(() => query.data?.filter((table) => !productType || table.productType === productType) ?? [], [query.data, productType])
-  const problems = useMemo(() => findCoverageProblems(tables, today), [tables, today])
+  const problems = useMemo(() => findCoverageProblems(query.data ?? [], today), [query.data, today])
   const hasNoFinancier = financiers?.length === 0
 
   return (
@@ -42,7 +42,7 @@ const RateTables = () => {
       intro={t('RATE_TABLES_INTRO')}
       actions={(
         <>
-          <ExportButtons financierId={financierId} period={period} />
+          <ExportButtons {...filters} period={period} />
           <Button variant="outlined" disabled={hasNoFinancier} onClick={() => setTask({ kind: 'import' })}>{t('IMPORT_TITLE')}</Button>
           <AddButton label={t('TABLE_NEW')} disabled={hasNoFinancier} onClick={() => setTask({ kind: 'new' })} />
         </>
@@ -55,9 +55,9 @@ const RateTables = () => {
       </Columns>
       <CoverageAlert problems={problems} />
       <Loaded query={query}>
-        {() => (
+        {(openTables) => (
           <RateTableGrid
-            tables={tables}
+            tables={period === 'all' ? filters : openTables}
             today={today}
             emptyText={hasNoFinancier ? t('FINANCIERS_EMPTY') : t(isFiltered ? 'NO_MATCHES' : 'TABLES_EMPTY')}
             onTask={setTask}

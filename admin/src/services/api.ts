@@ -26,6 +26,7 @@ export const api: BackOfficeApi = {
   removeAddOn: (id) => remove(`/add-ons/${id}`),
 
   listRateTables: (query) => get('/rate-tables', query),
+  searchRateTables: (search) => post('/rate-tables/search', search),
   createRateTable: (input) => post('/rate-tables', input),
   updateRateTable: (id, change) => put(`/rate-tables/${id}`, change),
   endRateTable: (id, end) => post(`/rate-tables/${id}/end`, end),
@@ -47,7 +48,7 @@ export const api: BackOfficeApi = {
 
   getSettings: () => get('/settings'),
   updateSettings: (settings) => put('/settings', settings),
-  previewRetention: (retention) => post('/retention/preview', retention),
+  previewRetention: (retention, query) => post('/retention/preview', retention, query),
 
   searchAudit: (search) => post('/audit/search', search),
 }

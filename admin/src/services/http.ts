@@ -25,7 +25,7 @@ client.interceptors.response.use(undefined, async (error: AxiosError) => {
 const send = async <Answer>(config: AxiosRequestConfig) => (await client.request<Answer>(config)).data
 
 export const get = <Answer>(url: string, params?: object) => send<Answer>({ url, params })
-export const post = <Answer>(url: string, data: object = {}) => send<Answer>({ method: 'POST', url, data })
+export const post = <Answer>(url: string, data: object = {}, params?: object) => send<Answer>({ method: 'POST', url, data, params })
 export const put = <Answer>(url: string, data: object) => send<Answer>({ method: 'PUT', url, data })
 export const remove = <Answer>(url: string) => send<Answer>({ method: 'DELETE', url })
 

@@ -1,7 +1,7 @@
 import { createAdmin } from '../../src/services/accounts'
 import { makeAccount, makeAdmin, makeCompany, makeSeller, makeSimulation, PASSWORD } from '../support/factories'
 import { signIn, signInPhone, signInWith, statusesOf, whoIs } from '../support/signIn'
-import { client, serveForTests } from '../support/testServer'
+import { bearerClient, client, serveForTests } from '../support/testServer'
 
 serveForTests()
 
@@ -64,7 +64,7 @@ test('no sign-in under way slips past a deactivation', async () => {
   }
 })
 
-test('losing a company hides its records at once and revokes the device credential', async () => {
+test('losing a company hides its records at once, and quick sign-in goes on without it', async () => {
   const [kept, lost] = [await makeCompany(), await makeCompany()]
   const seller = await makeSeller([kept.id, lost.id])
   const phone = await signInPhone(seller.email)
@@ -73,7 +73,9 @@ test('losing a company hides its records at once and revokes the device credenti
   await phone.get(`/simulations/${simulation.id}`).expect(404)
   await phone.get(`/rate-tables?companyId=${lost.id}`).expect(404)
   expect((await phone.get('/companies')).body.map(({ id }) => id)).toEqual([kept.id])
-  expect(await statusesOf(phone)).toEqual([200, 200, 401])
+  const { body } = await signInWith(phone.deviceCredential).expect(200)
+  expect(body.user.companyIds).toEqual([kept.id])
+  await bearerClient(body.accessToken).get(`/simulations/${simulation.id}`).expect(404)
 })
 
 test.each([['post', 'temporary-password', 401], ['delete', 'sessions', 200]])('%s %s ends all that a phone holds', async (method, path, oldPassword) => {

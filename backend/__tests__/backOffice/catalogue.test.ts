@@ -1,4 +1,5 @@
 import { addDays, lisbonDay } from '@credit/rules'
+import { publish } from '../../src/services/rateBook/publish'
 import { makeAdmin, makeCompany, makeFinancier, makeSeller, makeSimulation, tableFor } from '../support/factories'
 import { serveForTests } from '../support/testServer'
 
@@ -71,6 +72,71 @@ test('a table is ended, or withdrawn before it starts and then written again', a
 
   await admin.post('/back-office/rate-tables').send({ ...financier.table, tanPercent: 5 }).expect(201)
   expect(await tablesOf(financier)).toEqual([{ ...financier.table, tanPercent: 5, version: 3 }])
+})
+
+describe('a table that a later one ended', () => {
+  let financier
+  beforeEach(async () => {
+    financier = await makeFinancier({ validTo: addDays(TODAY, 365) })
+  })
+  const create = async (days, terms = {}) =>
+    (await admin.post('/back-office/rate-tables').send(tableFor(financier.id, { validFrom: addDays(TODAY, days), ...terms })).expect(201)).body
+  const latest = async ({ id }) => (await tablesOf(financier)).find((table) => table.id === id)
+  const edit = async (table, terms) => admin.put(`/back-office/rate-tables/${table.id}`).send({ ...await latest(table), ...terms }).expect(200)
+  const withdraw = async (table) =>
+    admin.post(`/back-office/rate-tables/${table.id}/end`).send({ validTo: addDays(table.validFrom, -1), version: (await latest(table)).version }).expect(200)
+  const expectLastDay = async (table, days) => expect((await latest(table)).validTo).toBe(days === null ? null : addDays(TODAY, days))
+
+  test('runs on until the next, and then to its own last day, as each is withdrawn', async () => {
+    const [second, third] = [await create(30), await create(60)]
+    await edit(financier.table, { tanPercent: 5 })
+    await withdraw(second)
+    await expectLastDay(financier.table, 59)
+    await withdraw(third)
+    await expectLastDay(financier.table, 365)
+  })
+
+  test('follows when that one is put off or moved to another product, and not when its rate changes', async () => {
+    const next = await create(30)
+    await edit(next, { tanPercent: 7 })
+    await expectLastDay(financier.table, 29)
+    await edit(next, { validFrom: addDays(TODAY, 40) })
+    await expectLastDay(financier.table, 39)
+    await edit(next, { productType: 'leasing' })
+    await expectLastDay(financier.table, 365)
+  })
+
+  test('is reopened also when it was cut short as it was written', async () => {
+    const [later, earlier] = [await create(60), await create(30)]
+    await withdraw(later)
+    await expectLastDay(earlier, null)
+  })
+
+  test('stays ended on a day that was typed for it, or once the later one has begun', async () => {
+    await edit(financier.table, { validTo: addDays(TODAY, 29) })
+    await withdraw(await create(30))
+    await expectLastDay(financier.table, 29)
+
+    await withdraw(await create(-1))
+    await expectLastDay(financier.table, -2)
+  })
+})
+
+test('all tables come a page at a time, the latest first day first, and an edit meanwhile repeats none', async () => {
+  const financier = await makeFinancier({ productType: 'leasing' })
+  const rateTables = Array.from({ length: 45 }, (_, index) =>
+    tableFor(financier.id, { validFrom: `${2019 - Math.floor(index / 15)}-01-01`, validTo: '2019-12-31', minAmount: index }))
+  await publish(null, () => ({ rateTables: rateTables.toReversed() }))
+  const search = (cursor?: string) => admin.post('/back-office/rate-tables/search').send({ financierId: financier.id, productType: 'loan', cursor })
+
+  const { body: first } = await search().expect(200)
+  await admin.put(`/back-office/rate-tables/${first.items[19].id}`).send({ ...first.items[19], tanPercent: 7 }).expect(200)
+  const { body: second } = await search(first.nextCursor).expect(200)
+  const { body: third } = await search(second.nextCursor).expect(200)
+
+  expect([first, second, third].flatMap(({ items }) => items.map(({ id }) => id))).toEqual(rateTables.map(({ id }) => id))
+  expect(third.nextCursor).toBeNull()
+  await search('unknown').expect(400)
 })
 
 test.each([

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import supertest from 'supertest'
 import { formatCollection } from '../../src/setup/databaseFormat'
-import { newSecrets, runCommand, startProductionServer } from '../support/serverProcess'
+import { DEMO_PASSWORD, newSecrets, runCommand, startDemoServer, startProductionServer } from '../support/serverProcess'
 import { withDatabase } from '../support/testDatabase'
 
 test('names every missing setting, and does not start', async () => {
@@ -25,6 +25,17 @@ test('serves HTTPS with no accounts until create-admin makes one, and stops clea
   for (const email of ['chief@group.example', 'not an address']) {
     expect(await server.run('create-admin', '--email', email)).toEqual({ status: 1, output: expect.stringMatching(/^email: .+\n$/) })
   }
+  expect(await server.stop()).toMatchObject({ status: 0 })
+})
+
+test('the built command works on rate sheets in a thread, and still stops cleanly', async () => {
+  const server = await startDemoServer()
+  const admin = supertest.agent(server.url)
+  await admin.post('/back-office/sign-in').send({ email: 'admin@demo.example', password: DEMO_PASSWORD }).expect(200)
+  const { body: sheet } = await admin.get('/back-office/rate-sheets/export').query({ format: 'xlsx' }).responseType('blob').expect(200)
+  const { body } = await admin.post('/back-office/rate-sheets/import').attach('file', sheet, 'rates.xlsx').expect(200)
+
+  expect(new Set(body.entries.map(({ outcome }) => outcome))).toEqual(new Set(['unchanged']))
   expect(await server.stop()).toMatchObject({ status: 0 })
 })
 

@@ -51,9 +51,26 @@ test('a tax ID in any typed form finds the proposals, and the simulations that t
 test('a name finds every seller\'s records, as customer or as representative', async () => {
   expect(await idsFound('QUARES oliv')).toEqual(newestFirst(...Object.keys(hers)))
   expect(await idsFound('padaria 24')).toEqual(newestFirst('ofCompany', 'represented'))
-  for (const text of ['hatchback', '.*', '\u0301\u0301', 'PT']) {
+  for (const text of ['""', '.*', '\u0301\u0301', 'PT']) {
     expect(await idsFound(text)).toEqual([])
   }
+})
+
+test('a name is found in notes and in a vehicle, after the records that bear it, and can be erased', async () => {
+  const named = await first.simulate({ customerName: 'Inês Mercedes Sá' })
+  const inNotes = await second.simulate({ sellerNotes: 'Ligar à D. INÊS Sá/912000000\nNIF 198765436' })
+  const inVehicle = await second.simulate({ vehicleDescription: 'Clio da Ines Sa' })
+  const outlivesIt = await second.draft({ simulationId: inVehicle.id, customer: undefined })
+  await second.seller.delete(`/simulations/${inVehicle.id}`).expect(204)
+  const others = await first.simulate({ sellerNotes: 'A Inês vendeu a casa' })
+
+  const matches = await search('inês sá')
+  expect(matches.records).toMatchObject([{ id: named.id, matchingNotes: null }, { id: outlivesIt.id }, { id: inNotes.id, matchingNotes: inNotes.sellerNotes }])
+  expect(await idsFound('PT 198.765.436')).toEqual([inNotes.id])
+
+  await admin.post('/back-office/customers/erase').send(matches).expect(200, { simulations: 2, proposals: 1, documents: 0 })
+  await first.seller.delete(`/simulations/${others.id}`).expect(204)
+  expect(await collectionsHolding('INÊS', 'Inês', 'Ines')).toEqual([])
 })
 
 test('an export holds the records and every file, and no key or commission', async () => {

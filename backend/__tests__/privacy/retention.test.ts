@@ -51,6 +51,7 @@ test('nothing goes until a period is saved, and then exactly what the preview co
   const retention = { drafts: 30, simulations: 90, closedProposals: 365 }
 
   await admin.post('/back-office/retention/preview').send(retention).expect(200, { drafts: 1, simulations: 110, closedProposals: 3 })
+  await admin.post('/back-office/retention/preview').query({ upTo: 2 }).send(retention).expect(200, { drafts: 1, simulations: 2, closedProposals: 2 })
   await admin.post('/back-office/retention/preview').send(FOR_EVER).expect(200, { drafts: 0, simulations: 0, closedProposals: 0 })
   expect(await applyRetention()).toBe(0)
 
@@ -65,4 +66,21 @@ test('nothing goes until a period is saved, and then exactly what the preview co
   await sales.download(edited.documents[0].id).expect(200)
   await sales.seller.get(`/simulations/${recent.id}`).expect(200)
   await sales.seller.get(`/simulations/${backlog[0].id}`).expect(404)
+})
+
+test('the audit trail is kept until it has a period of its own, of a year or more', async () => {
+  const entries = database().collection('auditEntries')
+  await entries.updateMany({}, { $set: { at: daysAgo(401) } })
+  await entries.updateOne({}, { $set: { at: daysAgo(399) } })
+  const expired = await entries.countDocuments() - 1
+  expect(await applyRetention()).toBe(0)
+
+  const retention = { ...FOR_EVER, auditEntries: 400 }
+  await admin.post('/back-office/retention/preview').send(retention).expect(200, { drafts: 0, simulations: 0, closedProposals: 0, auditEntries: expired })
+  expect((await saveSettings({ retention: { ...retention, auditEntries: 364 } })).status).toBe(400)
+  await saveSettings({ retention })
+  expect((await saveSettings({ retention: FOR_EVER })).body.retention).toEqual(retention)
+
+  expect(await applyRetention()).toBe(expired)
+  expect(await entries.countDocuments({ at: { $lt: daysAgo(1) } })).toBe(1)
 })

@@ -27,9 +27,9 @@ const askFor = (status: string, { id, revision }) => {
 const OUTCOMES = {
   draft: ['invalidInput', 'moves', 'notFound', 'notFound', 'notFound', 'moves'],
   submitted: ['invalidInput', 'stays', 'moves', 'statusForbids', 'statusForbids', 'moves'],
-  underReview: ['invalidInput', 'statusForbids', 'statusForbids', 'moves', 'moves', 'statusForbids'],
-  approved: ['invalidInput', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids'],
-  rejected: ['invalidInput', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids'],
+  underReview: ['invalidInput', 'stays', 'statusForbids', 'moves', 'moves', 'statusForbids'],
+  approved: ['invalidInput', 'stays', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids'],
+  rejected: ['invalidInput', 'stays', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids'],
   cancelled: ['invalidInput', 'statusForbids', 'statusForbids', 'statusForbids', 'statusForbids', 'stays'],
 }
 
@@ -52,7 +52,7 @@ describe.each(PROPOSAL_STATUSES)('a proposal that is %s', (from) => {
     } else {
       expect(after).toEqual(before)
     }
-    expect(answer.body).toMatchObject(answer.ok ? { status: to } : { code: outcome })
+    expect(answer.body).toMatchObject(answer.ok ? { status: outcome === 'moves' ? to : from } : { code: outcome })
     expect(answer.ok).toBe(outcome === 'moves' || outcome === 'stays')
   })
 
@@ -69,6 +69,15 @@ describe.each(PROPOSAL_STATUSES)('a proposal that is %s', (from) => {
       expect(await sales.read(proposal.id)).toEqual(proposal)
     })
   }
+})
+
+test('a submit that is sent again, after the desk has taken the proposal, gives it as it stands', async () => {
+  const { id, revision } = await sales.completeDraft()
+  const submit = () => sales.seller.post(`/proposals/${id}/submit`).send({ revision }).expect(200)
+  await askFor('underReview', (await submit()).body).expect(200)
+
+  const { body } = await submit()
+  expect(body.statusHistory.map(({ status }) => status)).toEqual(['draft', 'submitted', 'underReview'])
 })
 
 test('Acceptance check 7: Missing document', async () => {

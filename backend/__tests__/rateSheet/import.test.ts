@@ -1,5 +1,6 @@
 import { MAX_SHEET_BYTES } from '@credit/types/back-office'
-import { makeAdmin, makeCompany, makeFinancier, makeSeller, makeSimulation } from '../support/factories'
+import { publish } from '../../src/services/rateBook/publish'
+import { makeAdmin, makeCompany, makeFinancier, makeSeller, makeSimulation, tableFor } from '../support/factories'
 import { serveForTests } from '../support/testServer'
 
 serveForTests()
@@ -77,6 +78,29 @@ test('next month\'s table keeps the duty on interest and the commission, unless 
   expect((await loans()).map((table) => [table.interestDutyPercent, table.commissionPercent])).toEqual([[4, 1.5], [4, 1.5], [undefined, 1.5]])
 })
 
+test('a table that follows a pause keeps them too, however many have ended since', async () => {
+  const ended = (index) => tableFor(financier.id, { minAmount: index, maxAmount: index + 1, validFrom: '2022-01-01', validTo: '2022-12-31' })
+  const predecessor = tableFor(financier.id, { minAmount: 10_000, interestDutyPercent: 4, validFrom: '2021-01-01', validTo: '2021-12-31' })
+  await publish(null, () => ({ rateTables: [predecessor, ...Array.from({ length: 1001 }, (_, index) => ended(index))] }))
+
+  const { body } = await sendRows('preview', [row({ amounts: '10.000;50.000' })]).expect(200)
+  expect(body.entries).toMatchObject([{ outcome: 'added', terms: { interestDutyPercent: 4 } }])
+})
+
+test('withdrawing an imported table reopens the one that its sheet ended', async () => {
+  await sendRows('import', [row()]).expect(200)
+  await sendRows('import', [row({ terms: '24;60', from: '01/02/2090' }), row({ terms: '24;60', from: '01/03/2090' })]).expect(200)
+  const withdraw = async (index, validTo) => {
+    const { id, version } = (await loans())[index]
+    await admin.post(`/back-office/rate-tables/${id}/end`).send({ validTo, version }).expect(200)
+  }
+
+  await withdraw(1, '2090-01-31')
+  expect((await periods())[0]).toBe('12 2027-01-01 2090-02-28')
+  await withdraw(2, '2090-02-28')
+  expect(await periods()).toEqual(['12 2027-01-01 null', '24 2090-02-01 2090-01-31', '24 2090-03-01 2090-02-28'])
+})
+
 test('a band that shares only an edge with a new one is not ended', async () => {
   await sendRows('import', [row({ amounts: '0;10.000' })]).expect(200)
   expect(await outcomesOf('import', [row({ amounts: '10.000;50.000', from: '01/02/2027' })])).toEqual(['added'])
@@ -128,6 +152,12 @@ test.each([['csv', 'pt'], ['csv', 'en'], ['xlsx', 'pt'], ['xlsx', 'en']])('an ex
 
   const { body } = await send('preview', exported.body).expect(200)
   expect(body.entries.map(({ outcome }) => outcome)).toEqual(Array(4).fill('unchanged'))
+})
+
+test('an export holds only the product that was asked for', async () => {
+  await sendRows('import', [row()]).expect(200)
+  const { text } = await admin.get('/back-office/rate-sheets/export').query({ format: 'csv', financierId: financier.id, productType: 'leasing' }).expect(200)
+  expect(text.trim().split('\r\n').map((line) => line.split(',')[1])).toEqual(['Product', 'Leasing'])
 })
 
 test('5 MB is taken and a byte more is refused', async () => {

@@ -56,6 +56,9 @@ const workbook = async (edit) => {
   return book.xlsx.writeBuffer()
 }
 
+const withWorksheet = async (xml) => (await JSZip.loadAsync(await workbook(() => {}))).file('xl/worksheets/sheet1.xml', xml)
+  .generateAsync({ type: 'nodebuffer', compression: 'DEFLATE', compressionOptions: { level: 1 } })
+
 describe('the same tables come from', () => {
   test.each([
     ['a clean sheet', CLEAN],
@@ -90,6 +93,29 @@ describe('the same tables come from', () => {
     }))
   })
 
+  test('a workbook that counts its days from 1904, beside a hidden worksheet of other rates', async () => {
+    await expectTables(await workbook((sheet, book) => {
+      book.properties.date1904 = true
+      sheet.getCell('P2').value = new Date('2027-01-31T23:30Z')
+      Object.assign(sheet.getCell('E2'), { numFmt: '0\\ \\m\\e\\s\\e\\s' })
+      Object.assign(sheet.getCell('F2'), { numFmt: '#,##0.00\\ [$€-816];[Red]-0' })
+      book.addWorksheet('Antigas', { state: 'hidden' }).addRows([CLEAN_ROWS[0], CLEAN_ROWS[1].with(7, '9')])
+    }))
+  })
+
+  test('a workbook with prefixes, inline text, pronunciation guides and no cell addresses', async () => {
+    const cell = (text) => `<x:c t="inlineStr"><x:is><x:t>${text.replace('é', '&#233;')}</x:t><x:rPh><x:t>guide</x:t></x:rPh></x:is></x:c>`
+    const rows = CLEAN_ROWS.map((cells) => `<x:row>${cells.map((text) => text ? cell(text) : '<x:c/>').join('\n')}</x:row>`)
+    await expectTables(await withWorksheet(`<x:worksheet xmlns:x="main"><x:sheetData>${rows.join('')}</x:sheetData></x:worksheet>`))
+  })
+
+  test('a sheet whose first accent comes after many plain rows', async () => {
+    const plain = `${CLEAN_ROWS[0].join(';')}\n${`${CLEAN_ROWS[3].join(';')}\n`.repeat(1000)}`
+    for (const encoding of ['utf8', 'windows-1252']) {
+      await expectTables(iconv.encode(plain + CLEAN_ROWS[1].join(';'), encoding), [TABLES[2], TABLES[0]])
+    }
+  })
+
   test('one financier\'s sheet, without that column', () =>
     expectTables(csv(withoutColumn('Financier').slice(0, 3)), TABLES.slice(0, 2), 'alianca'))
 
@@ -97,6 +123,17 @@ describe('the same tables come from', () => {
     await expectTables(writeCsv(TABLES, FINANCIERS, language))
     await expectTables(await writeWorkbook(TABLES, FINANCIERS, language))
   })
+})
+
+test('another library reads an exported workbook with its values and formats', async () => {
+  const name = 'A & <B> _x0041_ \u0007 🚗'
+  const book = await new ExcelJS.Workbook().xlsx.load(await writeWorkbook([TABLES[1]], [{ id: 'alianca', name, active: true }], 'pt') as never)
+  const sheet = book.getWorksheet('Tabelas')
+
+  expect(['A2', 'F2', 'H2', 'M2', 'P2'].map((address) => [sheet.getCell(address).value, sheet.getCell(address).numFmt])).toEqual([
+    [name, '@'], [2500.5, '#,##0.00 "€"'], [0.0099, '0.00##%'], [null, '0.00##%'], [new Date('2027-01-31'), 'dd/mm/yyyy'],
+  ])
+  expect([sheet.getCell('H1').value, sheet.getCell('H1').font.bold, sheet.views[0].state]).toEqual(['TAN', true, 'frozen'])
 })
 
 test.each(['=HYPERLINK("http://example.invalid")', '+1', '-1', '@SUM(A1)', '\'quoted'])('a financier called %s is exported as text, and read back', async (name) => {
@@ -166,16 +203,18 @@ describe('a refusal names the row, the column and the cause', () => {
     expect((await read(content)).faults).toEqual([expect.objectContaining({ cause, sheet: 'Taxas', row: 2 })])
   })
 
-  test('a workbook that is cut off, or unpacks to far too much', async () => {
-    const whole = Buffer.from(await workbook(() => {}))
-    expect((await read(whole.subarray(0, -100))).faults).toEqual([{ cause: 'unreadableFile' }])
+  test('a workbook that is cut off', async () => {
+    expect((await read(Buffer.from(await workbook(() => {})).subarray(0, -100))).faults).toEqual([{ cause: 'unreadableFile' }])
+  })
 
-    const worksheet = await (await JSZip.loadAsync(whole)).file('xl/worksheets/sheet1.xml').async('string')
-    const zip = (await JSZip.loadAsync(whole)).file('xl/worksheets/sheet1.xml', Buffer.alloc(40 * 1024 * 1024, ' '))
-    const padded = await zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE', compressionOptions: { level: 1 } })
-    expect((await read(padded)).faults).toEqual([{ cause: 'tooManyRows' }])
+  const header = `<row>${CLEAN_ROWS[0].map((title) => `<c t="str"><v>${title}</v></c>`).join('')}</row>`
 
-    zip.file('xl/worksheets/sheet1.xml', worksheet.replace('</sheetData>', `${'<row><c><v>1</v></c><c><v>2</v></c></row>'.repeat(20_001 - 3)}</sheetData>`))
-    expect((await read(await zip.generateAsync({ type: 'nodebuffer' }))).faults).toEqual([{ cause: 'tooManyRows' }])
+  test.each([
+    ['stops halfway', `<worksheet><sheetData>${header}`, 'unreadableFile'],
+    ['unpacks to 40 MB', Buffer.alloc(40 * 1024 * 1024, ' '), 'tooManyRows'],
+    ['has 20,001 rows', `<sheetData>${header}${'<row><c><v>1</v></c><c><v>2</v></c></row>'.repeat(20_001)}</sheetData>`, 'tooManyRows'],
+    ['is one merged cell', `<worksheet>${header}<mergeCell ref="A1:XFD1048576"/></worksheet>`, 'tooManyRows'],
+  ])('a worksheet that %s', async (_, xml, cause) => {
+    expect((await read(await withWorksheet(xml))).faults).toEqual([{ cause }])
   })
 })

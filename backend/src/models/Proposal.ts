@@ -1,5 +1,6 @@
 import type { Proposal } from '@credit/types'
 import { model, Schema } from 'mongoose'
+import { AS_WRITTEN } from '../utils/wordSearch'
 
 type OpenFields = Omit<Proposal, 'id' | 'customer' | 'documents' | 'statusHistory' | 'createdAt' | 'updatedAt' | 'submittedAt'>
 
@@ -61,5 +62,6 @@ schema.index({ documentIds: 1 }, { unique: true, sparse: true })
 schema.index({ taxIdHash: 1 }, { sparse: true })
 schema.index({ status: 1, updatedAt: 1 })
 schema.index({ keyId: 1 })
+schema.index({ vehicleDescription: 'text' }, AS_WRITTEN)
 
 export default model('Proposal', schema, 'proposals')

@@ -1,4 +1,4 @@
-import type { AddOn, Financier, RateTable } from '@credit/types'
+import type { AddOn, Day, Financier, RateTable } from '@credit/types'
 import { model, Schema } from 'mongoose'
 
 /** The financiers that a company works with. Its id is the company's. */
@@ -29,6 +29,8 @@ export interface StoredEntry<Kind extends EntryKind = EntryKind> {
   financierId: string | null
   revision: number
   value: EntryValues[Kind]
+  /** Only on a table that a later one cut short: the last day that was asked for it, to go back to. */
+  statedValidTo?: Day | null
   since: number
   until: number
   savedBy: string | null
@@ -42,6 +44,7 @@ const schema = new Schema<StoredEntry>({
   financierId: String,
   revision: Number,
   value: Schema.Types.Mixed,
+  statedValidTo: String,
   since: Number,
   until: Number,
   savedBy: String,

@@ -1,5 +1,6 @@
 import type { Simulation } from '@credit/types'
 import { model, Schema } from 'mongoose'
+import { AS_WRITTEN } from '../utils/wordSearch'
 
 export interface StoredSimulation extends Omit<Simulation, 'id' | 'createdAt' | 'updatedAt'> {
   _id: string
@@ -36,5 +37,6 @@ const schema = new Schema<StoredSimulation>({
 
 schema.index({ ownerId: 1, companyId: 1, createdAt: -1, _id: -1 })
 schema.index({ updatedAt: 1 })
+schema.index({ vehicleDescription: 'text', sellerNotes: 'text' }, AS_WRITTEN)
 
 export default model('Simulation', schema, 'simulations')

@@ -13,7 +13,7 @@ import { assertRevision } from '../utils/revisions'
 import { withUnique } from '../utils/uniqueness'
 import { hasWords } from '../utils/wordSearch'
 import { hashNewPassword, newTemporaryPassword } from './access/passwords'
-import { lockAccount, revokeAccess, revokeDeviceCredentials } from './access/revocation'
+import { lockAccount, revokeAccess } from './access/revocation'
 import { copyAccountToSessions } from './access/sessions'
 import type { Actor } from './actor'
 import { audit } from './audit'
@@ -113,7 +113,7 @@ const describeChange = (wasActive: boolean, isActive: boolean): AuditAction => {
   return isActive ? 'accountReactivated' : 'accountDeactivated'
 }
 
-/** Deactivation ends every session. Losing a company revokes the device credentials, and sessions go on without it. */
+/** Deactivation ends every session. A seller who loses a company stays signed in, without it. */
 export const updateAccount = (admin: Actor, key: AccountKey, change: AccountChange) =>
   withUnique('email', withAccount(key, async (user, session) => {
     assertRevision(user, change.revision)
@@ -124,8 +124,6 @@ export const updateAccount = (admin: Actor, key: AccountKey, change: AccountChan
     if (!change.active) {
       await assertMayDeactivate(admin, user, session)
       await revokeAccess({ userId: user._id }, event, session)
-    } else if (user.companyIds.some((id) => !details.companyIds.includes(id))) {
-      await revokeDeviceCredentials({ userId: user._id }, event, session)
     }
     await audit({ action: describeChange(user.active, change.active), ...event }, session)
     return save(user, { ...details, active: change.active, revision: user.revision + 1 }, session)

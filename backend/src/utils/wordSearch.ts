@@ -19,3 +19,12 @@ export const literally = (text: string) =>
 /** As `hasWords`, for a `field` that `joinWords` made. */
 export const hasJoinedWords = (field: string, text = '') =>
   allOf(text, (start) => ({ [field]: { $regex: ` ${literally(start)}` } }))
+
+/** The options of a text index that drops no word and no ending, since any may be a name. It ignores case and accents. */
+export const AS_WRITTEN = { default_language: 'none' }
+
+/** The filter that asks a text index for all the words of `text`, at least one of them whole. Null if it has no letter or digit. */
+export const mentionsWords = (text: string) => {
+  const words = searchWords(text).filter((word) => /^[\p{L}\p{N}]/u.test(word))
+  return words.length > 0 ? { $text: { $search: words.map((word) => `"${word}"`).join(' ') } } : null
+}

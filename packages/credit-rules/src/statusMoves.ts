@@ -9,4 +9,7 @@ const MOVES: Record<Mover, Partial<Record<ProposalStatus, readonly ProposalStatu
 
 const nextStatuses = (from: ProposalStatus, mover: Mover) => MOVES[mover][from] ?? []
 
+/** Whether a submission stands: the proposal is with the desk, or the desk has decided. */
+export const isSubmitted = (status: ProposalStatus) => status !== 'draft' && status !== 'cancelled'
+
 export const canMove = (from: ProposalStatus, to: ProposalStatus, mover: Mover) => nextStatuses(from, mover).includes(to)

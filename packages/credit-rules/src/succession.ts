@@ -14,14 +14,14 @@ export const identityOf = (table: Scope) =>
 /** Ended before it began, and so never in force. */
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
-/** A large sheet compares millions of pairs, which is many times faster when both sides always have one shape. */
-const reachOf = <Table extends SheetTerms>(table: Table) => {
-  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo } = table
+/** A large sheet compares many pairs, which is many times faster when both sides always have one shape. */
+const reachOf = <Table extends Scope & { validTo?: Day | null }>(table: Table) => {
+  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo = null } = table
   return { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo, table }
 }
-type Reach<Table extends SheetTerms = SheetTerms> = ReturnType<typeof reachOf<Table>>
+type Reach = ReturnType<typeof reachOf>
 
-/** Whether a later table of the same shelf takes an earlier one's place. */
+/** Whether a later table of the same shelf takes an earlier one's place. It never does unless their amounts touch. */
 export type Replaces = (later: Reach, earlier: Reach) => boolean
 
 export const coversBands: Replaces = (later, earlier) =>
@@ -38,16 +38,48 @@ export const overlapsBands: Replaces = (later, earlier) =>
   rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
 
+/** Gives what finds a table, among those, that passes a test. It tries only the ones whose amounts touch a given band's. */
+const byAmount = <Table extends SheetTerms>(tables: Table[]) => {
+  const reaches = tables.map(reachOf).sort((a, b) => a.minAmount - b.minAmount)
+  let highest = -Infinity
+  const highestSoFar = reaches.map(({ maxAmount }) => highest = Math.max(highest, maxAmount))
+
+  return ({ minAmount, maxAmount }: Reach, passes: (other: Reach) => boolean) => {
+    let start = 0
+    for (let end = reaches.length; start < end;) {
+      const middle = (start + end) >> 1
+      if ((highestSoFar[middle] as number) < minAmount) {
+        start = middle + 1
+      } else {
+        end = middle
+      }
+    }
+    for (let other = reaches[start]; other && other.minAmount <= maxAmount; other = reaches[++start]) {
+      if (passes(other)) {
+        return other.table
+      }
+    }
+  }
+}
+
+const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string) => {
+  const groups = new Map<string, Item[]>()
+  for (const item of items) {
+    const key = keyOf(item)
+    const group = groups.get(key) ?? []
+    groups.set(key, group)
+    group.push(item)
+  }
+  return [...groups]
+}
+
 /** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
 const shelve = <Table extends SheetTerms>(tables: Table[]) => {
-  const shelves = new Map<string, Map<Day, Reach<Table>[]>>()
-  for (const table of tables.filter((one) => !isWithdrawn(one)).sort((a, b) => a.validFrom.localeCompare(b.validFrom))) {
-    const shelf = shelves.get(shelfOf(table)) ?? new Map<Day, Reach<Table>[]>()
-    const starting = shelf.get(table.validFrom) ?? []
-    shelves.set(shelfOf(table), shelf.set(table.validFrom, starting))
-    starting.push(reachOf(table))
-  }
-  return (table: Scope) => [...shelves.get(shelfOf(table)) ?? []]
+  const byDay = (shelf: Table[]) => groupBy(shelf, (table) => table.validFrom)
+    .map(([day, starting]) => ({ day, find: byAmount(starting) }))
+    .sort((a, b) => a.day.localeCompare(b.day))
+  const shelves = new Map(groupBy(tables.filter((one) => !isWithdrawn(one)), shelfOf).map(([name, shelf]) => [name, byDay(shelf)]))
+  return (table: Scope) => shelves.get(shelfOf(table)) ?? []
 }
 
 /** Indexes the tables that may replace others. The result gives a table's last day: the eve of its first replacement. */
@@ -56,8 +88,8 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
 
   return (table: SheetTerms): Day | null => {
     const reach = reachOf(table)
-    const [replacedOn] = beside(table).find(([day, starting]) =>
-      day > table.validFrom && day <= (table.validTo ?? day) && starting.some((later) => replaces(later, reach))) ?? []
+    const replacedOn = beside(table).find(({ day, find }) =>
+      day > table.validFrom && day <= (table.validTo ?? day) && find(reach, (later) => replaces(later, reach)))?.day
     return replacedOn ? addDays(replacedOn, -1) : table.validTo
   }
 }
@@ -66,12 +98,12 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
 export const predecessorAmong = <Stored extends SheetTerms>(stored: Stored[]) => {
   const beside = shelve(stored)
 
-  return (table: SheetTerms) => {
+  return (table: Scope) => {
     const reach = reachOf(table)
-    for (const [day, starting] of beside(table).reverse()) {
-      const predecessor = day <= table.validFrom && starting.find((earlier) => overlapsBands(reach, earlier))
+    for (const { day, find } of [...beside(table)].reverse()) {
+      const predecessor = day <= table.validFrom && find(reach, (earlier) => overlapsBands(reach, earlier))
       if (predecessor) {
-        return predecessor.table
+        return predecessor
       }
     }
   }
@@ -100,4 +132,27 @@ export const placeNewTable = <Added extends SheetTerms, Stored extends SheetTerm
     table: { ...added, validTo: lastDayAmong(stored, coversBands)(added) },
     ended: stored.filter((table) => lastDay(table) !== table.validTo).map((table) => ({ ...table, validTo: lastDay(table) })),
   }
+}
+
+/** A table with the last day that was asked for it, which is later than `validTo` where another table cut it short. */
+export type WithStatedEnd<Table> = Table & { statedValidTo: Day | null }
+
+const earliest = (...days: (Day | null)[]) => days.filter((day) => day !== null).sort()[0] ?? null
+
+/**
+ * What withdrawing a table, putting it off or moving it to other bands does to those that it had ended: each runs on to
+ * its own last day, or until another table takes over. Gives the ones that change. `others` is without the table.
+ */
+export const reopenAfter = <Stored extends SheetTerms>(was: WithStatedEnd<SheetTerms>, now: SheetTerms, others: WithStatedEnd<Stored>[]) => {
+  const lastDayUnderWas = lastDayAmong([was], overlapsBands)
+  const lastDayUnderNow = lastDayAmong([now], overlapsBands)
+  const lastDayUnderOthers = lastDayAmong(others, coversBands)
+  // Whatever ended the table would have ended these in its place.
+  const inherited = was.validTo === was.statedValidTo ? null : was.validTo
+
+  return others.filter((table) => !isWithdrawn(table) && table.validTo === addDays(was.validFrom, -1)).flatMap((table) => {
+    const uncut = { ...table, validTo: table.statedValidTo }
+    const validTo = earliest(lastDayUnderNow(uncut), lastDayUnderOthers(uncut), inherited)
+    return lastDayUnderWas(uncut) === table.validTo && (validTo === null || validTo >= was.validFrom) ? [{ ...table, validTo }] : []
+  })
 }

@@ -83,7 +83,7 @@ export interface Api {
   updateProposal: (id: string, change: ProposalChange) => Promise<Proposal>
   /** `DELETE /proposals/{id}` */
   deleteProposal: (id: string) => Promise<void>
-  /** `POST /proposals/{id}/submit`. On a proposal that is already `submitted`, it changes nothing. */
+  /** `POST /proposals/{id}/submit`. On a proposal that is already submitted, under review or decided, it changes nothing. */
   submitProposal: (id: string, submission?: Submission) => Promise<Proposal>
   /** `POST /proposals/{id}/cancel`. On a proposal that is already `cancelled`, it changes nothing. */
   cancelProposal: (id: string) => Promise<Proposal>

@@ -54,6 +54,7 @@ const CustomerRecords = ({ matches, onChange }: CustomerRecordsProps) => {
   const columns: Column<CustomerRecord>[] = [
     { title: t('CUSTOMER'), width: 180, cell: (record) => <TwoLines first={record.customerName || '—'} second={record.taxId} /> },
     { title: t('RECORD'), width: 190, cell: (record) => <TwoLines first={t(`RECORD_TYPE.${record.type}`)} second={record.vehicleDescription} /> },
+    ...matches.records.some((record) => record.matchingNotes) ? [{ title: t('CUSTOMER_NOTES'), width: 240, cell: (record: CustomerRecord) => record.matchingNotes }] : [],
     { title: t('STATE'), width: 145, cell: ({ status }) => status && <StatusTag status={status} /> },
     { title: t('DOCUMENTS'), width: 110, align: 'right', cell: (record) => record.documentCount },
     { title: t('SELLER'), width: 170, cell: (record) => <TwoLines first={record.sellerName} second={record.companyName} /> },

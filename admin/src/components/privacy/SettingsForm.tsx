@@ -1,4 +1,4 @@
-import { groupSettingsSchema, RETENTION_KINDS, retentionSchema, type GroupSettings, type RetentionKind } from '@credit/types/back-office'
+import { groupSettingsSchema, MIN_AUDIT_DAYS, RETENTION_KINDS, retentionSchema, type GroupSettings, type RetentionKind } from '@credit/types/back-office'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { z } from 'zod'
 import Field from '@/components/form/Field'
@@ -15,12 +15,23 @@ import useEditor from '@/hooks/useEditor'
 import { orEmpty, typedCount } from '@/models/typed'
 import { api } from '@/services/api'
 
-const typedRetention = z.record(z.enum(RETENTION_KINDS), orEmpty(typedCount.pipe(retentionSchema.valueType.unwrap())))
+/** As far as the counts beside the fields go, since they are asked for at every key. The question before saving counts all. */
+const COUNTED_WHILE_TYPING = 1000
+
+const typedPeriod = (period: typeof retentionSchema.shape.drafts) => orEmpty(typedCount.pipe(period.unwrap()))
+
+const { drafts, simulations, closedProposals, auditEntries } = retentionSchema.shape
+const typedRetention = z.object({
+  drafts: typedPeriod(drafts),
+  simulations: typedPeriod(simulations),
+  closedProposals: typedPeriod(closedProposals),
+  auditEntries: typedPeriod(auditEntries.unwrap()),
+})
 const schema = groupSettingsSchema.extend({ retention: typedRetention })
 
 const toTyped = (settings: GroupSettings): z.input<typeof schema> => {
   const days = (kind: RetentionKind) => String(settings.retention[kind] ?? '')
-  return { ...settings, retention: { drafts: days('drafts'), simulations: days('simulations'), closedProposals: days('closedProposals') } }
+  return { ...settings, retention: { drafts: days('drafts'), simulations: days('simulations'), closedProposals: days('closedProposals'), auditEntries: days('auditEntries') } }
 }
 
 interface SettingsFormProps {
@@ -44,14 +55,18 @@ const SettingsForm = ({ settings }: SettingsFormProps) => {
   const { control, watch, reset, submission } = useEditor({ schema, defaultValues: toTyped(settings), save })
 
   const retention = typedRetention.safeParse(watch('retention')).data
-  const preview = useQuery({ queryKey: ['retention', retention], queryFn: retention ? () => api.previewRetention(retention) : skipToken })
+  const preview = useQuery({
+    queryKey: ['retention', retention],
+    queryFn: retention ? () => api.previewRetention(retention, { upTo: COUNTED_WHILE_TYPING }) : skipToken,
+  })
 
   const outlook = (kind: RetentionKind) => {
     if (retention?.[kind] === null) {
       return t('RETENTION_KEPT')
     }
+    const count = preview.data?.[kind]
     // A space keeps the line's height while the count loads.
-    return preview.data ? t('RETENTION_DUE', { count: preview.data[kind] }) : ' '
+    return count === undefined ? ' ' : t(count < COUNTED_WHILE_TYPING ? 'RETENTION_DUE' : 'RETENTION_DUE_MANY', { count })
   }
 
   return (
@@ -63,7 +78,7 @@ const SettingsForm = ({ settings }: SettingsFormProps) => {
         <Field control={control} name="privacyContact" label={t('NOTICE_CONTACT')} hint={t('NOTICE_CONTACT_HINT')} />
       </Section>
       <Section title={t('RETENTION')}>
-        <Note>{t('RETENTION_INTRO')}</Note>
+        <Note>{t('RETENTION_INTRO', { least: MIN_AUDIT_DAYS })}</Note>
         <Columns>
           {RETENTION_KINDS.map((kind) => (
             <Field key={kind} control={control} name={`retention.${kind}`} label={t(`RETENTION_KIND.${kind}`)} unit={t('DAYS_UNIT')} hint={outlook(kind)} />

@@ -4,6 +4,7 @@ import Typography from '@mui/material/Typography'
 import { z } from 'zod'
 import Field from '@/components/form/Field'
 import FormDialog from '@/components/form/FormDialog'
+import Note from '@/components/ui/Note'
 import { useLocale } from '@/context/LocaleProvider'
 import { useFinancierName } from '@/hooks/useCatalogue'
 import useEditor from '@/hooks/useEditor'
@@ -42,6 +43,7 @@ const EndDialog = ({ table, today, onClose }: EndDialogProps) => {
     <FormDialog title={t('TABLE_END')} submitLabel={t('TABLE_END')} destructive submission={submission} onClose={onClose}>
       <Typography>{financierName(table.financierId)} · {describeTable(table, locale)}</Typography>
       <Field control={control} name="validTo" label={t('TABLE_LAST_DAY')} hint={t('TABLE_LAST_DAY_HINT', { eve: formatDay(eve) })} autoFocus />
+      {table.validFrom >= today && <Note>{t('TABLE_WITHDRAWAL_REOPENS')}</Note>}
     </FormDialog>
   )
 }

@@ -1,11 +1,14 @@
 import type { Day, RateTable } from '@credit/types'
+import type { RateTableSearch } from '@credit/types/back-office'
 import Grid, { type Column } from '@/components/grid/Grid'
+import PagedGrid from '@/components/grid/PagedGrid'
 import TwoLines from '@/components/grid/TwoLines'
 import ActionMenu from '@/components/ui/ActionMenu'
 import Tag from '@/components/ui/Tag'
 import { useLocale } from '@/context/LocaleProvider'
 import { useFinancierName } from '@/hooks/useCatalogue'
 import { describeAmounts, describeDays, describeKind, describeTable, describeTerms, tableStateOn } from '@/models/rateTableText'
+import { api } from '@/services/api'
 
 export interface TableTask {
   kind: 'edit' | 'copy' | 'versions' | 'end'
@@ -15,7 +18,8 @@ export interface TableTask {
 const STATE_TONES = { inForce: 'success', upcoming: 'info', ended: 'neutral' } as const
 
 interface RateTableGridProps {
-  tables: RateTable[]
+  /** Those in force or to come, or else the filter of a list that has the ended ones too, which the server pages. */
+  tables: RateTable[] | RateTableSearch
   today: Day
   emptyText: string
   onTask: (task: TableTask) => void
@@ -26,12 +30,12 @@ const RateTableGrid = ({ tables, today, emptyText, onTask }: RateTableGridProps)
   const { t, percent, shortMoney } = locale
   const financierName = useFinancierName()
 
-  const rows = tables.toSorted((a, b) => financierName(a.financierId).localeCompare(financierName(b.financierId))
+  const byFinancier = (a: RateTable, b: RateTable) => financierName(a.financierId).localeCompare(financierName(b.financierId))
     || a.productType.localeCompare(b.productType)
     || a.customerType.localeCompare(b.customerType)
     || b.validFrom.localeCompare(a.validFrom)
     || a.minTermMonths - b.minTermMonths
-    || a.minAmount - b.minAmount)
+    || a.minAmount - b.minAmount
 
   const actionsFor = (table: RateTable) => {
     const action = (kind: TableTask['kind']) => ({ label: t(`TABLE_TASK.${kind}`), onClick: () => onTask({ kind, table }) })
@@ -58,7 +62,10 @@ const RateTableGrid = ({ tables, today, emptyText, onTask }: RateTableGridProps)
     { title: t('ACTIONS'), width: 76, align: 'right', cell: actionsFor },
   ]
 
-  return <Grid label={t('RATE_TABLES')} columns={columns} rows={rows} emptyText={emptyText} />
+  const grid = { label: t('RATE_TABLES'), columns, emptyText }
+  return Array.isArray(tables)
+    ? <Grid {...grid} rows={tables.toSorted(byFinancier)} />
+    : <PagedGrid {...grid} name="rateTablePages" search={tables} load={api.searchRateTables} />
 }
 
 export default RateTableGrid

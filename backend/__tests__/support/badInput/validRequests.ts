@@ -155,5 +155,5 @@ export const VALID_REQUESTS: Record<string, (world: World) => RequestParts | Pro
     const { revision } = (await admin.get('/back-office/settings')).body
     return { body: { groupName: 'Invented Group', privacyContact: 'privacy@test.example', retention: RETENTION, revision } }
   },
-  'POST /back-office/retention/preview': () => ({ body: RETENTION }),
+  'POST /back-office/retention/preview': () => ({ query: { upTo: '1000' }, body: RETENTION }),
 }

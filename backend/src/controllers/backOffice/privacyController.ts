@@ -1,4 +1,4 @@
-import type { CustomerSearch, CustomerSelection, GroupSettings, Retention } from '@credit/types/back-office'
+import type { CustomerSearch, CustomerSelection, GroupSettings, Retention, RetentionPreviewQuery } from '@credit/types/back-office'
 import { exportCustomer } from '../../services/privacy/customerExport'
 import { eraseCustomer, searchCustomer } from '../../services/privacy/customers'
 import { getGroupSettings, updateGroupSettings } from '../../services/privacy/groupSettings'
@@ -16,4 +16,4 @@ export const readSettings = () => getGroupSettings()
 
 export const updateSettings = ({ admin, body }: AdminCall<{ body: GroupSettings }>) => updateGroupSettings(admin, body)
 
-export const preview = ({ body }: AdminCall<{ body: Retention }>) => previewRetention(body)
+export const preview = ({ body, query }: AdminCall<{ body: Retention, query: RetentionPreviewQuery }>) => previewRetention(body, query.upTo)

@@ -1,6 +1,6 @@
 import {
   customerMatchesSchema, customerSearchSchema, customerSelectionSchema, erasureSchema,
-  groupSettingsSchema, retentionPreviewSchema, retentionSchema,
+  groupSettingsSchema, retentionPreviewQuerySchema, retentionPreviewSchema, retentionSchema,
 } from '@credit/types/back-office'
 import * as privacyController from '../../controllers/backOffice/privacyController'
 import { route } from '../route'
@@ -55,6 +55,7 @@ export default [
     path: '/back-office/retention/preview',
     access: 'admin',
     summary: 'How many records those periods would remove. Removes nothing',
+    query: retentionPreviewQuerySchema,
     body: retentionSchema,
     response: retentionPreviewSchema,
     handler: privacyController.preview,

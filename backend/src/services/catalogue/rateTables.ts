@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, identityOf, isWithdrawn, placeNewTable } from '@credit/rules'
-import { ApiError, invalidInput, type RateTable } from '@credit/types'
+import { addDays, identityOf, isWithdrawn, lisbonDay, placeNewTable, reopenAfter } from '@credit/rules'
+import { ApiError, invalidInput } from '@credit/types'
 import type { AuditAction, RateTableChange, RateTableEnd, RateTableTerms } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import { orNotFound } from '../../utils/notFound'
@@ -8,11 +8,9 @@ import { assertRevision } from '../../utils/revisions'
 import type { Actor } from '../actor'
 import { audit } from '../audit'
 import { currentTables, findRateTable, listRateTableVersions } from '../rateBook/catalogue'
-import { reachingDay, toRateTable } from '../rateBook/entries'
-import { publish } from '../rateBook/publish'
+import { reachingDay, toStatedTable } from '../rateBook/entries'
+import { publish, type TableWrite } from '../rateBook/publish'
 import { findFinancier } from './financiers'
-
-type TableWrite = Omit<RateTable, 'version'>
 
 export const getRateTableVersions = async (id: string) => {
   const versions = await listRateTableVersions(id)
@@ -29,7 +27,14 @@ const readForEdit = async (id: string, version: number, session: ClientSession) 
 
 /** Every table that could be the same as this one, withdrawn or not, or end it or be ended by it. */
 const listSiblings = ({ financierId, validFrom }: RateTableTerms, session: ClientSession) =>
-  currentTables({ financierId, ...reachingDay(addDays(validFrom, -1)) }, session).map(toRateTable).toArray()
+  currentTables({ financierId, ...reachingDay(addDays(validFrom, -1)) }, session).map(toStatedTable).toArray()
+
+/** One that has begun gives nothing back: the rates that it replaced are long gone. */
+const findReopened = async (before: TableWrite, after: TableWrite, session: ClientSession) => {
+  const siblings = before.validFrom < lisbonDay(new Date()) ? [] : await listSiblings(before, session)
+  const was = siblings.find(({ id }) => id === before.id)
+  return was ? reopenAfter(was, after, siblings.filter((table) => table !== was)) : []
+}
 
 const sameTableExists = () => new ApiError(
   'alreadyExists',
@@ -37,7 +42,7 @@ const sameTableExists = () => new ApiError(
   { fields: { validFrom: 'Already in use' } },
 )
 
-/** `prepare` gives the table that the administrator wrote, then any that it ends. */
+/** `prepare` gives the table that the administrator wrote, then any that it ends or reopens. */
 const saveTables = async (admin: Actor, action: AuditAction, prepare: (session: ClientSession) => Promise<[TableWrite, ...TableWrite[]]>) => {
   const { rateTables: [{ id }] } = await publish(admin, async (session) => {
     const rateTables = await prepare(session)
@@ -54,26 +59,28 @@ export const createRateTable = (admin: Actor, terms: RateTableTerms) => saveTabl
   if (twin && !isWithdrawn(twin)) {
     throw sameTableExists()
   }
-  const { table, ended } = placeNewTable({ ...terms, id: twin?.id ?? randomUUID() }, siblings)
+  const { table, ended } = placeNewTable({ ...terms, id: twin?.id ?? randomUUID(), statedValidTo: terms.validTo }, siblings)
   return [table, ...ended]
 })
 
 export const updateRateTable = (admin: Actor, id: string, { version, ...terms }: RateTableChange) => saveTables(admin, 'rateTableChanged', async (session) => {
-  const { financierId } = await readForEdit(id, version, session)
-  if (terms.financierId !== financierId) {
+  const before = await readForEdit(id, version, session)
+  if (terms.financierId !== before.financierId) {
     throw invalidInput({ financierId: 'A table stays with its financier' })
   }
   if ((await listSiblings(terms, session)).some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
     throw sameTableExists()
   }
-  return [{ ...terms, id }]
+  const table = { ...terms, id }
+  return [table, ...await findReopened(before, table, session)]
 })
 
 export const endRateTable = (admin: Actor, id: string, { version, validTo }: RateTableEnd) => saveTables(admin, 'rateTableEnded', async (session) => {
-  const table = await readForEdit(id, version, session)
-  const earliest = addDays(table.validFrom, -1)
+  const before = await readForEdit(id, version, session)
+  const earliest = addDays(before.validFrom, -1)
   if (validTo < earliest) {
     throw invalidInput({ validTo: `At least ${earliest}` })
   }
-  return [{ ...table, validTo }]
+  const table = { ...before, validTo }
+  return [table, ...await findReopened(before, table, session)]
 })

@@ -11,6 +11,7 @@ import { loadDisplayNames } from '../displayNames'
 import { discardFiles } from '../documents/fileStore'
 import { findProposals, removeProposals } from '../proposals/proposalStore'
 import { taxIdHashes } from '../proposals/sealedProposal'
+import { findMentions } from './mentions'
 import { removeSimulations } from './removeSimulations'
 
 const ONE_TOO_MANY = MAX_CUSTOMER_RECORDS + 1
@@ -25,13 +26,26 @@ const findMatchingIds = async (text: string) => {
   return [...byName, ...byTaxId].map(({ _id }) => _id)
 }
 
-/** Every seller's records that name the customer, drafts too, and the simulation that each proposal came from. Newest first. */
-export const searchCustomer = async (admin: Actor, text: string): Promise<CustomerMatches> => {
-  const ids = await findMatchingIds(text)
+/** The rows of those records and of the simulations that they came from, newest first, and the proposals among them. */
+const loadRecords = async (ids: string[]) => {
   const proposals = await findProposals({ _id: { $in: ids } })
   const rows = await rawCollection(HistoryRows)
     .find({ _id: { $in: [...ids, ...proposals.map(({ simulationId }) => simulationId)] } }, { sort: { createdAt: -1, _id: -1 } })
     .toArray()
+  return { rows, proposals }
+}
+
+/**
+ * Every seller's records that name the customer, drafts too, and the simulation that each proposal came from. Newest first,
+ * but those that only mention the words come last: a customer called Mercedes must not be crowded out by cars.
+ */
+export const searchCustomer = async (admin: Actor, text: string): Promise<CustomerMatches> => {
+  const [namedIds, mentions] = await Promise.all([findMatchingIds(text), findMentions(text, ONE_TOO_MANY)])
+  const named = await loadRecords(namedIds)
+  const isUnnamed = ({ _id }: { _id: string }) => !named.rows.some((row) => row._id === _id)
+  const mentioned = await loadRecords(mentions.filter(isUnnamed).map(({ _id }) => _id))
+  const rows = [...named.rows, ...mentioned.rows.filter(isUnnamed)]
+  const proposals = [...named.proposals, ...mentioned.proposals]
   const namesOf = await loadDisplayNames(rows)
   await audit({ action: 'customerSearched', actor: admin, count: Math.min(rows.length, MAX_CUSTOMER_RECORDS) })
 
@@ -45,6 +59,7 @@ export const searchCustomer = async (admin: Actor, text: string): Promise<Custom
       customerName,
       taxId: proposal?.customer.taxId || null,
       vehicleDescription,
+      matchingNotes: mentions.find(({ _id }) => _id === id)?.sellerNotes ?? null,
       ...namesOf(row),
       documentCount: proposal?.documents.length ?? 0,
       createdAt: createdAt.toISOString(),

@@ -40,7 +40,7 @@ export const updateGroupSettings = (actor: Actor | null, settings: GroupSettings
   const version = stored.noticeVersion + 1
   const newNotice = (groupName !== stored.groupName || privacyContact !== stored.privacyContact)
     && { noticeVersion: version, notices: [...stored.notices, { version, groupName, privacyContact, since: new Date() }] }
-  const saved = { ...settings, revision: stored.revision + 1 }
+  const saved = { ...settings, retention: { ...stored.retention, ...settings.retention }, revision: stored.revision + 1 }
 
   await rawCollection(SettingsRecords).replaceOne({ _id: 'group' }, { ...stored, ...saved, ...newNotice }, { upsert: true, session })
   await audit({ action: 'settingsChanged', actor }, session)

@@ -1,5 +1,5 @@
 import { isOfferCurrent } from '@credit/engine'
-import { canMove, findObstacles, lisbonDay, type Mover } from '@credit/rules'
+import { canMove, findObstacles, isSubmitted, lisbonDay, type Mover } from '@credit/rules'
 import { ApiError, type ProposalStatus, type Submission } from '@credit/types'
 import { assertRevision } from '../../utils/revisions'
 import type { Seller } from '../actor'
@@ -20,10 +20,10 @@ export const withStatus = (proposal: HeldProposal, status: ProposalStatus, mover
   }
 }
 
-/** On a proposal that is already submitted, it changes nothing. */
+/** On a proposal that is already submitted, it changes nothing, however far the desk has taken it since. */
 export const submitProposal = async (seller: Seller, id: string, { revision, keepOutOfDateQuote }: Submission = {}, now = new Date()) =>
   toProposal(await changeProposal(ownProposal(seller, id), async (proposal) => {
-    if (proposal.status === 'submitted') {
+    if (isSubmitted(proposal.status)) {
       return proposal
     }
     const submitted = withStatus(proposal, 'submitted', 'seller', now)

@@ -19,6 +19,8 @@ export const findEntries = <Kind extends EntryKind>(kind: Kind, filter: mongo.Fi
 
 export const toRateTable = ({ value, revision }: StoredEntry<'rateTable'>): RateTable => ({ ...value, version: revision })
 
+export const toStatedTable = ({ value, statedValidTo = value.validTo }: StoredEntry<'rateTable'>) => ({ ...value, statedValidTo })
+
 const collator = new Intl.Collator('pt')
 
 export const byName = (a: { name: string }, b: { name: string }) => collator.compare(a.name, b.name)

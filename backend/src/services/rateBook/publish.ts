@@ -5,18 +5,20 @@ import Markers from '../../models/Marker'
 import Entries, { STILL_CURRENT, type EntryKind, type EntryValues, type StoredEntry } from '../../models/RateBookEntry'
 import { inTransaction, rawCollection } from '../../utils/database'
 import type { Actor } from '../actor'
-import { findEntries } from './entries'
+import { findEntries, toStatedTable } from './entries'
 
 /** Room for the largest import, inside MongoDB's own minute for a transaction. */
 const PUBLICATION_MS = 55_000
+
+export type TableWrite = EntryValues['rateTable'] & Pick<StoredEntry, 'statedValidTo'>
 
 /** Each item is whole, and is added or replaces the one with its id. Revisions and table versions are counted here. */
 export interface CatalogueChanges {
   financiers?: EntryValues['financier'][]
   addOns?: EntryValues['addOn'][]
   removedAddOnIds?: string[]
-  /** A table is never removed: it is ended through `validTo`. */
-  rateTables?: EntryValues['rateTable'][]
+  /** A table is never removed: it is ended through `validTo`. Where a later table set that, `statedValidTo` is its own last day. */
+  rateTables?: TableWrite[]
   lineUps?: EntryValues['lineUp'][]
 }
 
@@ -30,8 +32,21 @@ const FIELDS: Record<EntryKind, string[]> = {
 }
 
 /** Without `revision` and the like, and without the undefined fields that MongoDB would store as null. */
-const ownFields = <Value extends object>(kind: EntryKind, value: Value) =>
-  Object.fromEntries(Object.entries(value).filter(([field, held]) => held !== undefined && FIELDS[kind].includes(field))) as Value
+const ownFields = <Value extends object>(kind: EntryKind, value: Value) => {
+  const own: Partial<Value> = {}
+  for (const field of FIELDS[kind] as (keyof Value)[]) {
+    if (value[field] !== undefined) {
+      own[field] = value[field]
+    }
+  }
+  return own as Value
+}
+
+/** A write that only repeats the stored last day says nothing new about the table's own. */
+const statedEndOf = ({ validTo, statedValidTo = validTo }: TableWrite, current?: StoredEntry<'rateTable'>) => {
+  const stated = current && statedValidTo === current.value.validTo ? toStatedTable(current).statedValidTo : statedValidTo
+  return stated !== validTo && { statedValidTo: stated }
+}
 
 const financierOf = (value: EntryValues[EntryKind]) => {
   if ('financierIds' in value) {
@@ -55,19 +70,21 @@ const revise = async (kind: EntryKind, values: EntryValues[EntryKind][], stamp: 
   }
   const found = await findEntries(kind, { key: { $in: values.map((value) => value.id) }, until: STILL_CURRENT }, session)
   const current = new Map(found.map((entry) => [entry.key, entry]))
-  const entries = values
-    .map((value) => ownFields(kind, value))
-    .filter((value) => !isDeepStrictEqual(value, current.get(value.id)?.value))
-    .map((value): StoredEntry => ({
+  const entries = values.flatMap((written): StoredEntry | [] => {
+    const value = ownFields(kind, written)
+    const stored = current.get(value.id)
+    return isDeepStrictEqual(value, stored?.value) ? [] : {
       _id: `${kind} ${value.id} ${stamp.since}`,
       kind,
       key: value.id,
       financierId: financierOf(value),
-      revision: (current.get(value.id)?.revision ?? 0) + 1,
+      revision: (stored?.revision ?? 0) + 1,
       value,
+      ...'validTo' in written && statedEndOf(written, stored as StoredEntry<'rateTable'> | undefined),
       until: STILL_CURRENT,
       ...stamp,
-    }))
+    }
+  })
   if (entries.length > 0) {
     await retire(kind, entries.map((entry) => entry.key).filter((key) => current.has(key)), stamp.since, session)
     await rawCollection(Entries).insertMany(entries, { session })

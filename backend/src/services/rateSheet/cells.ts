@@ -2,7 +2,7 @@ import { nameKey, parseDay, parseMoney, parsePercent, type Parsed } from '@credi
 import type { Financier } from '@credit/types'
 import { sheetTermsSchema, type SheetField, type SheetTerms } from '@credit/types/back-office'
 import { cellText, SheetFault, type Cell, type Fault } from './grid'
-import { COLUMNS, FIND_CHOICE, type ChoiceField, type Column } from './vocabulary'
+import { COLUMNS, FIELDS, FIND_CHOICE, type ChoiceField, type Column } from './vocabulary'
 
 const refuse = (cause: Fault['cause'], limit?: Fault['limit']): never => {
   throw new SheetFault({ cause, limit })
@@ -12,14 +12,17 @@ const valueOf = <Value>(parsed: Parsed<Value>) => parsed.ok ? parsed.value : ref
 
 const fits = (field: SheetField, value: number) => sheetTermsSchema.shape[field].safeParse(value).success
 
+const UNITS: Partial<Record<Column['kind'], string>> = { money: ' €', percent: '%' }
+
 /** Holds a number to its field's schema. */
 const checked = (field: SheetField, value: number) => {
   const issue = sheetTermsSchema.shape[field].safeParse(value).error?.issues[0]
+  const unit = UNITS[COLUMNS[field].kind] ?? ''
   if (issue?.code === 'too_big') {
-    refuse('outOfRange', `≤ ${issue.maximum}`)
+    refuse('outOfRange', `≤ ${issue.maximum}${unit}`)
   }
   if (issue?.code === 'too_small') {
-    refuse(value < 0 ? 'negative' : 'outOfRange', `≥ ${issue.minimum}`)
+    refuse(value < 0 ? 'negative' : 'outOfRange', `≥ ${issue.minimum}${unit}`)
   }
   return issue ? refuse('tooManyDecimals') : value
 }
@@ -95,11 +98,13 @@ export const createCellReader = (financiers: Financier[], sheetOwnerId?: string)
     }
   }
 
-  const readings = new Map<string, CellReading>()
+  const readings = Object.fromEntries(FIELDS.map((field) => [field, new Map()])) as Record<SheetField, Map<Cell, CellReading>>
   return (cell: Cell, field: SheetField) => {
-    const key = `${field} ${typeof cell} ${cellText(cell)}`
-    const reading = readings.get(key) ?? read(cell, field)
-    readings.set(key, reading)
+    let reading = readings[field].get(cell)
+    if (!reading) {
+      reading = read(cell, field)
+      readings[field].set(cell, reading)
+    }
     return reading
   }
 }

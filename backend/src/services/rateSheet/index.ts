@@ -33,7 +33,7 @@ const plan = async ({ rows }: SheetContent, session?: ClientSession) => planImpo
 
 const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], rateBookVersion: number, language: Language): SheetReport => ({
   rateBookVersion,
-  entries: entries.map(({ stored, ...entry }) => entry),
+  entries: entries.map(({ outcome, row, terms, previous }) => ({ outcome, row, terms, previous })),
   problems: faults.slice(0, MAX_LISTED_SHEET_PROBLEMS).map((fault) => describeFault(fault, language)),
   problemCount: faults.length,
   ignored: [...new Set(ignored)].slice(0, MAX_LISTED_SHEET_PROBLEMS).map(excerpt),
@@ -63,7 +63,8 @@ export const importSheet = async (admin: Actor, bytes: Uint8Array, options: Shee
     // Inside a publication, the current version is the one being written.
     const before = await currentVersion(session) - 1
     const entries = await plan(content, session)
-    const rateTables = entries.filter(({ outcome }) => outcome !== 'unchanged').map(({ terms, stored }) => ({ ...terms, id: stored?.id ?? randomUUID() }))
+    const rateTables = entries.filter(({ outcome }) => outcome !== 'unchanged')
+      .map(({ terms, stored, statedValidTo }) => ({ id: stored?.id ?? randomUUID(), statedValidTo, ...terms }))
     if (rateTables.length > 0) {
       if ((options.rateBookVersion ?? before) !== before) {
         throw staleRevision()

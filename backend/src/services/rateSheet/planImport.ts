@@ -1,36 +1,64 @@
 import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands, predecessorAmong } from '@credit/rules'
-import type { RateTable } from '@credit/types'
-import type { SheetEntry, SheetTerms } from '@credit/types/back-office'
+import type { Day, RateTable } from '@credit/types'
+import type { SheetEntry, SheetField, SheetTerms } from '@credit/types/back-office'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 
 export interface PlannedEntry extends SheetEntry {
   /** The stored table that the entry is about. */
   stored?: RateTable
+  /** Its last day before any later table cut it short. */
+  statedValidTo: Day | null
 }
 
-const termsOf = ({ id, version, ...terms }: RateTable): SheetTerms => terms
+/** Spelt out, because copies of objects that all have one shape cost a large sheet a fraction of the time. */
+const termsOf = (table: SheetRow['terms']) => ({
+  financierId: table.financierId,
+  productType: table.productType,
+  customerType: table.customerType,
+  minTermMonths: table.minTermMonths,
+  maxTermMonths: table.maxTermMonths,
+  minAmount: table.minAmount,
+  maxAmount: table.maxAmount,
+  tanPercent: table.tanPercent,
+  openingFee: table.openingFee,
+  monthlyFee: table.monthlyFee,
+  stampDutyPercent: table.stampDutyPercent,
+  interestDutyPercent: table.interestDutyPercent,
+  commissionPercent: table.commissionPercent,
+  maxFinancedPercent: table.maxFinancedPercent,
+  maxBalloonPercent: table.maxBalloonPercent,
+  validFrom: table.validFrom,
+  validTo: table.validTo ?? null,
+} satisfies Record<SheetField, unknown>)
 
-const compare = (stored: RateTable, terms: SheetTerms, row: number | null): PlannedEntry => {
+/** A row's terms, with those of `fields` that have no column taken from another table. */
+const filledIn = (given: SheetRow['terms'], fields: readonly SheetField[], findSource: (terms: SheetTerms) => SheetTerms | undefined): SheetTerms => {
+  const terms = termsOf(given)
+  const absent = fields.filter((field) => !(field in given))
+  const source = absent.length > 0 && findSource(terms)
+  return source ? Object.assign(terms, ...absent.map((field) => ({ [field]: source[field] }))) : terms
+}
+
+/** A sheet with no column for the duty on interest does not say that the duty is gone. */
+export const INHERITED_FIELDS = ['interestDutyPercent', 'commissionPercent'] as const
+
+const compare = (stored: RateTable, stated: SheetTerms, validTo: Day | null, row: number | null): PlannedEntry => {
+  const terms = { ...stated, validTo }
   const changed = FIELDS.filter((field) => stored[field] !== terms[field])
   const previous = Object.fromEntries(changed.map((field) => [field, stored[field] ?? null]))
   const isOnlyShortened = changed.join() === 'validTo' && terms.validTo !== null && (stored.validTo === null || terms.validTo < stored.validTo)
-  return { outcome: changed.length === 0 ? 'unchanged' : isOnlyShortened ? 'ended' : 'changed', row, terms, previous, stored }
+  return { outcome: changed.length === 0 ? 'unchanged' : isOnlyShortened ? 'ended' : 'changed', row, terms, previous, stored, statedValidTo: stated.validTo }
 }
 
 /** What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends. */
 export const planImport = (rows: SheetRow[], storedTables: RateTable[]): PlannedEntry[] => {
   const storedByIdentity = new Map(storedTables.map((table) => [identityOf(table), table]))
   const predecessorOf = predecessorAmong(storedTables)
-  // A sheet with no column for the duty on interest does not say that the duty is gone.
-  const asNew = (terms: SheetRow['terms']): SheetTerms => {
-    const { interestDutyPercent, commissionPercent } = predecessorOf({ validTo: null, ...terms }) ?? {}
-    return { validTo: null, interestDutyPercent, commissionPercent, ...terms }
-  }
   const listed = rows.map(({ number, terms }) => {
     const stored = storedByIdentity.get(identityOf(terms))
     const isNew = !stored || isWithdrawn(stored)
-    return { number, stored, isNew, terms: isNew ? asNew(terms) : { ...termsOf(stored), ...terms } }
+    return { number, stored, isNew, terms: isNew ? filledIn(terms, INHERITED_FIELDS, predecessorOf) : filledIn(terms, FIELDS, () => stored) }
   })
   const newTables = listed.filter(({ isNew }) => isNew).map(({ terms }) => terms)
 
@@ -50,13 +78,15 @@ export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Planned
 
   const entries = listed.map(({ number, stored, isNew, terms }): PlannedEntry => {
     const validTo = stored && !isNew ? lastDayOfListed(terms, stored) : lastDayOfNew(terms)
-    return stored ? compare(stored, { ...terms, validTo }, number) : { outcome: 'added', row: number, terms: { ...terms, validTo }, previous: {} }
+    return stored
+      ? compare(stored, terms, validTo, number)
+      : { outcome: 'added', row: number, terms: { ...terms, validTo }, previous: {}, statedValidTo: terms.validTo }
   })
 
   const inSheet = new Set(listed.map(({ stored }) => stored))
   const ended = storedTables.filter((table) => !inSheet.has(table)).flatMap((table) => {
     const validTo = lastDayOfUnlisted(table)
-    return validTo === table.validTo ? [] : [compare(table, { ...termsOf(table), validTo }, null)]
+    return validTo === table.validTo ? [] : [compare(table, termsOf(table), validTo, null)]
   })
   return [...entries, ...ended]
 }

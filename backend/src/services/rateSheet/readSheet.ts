@@ -34,8 +34,8 @@ const readGrids = async (bytes: Buffer) => {
 
 /** A title, subheading or footnote: one text, however many cells it was merged across. */
 const noteIn = ({ cells }: GridRow) => {
-  const [text, ...others] = cells.filter(Boolean).map((cell) => cellText(cell))
-  return others.every((other) => other === text) ? text : undefined
+  const text = cellText(cells.find(Boolean))
+  return cells.every((cell) => !cell || cellText(cell) === text) ? text : undefined
 }
 
 /** A sheet in sections has a header over each. Only a row with no figure is worth the closer look. */

@@ -14,12 +14,11 @@ const toRows = (tables: SheetTerms[], financiers: Financier[], language: Languag
   const names = new Map(financiers.map(({ id, name }) => [id, name]))
   return tables.map((table) => {
     const named: Partial<Record<SheetField, Value>> = {
-      ...table,
       financierId: names.get(table.financierId),
       productType: CHOICES.productType[table.productType][language][0],
       customerType: CHOICES.customerType[table.customerType][language][0],
     }
-    return FIELDS.map((field) => ({ kind: COLUMNS[field].kind, value: named[field] ?? null }))
+    return FIELDS.map((field) => ({ kind: COLUMNS[field].kind, value: named[field] ?? table[field] ?? null }))
   })
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { isOfferCurrent } from '@credit/engine'
-import { applyCustomerChange, canMove, detailsOf, EMPTY_CUSTOMER, findObstacles, proposalQuoteOf, type Mover } from '@credit/rules'
+import { applyCustomerChange, canMove, detailsOf, EMPTY_CUSTOMER, findObstacles, isSubmitted, proposalQuoteOf, type Mover } from '@credit/rules'
 import {
   ApiError, newProposalSchema, parseInput, proposalChangeSchema,
   type NewProposal, type Proposal, type ProposalChange, type ProposalStatus, type Submission, type User,
@@ -100,7 +100,7 @@ const move = (proposal: Proposal, status: ProposalStatus, mover: Mover, note = '
 
 export const submitProposal = (user: User, id: string, { revision, keepOutOfDateQuote }: Submission = {}) => {
   const proposal = getProposal(user, id)
-  if (proposal.status === 'submitted') {
+  if (isSubmitted(proposal.status)) {
     return proposal
   }
   if (asDraft(proposal).revision !== (revision ?? proposal.revision)) {

@@ -10,7 +10,9 @@ import type {
 } from './catalogue'
 import type { CompanyChange, Logo, ManagedCompany, NewCompany } from './company'
 import type { DeskProposal, DeskRow, DeskSearch, StatusMove } from './desk'
-import type { CustomerMatches, CustomerSearch, CustomerSelection, Erasure, GroupSettings, Retention, RetentionPreview } from './privacy'
+import type {
+  CustomerMatches, CustomerSearch, CustomerSelection, Erasure, GroupSettings, Retention, RetentionPreview, RetentionPreviewQuery,
+} from './privacy'
 import type { SheetExportOptions, SheetImportOptions, SheetPreviewOptions, SheetReport } from './rateSheet'
 import type { Download } from './shared'
 
@@ -70,7 +72,7 @@ export interface BackOfficeApi {
   createRateTable: (input: RateTableTerms) => Promise<RateTable>
   /** `PUT /rate-tables/{id}`. Writes a new version. */
   updateRateTable: (id: string, change: RateTableChange) => Promise<RateTable>
-  /** `POST /rate-tables/{id}/end`. Writes a new version. */
+  /** `POST /rate-tables/{id}/end`. Writes a new version. Withdrawing a table before it begins reopens those that it ended. */
   endRateTable: (id: string, end: RateTableEnd) => Promise<RateTable>
   /** `GET /rate-tables/{id}/versions`. Newest first. */
   listRateTableVersions: (id: string) => Promise<RateTableVersion[]>
@@ -91,7 +93,7 @@ export interface BackOfficeApi {
   /** `GET /documents/{id}/file`. Only of a proposal that the desk sees. */
   downloadDocument: (id: string) => Promise<Download>
 
-  /** `POST /customers/search`. Drafts too, and with each proposal the simulation that it came from. Newest first. */
+  /** `POST /customers/search`. Drafts too, and with each proposal the simulation that it came from. Newest first, and mere mentions last. */
   searchCustomer: (search: CustomerSearch) => Promise<CustomerMatches>
   /** `POST /customers/export`. A ZIP of the records as JSON and their documents. */
   exportCustomer: (selection: CustomerSelection) => Promise<Download>
@@ -102,8 +104,8 @@ export interface BackOfficeApi {
   getSettings: () => Promise<GroupSettings>
   /** `PUT /settings`. A new name or contact raises the privacy notice's version. */
   updateSettings: (settings: GroupSettings) => Promise<GroupSettings>
-  /** `POST /retention/preview`. Removes nothing. */
-  previewRetention: (retention: Retention) => Promise<RetentionPreview>
+  /** `POST /retention/preview?upTo=`. Removes nothing. */
+  previewRetention: (retention: Retention, query?: RetentionPreviewQuery) => Promise<RetentionPreview>
 
   /** `POST /audit/search`. Newest first. */
   searchAudit: (search: AuditSearch) => Promise<Page<AuditEntry>>
