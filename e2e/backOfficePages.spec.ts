@@ -102,6 +102,7 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
     await expect(page.getByText('A whole number')).toBeVisible()
     await fillIn(page, { Drafts: '', Simulations: '10' })
     await expect(page.getByText('4 would go now')).toBeVisible()
+    await screenshot(page, 'admin-en-retention')
     await press(page, 'Save')
     await expect(page.getByRole('alertdialog')).toContainText('4 records are already past their period')
     await press(page, 'Cancel')
@@ -155,6 +156,27 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
     await page.getByRole('menuitem', { name: 'End' }).click()
     await save(page, 'End table')
     await expect(page.getByText('1 overlap or gap')).toBeHidden()
+  })
+
+  await test.step('withdrawing the copy reopens its model, and the ended tables and an export follow the filter', async () => {
+    await expect(page.getByText('31/12/2098')).toBeVisible()
+    await page.getByRole('button', { name: /2099/ }).click()
+    await page.getByRole('menuitem', { name: 'End' }).click()
+    await screenshot(page, 'admin-en-table-withdrawal')
+    await save(page, 'End table')
+    await expect(page.getByText('31/12/2098')).toBeHidden()
+
+    await page.getByLabel('Show ended tables').check()
+    await expect(rows(page).first()).toContainText(/2099.*Ended/)
+    await screenshot(page, 'admin-en-ended-tables')
+    await page.getByRole('combobox', { name: 'Product' }).click()
+    await page.getByRole('option', { name: 'Leasing' }).click()
+    await expect(rows(page).first()).toContainText('Leasing')
+
+    const download = page.waitForEvent('download')
+    await press(page, 'Export CSV')
+    const [, ...lines] = (await readFile(await (await download).path(), 'utf8')).trim().split('\n')
+    expect(new Set(lines.map((line) => line.split(',')[1]))).toEqual(new Set(['Leasing']))
   })
 
   await test.step('a session that the server ends leads back to sign-in', async () => {

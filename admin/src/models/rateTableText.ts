@@ -1,4 +1,4 @@
-import { formatDay } from '@credit/rules'
+import { formatDay, isWithdrawn } from '@credit/rules'
 import type { Day, RateTable } from '@credit/types'
 import type { SheetField, SheetTerms } from '@credit/types/back-office'
 import type { Locale } from '@/lang/i18n'
@@ -67,9 +67,9 @@ export const describeDays = ({ validFrom, validTo }: SheetTerms, { t }: Locale) 
 export const describeTable = (table: SheetTerms, locale: Locale) =>
   [describeKind, describeTerms, describeAmounts, describeDays].map((describe) => describe(table, locale)).join(' · ')
 
-export const tableStateOn = ({ validFrom, validTo }: SheetTerms, today: Day) => {
-  if (validTo !== null && (validTo < today || validTo < validFrom)) {
+export const tableStateOn = (table: SheetTerms, today: Day) => {
+  if (isWithdrawn(table) || (table.validTo ?? today) < today) {
     return 'ended'
   }
-  return validFrom > today ? 'upcoming' : 'inForce'
+  return table.validFrom > today ? 'upcoming' : 'inForce'
 }
