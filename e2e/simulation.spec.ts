@@ -90,7 +90,7 @@ test('Acceptance check 5: Add-on toggle', async ({ page }) => {
 test.describe('on a small phone, in Portuguese and in the dark', () => {
   test.use({ viewport: { width: 320, height: 640 }, locale: 'pt-PT', colorScheme: 'dark' })
 
-  test('the screens of a simulation fit, and are accessible', async ({ page }) => {
+  test('the screens of a lease fit, are accessible and call its payment a renda', async ({ page }) => {
     const expectToFit = async (name: string) => {
       await expectAccessible(page)
       const overflowing = await page.locator('[dir="auto"]:visible').evaluateAll((texts) =>
@@ -103,6 +103,7 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
         return labelsMainButton && text.clientHeight > 1.5 * Number.parseFloat(lineHeight)
       }).map((text) => text.textContent))
       expect(wrapping).toEqual([])
+      expect(await page.locator('body').ariaSnapshot()).not.toMatch(/prestaç/i)
       await screenshot(page, name)
     }
 
@@ -114,15 +115,29 @@ test.describe('on a small phone, in Portuguese and in the dark', () => {
     await button(page, 'Nova simulação').click()
     await page.getByRole('textbox', { name: 'Viatura' }).fill('Mercedes-Benz GLE 350 de 4MATIC Coupé AMG Line Premium Plus')
     await page.getByRole('textbox', { name: 'Preço com IVA' }).fill('135.900')
-    await page.getByRole('radio', { name: 'Crédito com residual' }).click()
+    await page.getByRole('radio', { name: 'Leasing' }).click()
+    await page.getByRole('textbox', { name: 'Entrada inicial' }).fill('15000')
     await page.getByRole('textbox', { name: 'Valor residual' }).fill('20.00.0')
     await expect(page.getByText('Há um ponto ou uma vírgula fora do lugar.')).toBeVisible()
     await expectToFit('small-form')
 
     await page.getByRole('textbox', { name: 'Valor residual' }).fill('30 000')
     await button(page, 'Comparar ofertas').click()
-    await expect(page.getByTestId('monthly-payment').first()).toHaveText(/^2\s?\d{3},\d\d\s€$/)
+    await expect(page.getByTestId('monthly-payment').first()).toHaveText(/^1\s?\d{3},\d\d\s€$/)
+    await expect(page.getByRole('radio', { name: 'Renda mensal' })).toBeChecked()
     await expectToFit('small-comparison')
+
+    await button(page, 'Custos e plano financeiro').first().click()
+    await expect(page.getByText('60 rendas de')).toBeVisible()
+    await page.keyboard.press('Escape')
+    await button(page, 'Prazos').click()
+    await expect(button(page, /^60 meses, 15\s000\s€ de entrada: renda /)).toBeVisible()
+    await button(page, 'Voltar').click()
+    await button(page, 'Partilhar PDF').click()
+    const pdf = page.getByTestId('pdf-preview').locator('iframe').contentFrame().locator('body')
+    await expect(pdf).toContainText('Renda mensal')
+    await expect(pdf).not.toContainText(/prestaç/i)
+    await button(page, 'Voltar').click()
 
     await button(page, 'Guardar').click()
     await expect(button(page, 'Guardada')).toBeVisible()

@@ -14,13 +14,13 @@ import CostChart from './CostChart'
 import ScheduleYear from './ScheduleYear'
 
 export interface BreakdownProps {
-  deal: Pick<Deal, 'downPayment' | 'termMonths' | 'balloon'>
+  deal: Pick<Deal, 'downPayment' | 'termMonths' | 'balloon' | 'productType'>
   offer: EligibleOffer
 }
 
 /** What the total due is made of, and when it is paid. It reads the offer alone, so a saved one shows its own figures. */
 const Breakdown = ({ deal, offer }: BreakdownProps) => {
-  const locale = useLocale()
+  const locale = useLocale(deal.productType)
   const { t, money, shortMoney } = locale
   const { colors } = useTheme()
   const { breakdown, schedule } = explainOffer(deal, offer)

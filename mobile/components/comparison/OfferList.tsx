@@ -11,7 +11,7 @@ import IneligibleList, { type WaysToYes } from './IneligibleList'
 import OfferCard from './OfferCard'
 
 export interface OfferListProps {
-  simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'selectedFinancierId'>
+  simulation: Pick<Simulation, 'offers' | 'downPayment' | 'termMonths' | 'balloon' | 'productType' | 'selectedFinancierId'>
   onSelect: (financierId: string | null) => void
   onToggleAddOn?: (addOnId: string) => void
   onSort?: (order: OfferOrder) => void
@@ -20,13 +20,13 @@ export interface OfferListProps {
 
 /** Every offer of a simulation: the eligible ones as cards, cheapest first, and then the others. */
 const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: OfferListProps) => {
-  const { t } = useLocale()
-  const { offers, downPayment, termMonths, balloon, selectedFinancierId } = simulation
+  const { offers, downPayment, termMonths, balloon, productType, selectedFinancierId } = simulation
+  const { t } = useLocale(productType)
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
   const ranked = useMemo(() => {
-    const deal = { downPayment, termMonths, balloon }
+    const deal = { downPayment, termMonths, balloon, productType }
     return rankOffers(offers, order).map((card) => ({ ...card, deal }))
-  }, [offers, order, downPayment, termMonths, balloon])
+  }, [offers, order, downPayment, termMonths, balloon, productType])
   const cards = useSteadyOrder(ranked)
   const settledOffers = useDeferredValue(offers)
   const hasRivals = ranked.length > 1

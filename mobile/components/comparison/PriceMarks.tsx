@@ -15,9 +15,10 @@ interface MarkProps {
 }
 
 const Mark = ({ extra }: MarkProps) => {
-  const { t } = useLocale()
+  const shown = useShownOffer()
+  const { t } = useLocale(shown.deal.productType)
 
-  return useShownOffer()[extra] ? <Chip label={MARKS[extra].dearer} /> : <Chip tone="success" label={t(MARKS[extra].lowest)} />
+  return shown[extra] ? <Chip label={MARKS[extra].dearer} /> : <Chip tone="success" label={t(MARKS[extra].lowest)} />
 }
 
 /** Whether the offer has the lowest payment and the lowest total, or else how much more it costs. */

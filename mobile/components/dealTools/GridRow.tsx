@@ -1,4 +1,5 @@
 import type { GridCell } from '@credit/engine'
+import type { ProductType } from '@credit/types'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
@@ -8,6 +9,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { useTheme } from '@/hooks/useTheme'
 
 interface GridRowProps extends Pick<ViewProps, 'onLayout'> {
+  productType: ProductType
   termMonths: number
   cells: GridCell[]
   termWidth: number
@@ -16,8 +18,8 @@ interface GridRowProps extends Pick<ViewProps, 'onLayout'> {
   onApply: (answer: DealAnswer) => void
 }
 
-const GridRow = ({ termMonths, cells, termWidth, currentDownPayment, onLayout, onApply }: GridRowProps) => {
-  const { t, money, shortMoney } = useLocale()
+const GridRow = ({ productType, termMonths, cells, termWidth, currentDownPayment, onLayout, onApply }: GridRowProps) => {
+  const { t, money, shortMoney } = useLocale(productType)
   const { colors } = useTheme()
 
   return (

@@ -20,7 +20,7 @@ interface ProposalSummaryProps {
 
 /** All that a proposal holds, for reading. */
 const ProposalSummary = ({ proposal }: ProposalSummaryProps) => {
-  const locale = useLocale()
+  const locale = useLocale(proposal.deal.productType)
   const { t, money, day, instant } = locale
   const { deal, offer, customer, vehicleDescription } = proposal
   const addOns = chosenAddOns(offer)

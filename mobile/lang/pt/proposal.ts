@@ -10,7 +10,7 @@ export default {
 
   PROPOSAL_TITLE: 'Proposta',
   PROPOSAL_MAKE: 'Criar proposta',
-  PROPOSAL_SELECT_FIRST: 'Escolha a oferta',
+  PROPOSAL_SELECT_FIRST: 'Escolher oferta',
   PROPOSAL_USE_OFFER: 'Usar esta oferta',
   PROPOSAL_DUPLICATE_ONTO: 'Criar duplicado',
   PROPOSAL_CHANGE_OFFER: 'Alterar o negócio ou a oferta',

@@ -17,8 +17,8 @@ const CELL_WIDTH = 80
 
 /** The columns are paged, not scrolled sideways, so that the terms and the down payments both stay in view. */
 const TermGridScreen = ({ route }: ScreenProps<'TermGrid'>) => {
-  const { t, money } = useLocale()
   const tool = useDealTool(route.params.quoteId)
+  const { t, money } = useLocale(tool?.deal.productType)
   const { width, height, fontScale } = useWindowDimensions()
   const [pagedTo, setPagedTo] = useState<number>()
   const scroll = useRef<ScreenScroll>(null)
@@ -57,6 +57,7 @@ const TermGridScreen = ({ route }: ScreenProps<'TermGrid'>) => {
         {rows.map(({ termMonths, cells }) => (
           <GridRow
             key={termMonths}
+            productType={deal.productType}
             termMonths={termMonths}
             cells={cells.slice(first, end)}
             termWidth={termWidth}
