@@ -1,8 +1,15 @@
-/** Dependencies that ship source or ES modules, which Jest must transform. Each is the start of a name. */
-const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/', '@shopify/flash-list']
+const { sandboxInjectedGlobals } = require('../jest.node')
 
-/** Those that need nothing of Expo's Babel preset. SWC is many times faster. */
-const PLAIN = ['react-native-(paper|reanimated|worklets|svg|screens)/', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/', '@shopify/flash-list']
+/** Dependencies that ship source or ES modules, which Jest must transform. Each is the start of a name. */
+const TRANSFORMED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+
+/** Those that need nothing of Expo's Babel preset, and so go through SWC, which is many times faster. */
+const IN_FLOW = ['react-native/', '@react-native/']
+const PLAIN = ['react-native-(paper|reanimated|worklets|svg|screens)/', '@react-navigation', 'standard-navigation', '@sentry/', 'mime/', '@noble/']
+
+const swc = (names, parser) => ({
+  [`/node_modules/(${names.join('|')}).*\\.[jt]sx?$`]: ['@swc/jest', { jsc: { target: 'es2022', parser, transform: { react: { runtime: 'automatic' } } } }],
+})
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -14,8 +21,8 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math', 'String', 'Reflect'],
-  transform: { [`/node_modules/(${PLAIN.join('|')}).*\\.[jt]sx?$`]: ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }] },
+  sandboxInjectedGlobals,
+  transform: { ...swc(IN_FLOW, { syntax: 'flow', jsx: true, all: true, enums: true, components: true, patternMatching: true }), ...swc(PLAIN) },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
