@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import { DEMO_PASSWORD } from './fixtures'
 
-export const DESKTOP = { width: 1366, height: 900 }
+const DESKTOP = { width: 1366, height: 900 }
 
 export const press = (scope: Page | Locator, name: string | RegExp) => scope.getByRole('button', { name, exact: true }).click()
 

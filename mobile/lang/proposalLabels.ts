@@ -30,7 +30,7 @@ export const OBSTACLE_KEYS: Record<Obstacle, TextKey> = {
 export type CustomerField = keyof CustomerDetails
 
 /** The fields that each type of customer has, in the order of the form. */
-export const FIELD_KEYS: Record<CustomerType, Partial<Record<CustomerField, TextKey>>> = {
+const FIELD_KEYS: Record<CustomerType, Partial<Record<CustomerField, TextKey>>> = {
   private: {
     fullName: 'CUSTOMER_FULL_NAME',
     taxId: 'CUSTOMER_TAX_ID',

@@ -65,7 +65,7 @@ export const saveSimulation = async (simulation: Simulation, base?: Simulation |
 }
 
 /** Drops what has not been sent. Whatever the server holds stays as it is. */
-export const discardUnsent = async (id: string) => {
+const discardUnsent = async (id: string) => {
   await whenIdle(id)
   await removeUnsent(id)
   void queryClient.invalidateQueries({ queryKey: queryKeys.simulation(id) })

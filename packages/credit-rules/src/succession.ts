@@ -5,7 +5,7 @@ import { addDays } from './calendar'
 type Scope = Pick<SheetTerms, 'financierId' | 'productType' | 'customerType' | 'minTermMonths' | 'maxTermMonths' | 'minAmount' | 'maxAmount' | 'validFrom'>
 
 /** Tables can replace one another only within one of these. */
-export const shelfOf = (table: Scope) => `${table.financierId} ${table.productType} ${table.customerType}`
+const shelfOf = (table: Scope) => `${table.financierId} ${table.productType} ${table.customerType}`
 
 /** What makes two rows the same table. Next month's rates have another `validFrom`, and so are new tables. */
 export const identityOf = (table: Scope) =>

@@ -13,12 +13,11 @@ export const INELIGIBILITY_REASONS = [
 ] as const
 export type IneligibilityReason = typeof INELIGIBILITY_REASONS[number]
 
-export const pricedAddOnSchema = z.object({
+const pricedAddOnSchema = z.object({
   id: idSchema,
   name: z.string(),
   monthlyPrice: z.number(),
 })
-export type PricedAddOn = z.infer<typeof pricedAddOnSchema>
 
 /** Holds all that is needed to show, explain and print it, so that a saved offer never needs its table. */
 export const eligibleOfferSchema = z.object({
