@@ -79,7 +79,7 @@ const SettingsForm = ({ settings }: SettingsFormProps) => {
       </Section>
       <Section title={t('RETENTION')}>
         <Note>{t('RETENTION_INTRO', { least: MIN_AUDIT_DAYS })}</Note>
-        <Columns>
+        <Columns least={280}>
           {RETENTION_KINDS.map((kind) => (
             <Field key={kind} control={control} name={`retention.${kind}`} label={t(`RETENTION_KIND.${kind}`)} unit={t('DAYS_UNIT')} hint={outlook(kind)} />
           ))}
