@@ -122,7 +122,7 @@ export const createWorksheetReader = (shared: SharedParts) => {
             put(row, column, value)
           }
         } else if (name === 'v') {
-          value = text ? readValue(text, attributes, shared) : value
+          value = text || attributes.t === 'str' ? readValue(text, attributes, shared) : value
         } else if (name === 'f') {
           // Unless its result follows: a formula that was never calculated must not pass for an empty cell.
           value = `=${text}`
