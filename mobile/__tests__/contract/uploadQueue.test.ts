@@ -8,6 +8,7 @@ import { startFaultyProxy } from '../../../backend/__tests__/support/faultyProxy
 import { pdfOfSize } from '../../../backend/__tests__/support/sampleFiles'
 import { DEMO_PASSWORD, startDemoServer } from '../../../backend/__tests__/support/serverProcess'
 import { createHttpApi } from '../../services/api/httpApi'
+import { UPLOAD_ANSWER_MS } from '../../services/api/httpClient'
 
 jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove: () => {} }) } }))
 jest.mock('@/services/api', () => ({ api: {} }))
@@ -35,6 +36,9 @@ afterAll(async () => {
   await server.stop()
 })
 
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] }))
+afterEach(() => jest.useRealTimers())
+
 const whenQueueEmpties = () => new Promise<void>((resolve, reject) => {
   const stop = useUploadStore.subscribe(({ uploads }) => {
     const stopped = uploads.find(({ status }) => status === 'failed' || status === 'refused')
@@ -52,7 +56,8 @@ test.each([
 ])('stores one whole file after %s', async (_, faults, transfers) => {
   const proposal = await api.createProposal({ simulationId, customer: { consent: true } })
   cacheProposal(proposal)
-  faults.forEach((fault) => proxy.failNext(fault))
+  // A stall is not sat out: the clock jumps past the longest that an upload waits.
+  faults.forEach((fault) => proxy.failNext(fault).then(() => fault.type === 'stall' && jest.advanceTimersByTime(UPLOAD_ANSWER_MS)))
   addDocuments(proposal.id, 'payslip', [{ uri: writeTemporaryFile(new Uint8Array(pdf), 'file'), name: 'Declaração nº 1.pdf' }])
   await whenQueueEmpties()
 
