@@ -5,9 +5,6 @@ import { chosenNames, main, secondsSince } from './setup/run.mjs'
 import { runStages } from './test/runStages.mjs'
 import { listStages, RESULTS } from './test/stages.mjs'
 
-// Babel, React and the compiler make garbage far faster than Node's default young heap suits.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`
-
 await main(async () => {
   const start = Date.now()
   await installDependencies()
