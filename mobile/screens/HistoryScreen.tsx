@@ -73,7 +73,7 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
         getItemType={typeOf}
         maintainVisibleContentPosition={FROM_THE_TOP}
         onEndReached={loadMore}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={1.5}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.list}
