@@ -85,9 +85,9 @@ describe('the same tables come from', () => {
       Object.assign(sheet.getCell('P2'), { value: new Date('2027-01-31'), numFmt: 'dd/mm/yyyy' })
       sheet.getCell('J2').value = { formula: '0.1*25', result: 2.5000000000000004 }
       sheet.getCell('B2').value = { richText: [{ text: 'Lo' }, { text: 'an', font: { bold: true } }] }
-      sheet.getCell('Q3').value = { formula: 'IF(TRUE,"",P3)', result: '' }
       sheet.insertRows(1, [['Tabela de taxas'], []])
       sheet.getCell('J5').value = { formula: '1-1', result: 0 }
+      sheet.getCell('Q5').value = { formula: 'IF(TRUE,"",P5)', result: '' }
       sheet.mergeCells('A1:H1')
       sheet.mergeCells('A4:A5')
       book.addWorksheet('Capa').addRow(['Confidencial'])
