@@ -1,5 +1,5 @@
 /** Dependencies that ship only ES modules, which Jest must transform. */
-const ES_MODULES = ['jose', 'file-type', 'strtok3', 'token-types', '@tokenizer', '@borewit', 'uint8array-extras', 'mime', '@noble', 'client-zip', 'saxen']
+const ES_MODULES = ['jose', 'file-type', 'strtok3', 'token-types', '@tokenizer', '@borewit', 'uint8array-extras', 'mime', '@noble', 'client-zip']
 
 /** The MongoDB driver loads `os` with import(), which works inside Jest only once transformed. */
 const DYNAMIC_IMPORTS = '(mongoose/node_modules/)?mongodb/lib/runtime_adapters'

@@ -98,12 +98,13 @@ export const createCellReader = (financiers: Financier[], sheetOwnerId?: string)
     }
   }
 
-  const readings = Object.fromEntries(FIELDS.map((field) => [field, new Map()])) as Record<SheetField, Map<Cell, CellReading>>
+  const readings = Object.fromEntries(FIELDS.map((field) => [field, new Map()])) as Record<SheetField, Map<string | number, CellReading>>
   return (cell: Cell, field: SheetField) => {
-    let reading = readings[field].get(cell)
+    const key = typeof cell === 'string' ? `'${cell}` : cell.isPercent ? cellText(cell) : cell.number
+    let reading = readings[field].get(key)
     if (!reading) {
       reading = read(cell, field)
-      readings[field].set(cell, reading)
+      readings[field].set(key, reading)
     }
     return reading
   }

@@ -10,16 +10,8 @@ const DELIMITERS = [';', ',', '\t', '|']
 const findDelimiter = (text: string) => DELIMITERS.find((delimiter) =>
   Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS_ABOVE_HEADER + 1 }).data.some(isHeader))
 
-const SAMPLE_BYTES = 32 * 1024
-
-/** Where the first accent is. Telling the encoding from a whole large file takes longer than reading it. */
-const sampleOf = (bytes: Buffer) => {
-  const first = bytes.findIndex((byte) => byte > 0x7f)
-  return bytes.subarray(Math.max(0, first - SAMPLE_BYTES), first + SAMPLE_BYTES)
-}
-
 export const readCsvGrid = (bytes: Buffer): Grid => {
-  const text = iconv.decode(bytes, chardet.detect(sampleOf(bytes)) as iconv.Encoding).replace(/\r\n?/g, '\n')
+  const text = iconv.decode(bytes, chardet.detect(bytes) as iconv.Encoding).replace(/\r\n?/g, '\n')
   const delimiter = findDelimiter(text)
   if (!delimiter) {
     throw new SheetFault({ cause: 'noHeader' })

@@ -7,7 +7,7 @@ import { readCsvGrid } from './csvGrid'
 import { cellText, SheetFault, type Fault, type Grid, type GridRow } from './grid'
 import { isHeader, MAX_ROWS_ABOVE_HEADER, readHeader, type Header } from './header'
 import { FIELDS } from './vocabulary'
-import { readWorkbookGrids } from './xlsx/workbookGrids'
+import { readWorkbookGrids } from './workbookGrids'
 
 export interface SheetRow {
   number: number

@@ -1,10 +1,11 @@
+import { PassThrough } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
 import { formatDay, type Language } from '@credit/rules'
 import type { Financier } from '@credit/types'
 import type { SheetField, SheetTerms } from '@credit/types/back-office'
+import ExcelJS from 'exceljs'
 import Papa from 'papaparse'
 import { CHOICES, COLUMNS, FIELDS, type Column } from './vocabulary'
-import { toSerialDay } from './xlsx/numbers'
-import { packWorkbook } from './xlsx/packWorkbook'
 
 type Value = string | number | null
 type Kind = Column['kind']
@@ -51,16 +52,30 @@ const toWorkbookValue = (kind: Kind, value: Value) => {
   if (typeof value === 'number') {
     return kind === 'percent' ? Number(`${value}e-2`) : value
   }
-  return kind === 'day' && value ? toSerialDay(value) : value
+  return kind === 'day' && value ? new Date(value) : value
 }
 
 const MIN_COLUMN_WIDTH = 14
 
-export const writeWorkbook = (tables: SheetTerms[], financiers: Financier[], language: Language) => {
+/** Text goes in as text, which a spreadsheet never runs. */
+export const writeWorkbook = async (tables: SheetTerms[], financiers: Financier[], language: Language) => {
+  const stream = new PassThrough()
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true })
+  const worksheet = workbook.addWorksheet(language === 'pt' ? 'Tabelas' : 'Rate tables', { views: [{ state: 'frozen', ySplit: 1 }] })
   const columns = FIELDS.map((field) => {
     const { kind, [language]: [header] } = COLUMNS[field]
-    return { header, width: Math.max(MIN_COLUMN_WIDTH, header.length + 2), numberFormat: NUMBER_FORMATS[kind] }
+    return { header, width: Math.max(MIN_COLUMN_WIDTH, header.length + 2), style: { numFmt: NUMBER_FORMATS[kind] } }
   })
-  const rows = toRows(tables, financiers, language).map((row) => row.map(({ kind, value }) => toWorkbookValue(kind, value)))
-  return packWorkbook(language === 'pt' ? 'Tabelas' : 'Rate tables', columns, rows)
+  worksheet.columns = columns
+  worksheet.getRow(1).font = { bold: true }
+  for (const values of toRows(tables, financiers, language)) {
+    const row = worksheet.addRow(values.map(({ kind, value }) => toWorkbookValue(kind, value)))
+    // ExcelJS works a style out once for each object, and would give every cell its own.
+    columns.forEach(({ style }, index) => {
+      row.getCell(index + 1).style = style
+    })
+    row.commit()
+  }
+  const [bytes] = await Promise.all([buffer(stream), workbook.commit()])
+  return bytes
 }
