@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { createHttpApi } from '../../services/api/httpApi'
-import { TIMEOUT_MS, UPLOAD_ANSWER_MS } from '../../services/api/httpClient'
+import { TIMEOUT_MS } from '../../services/api/httpClient'
 import { expectFailure } from './implementations'
 
 // What stands between the app and the server: a proxy, a captive portal, a dead link.
@@ -71,10 +71,10 @@ test.each([['call', 'getUser'], ['transfer', 'downloadDocument']])('a %s with no
   expect([TIMEOUT_MS, received.length]).toEqual([15_000, 1])
 })
 
-test.each([[UPLOAD_ANSWER_MS - 1, 'done'], [UPLOAD_ANSWER_MS, 'timeout']])('an upload that the server takes %d ms to store ends as %s', async (millis, outcome) => {
+test.each([[1_000_000, 19_900, 'done'], [1_000_000, 20_100, 'timeout'], [5, 15_100, 'timeout']])('an upload of %d bytes that the server takes %d ms to store ends as %s', async (bytes, millis, outcome) => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
   const held = new Promise((resolve) => answers = [resolve])
-  const file = { kind: 'payslip', fileName: 'a.pdf', mimeType: 'application/pdf', content: new Blob(['%PDF-']) } as const
+  const file = { kind: 'payslip', fileName: 'a.pdf', mimeType: 'application/pdf', content: new Blob(['%'.repeat(bytes)]) } as const
   let upload
   await new Promise((sent) => {
     upload = api.uploadDocument('id', file, { onProgress: (share) => share === 1 && sent(share) }).then(({ uploadState }) => uploadState, ({ code }) => code)

@@ -8,7 +8,7 @@ import { startFaultyProxy } from '../../../backend/__tests__/support/faultyProxy
 import { pdfOfSize } from '../../../backend/__tests__/support/sampleFiles'
 import { DEMO_PASSWORD, startDemoServer } from '../../../backend/__tests__/support/serverProcess'
 import { createHttpApi } from '../../services/api/httpApi'
-import { UPLOAD_ANSWER_MS } from '../../services/api/httpClient'
+import { uploadAnswerMs } from '../../services/api/httpClient'
 
 jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove: () => {} }) } }))
 jest.mock('@/services/api', () => ({ api: {} }))
@@ -57,7 +57,7 @@ test.each([
   const proposal = await api.createProposal({ simulationId, customer: { consent: true } })
   cacheProposal(proposal)
   // A stall is not sat out: the clock jumps past the longest that an upload waits.
-  faults.forEach((fault) => proxy.failNext(fault).then(() => fault.type === 'stall' && jest.advanceTimersByTime(UPLOAD_ANSWER_MS)))
+  faults.forEach((fault) => proxy.failNext(fault).then(() => fault.type === 'stall' && jest.advanceTimersByTime(uploadAnswerMs(2 * pdf.length))))
   addDocuments(proposal.id, 'payslip', [{ uri: writeTemporaryFile(new Uint8Array(pdf), 'file'), name: 'Declaração nº 1.pdf' }])
   await whenQueueEmpties()
 

@@ -5,8 +5,10 @@ import { toApiError } from './httpError'
 
 export const TIMEOUT_MS = 15_000
 
-/** An upload reads 100% once the phone's buffer has its last byte, which has yet to travel and be stored. */
-export const UPLOAD_ANSWER_MS = 60_000
+const SLOW_LINE_BYTES_PER_MS = 200
+
+/** An upload reads 100% once the phone's buffer has its last byte, so the bytes may all have yet to travel. */
+export const uploadAnswerMs = (bytes: number) => TIMEOUT_MS + Math.floor(bytes / SLOW_LINE_BYTES_PER_MS)
 
 const RETRIES = 2
 const RETRY_DELAY_MS = 300
@@ -75,7 +77,7 @@ export const createHttpClient = (baseUrl: string, session: SessionLink) => {
         timer = setTimeout(() => {
           stalled = true
           controller.abort()
-        }, event?.upload && event.progress === 1 ? UPLOAD_ANSWER_MS : TIMEOUT_MS)
+        }, event?.upload && event.progress === 1 ? uploadAnswerMs(event.loaded) : TIMEOUT_MS)
         if (event?.progress !== undefined) {
           onProgress?.(event.progress)
         }
