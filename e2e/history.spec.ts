@@ -36,6 +36,36 @@ test('Acceptance check 9: History filters', async ({ page }) => {
   await inspect('simulation-detail')
 })
 
+test('History keeps its place, and asks for no more pages, while a record is open over it', async ({ page }) => {
+  const pagesAsked = new Set()
+  await page.route('**/history/search', async (route) => {
+    const { cursor = '0', ...search } = route.request().postDataJSON()
+    const first = Number(cursor)
+    pagesAsked.add(first)
+    const { items: [row] } = await (await route.fetch({ postData: { ...search, type: 'simulation' } })).json()
+    const items = Array.from({ length: 20 }, (_, index) => ({ ...row, id: first + index === 7 ? row.id : `row-${first + index}`, vehicleDescription: `Car ${first + index}.` }))
+    await route.fulfill({ json: { items, nextCursor: String(first + 20) } })
+  })
+  const list = page.getByTestId('history-list')
+  await signIn(page)
+  await button(page, 'Not now').click()
+  await button(page, 'Aura Motores Demo').click()
+  await button(page, 'History').click()
+  await expect(list.getByText('Car 0.')).toBeVisible()
+  await list.evaluate((element) => {
+    element.scrollTop = 700
+  })
+  await expect.poll(() => pagesAsked.size).toBe(2)
+
+  await list.getByText('Car 7.').click()
+  await button(page, 'Share PDF').click()
+  await expect(page.getByTestId('pdf-preview')).toBeVisible()
+  await button(page, 'Back').click()
+  await button(page, 'Back').click()
+  await expect(list.getByText('Car 7.')).toBeInViewport()
+  expect([await list.evaluate((element) => element.scrollTop), pagesAsked.size]).toEqual([700, 2])
+})
+
 test('Acceptance check 12: First use', async ({ page }) => {
   await openHome(page)
   await screenshot(page, 'home-empty')

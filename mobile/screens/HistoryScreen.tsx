@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import FilterPanel from '@/components/history/FilterPanel'
 import RecordRow from '@/components/history/RecordRow'
 import SearchField from '@/components/history/SearchField'
+import WhileLaidOut from '@/components/history/WhileLaidOut'
 import Banner from '@/components/ui/Banner'
 import EmptyState from '@/components/ui/EmptyState'
 import ErrorState from '@/components/ui/ErrorState'
@@ -64,30 +65,32 @@ const HistoryScreen = ({ navigation, route }: ScreenProps<'History'>) => {
 
   return (
     <Screen testID="history" title={t('HOME_HISTORY')} scroll={false} actions={<IconButton icon="refresh" label={t('HISTORY_REFRESH')} onPress={refresh.onRefresh} />}>
-      <FlashList
-        {...refresh}
-        testID="history-list"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1.5}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={(isFiltered || rows.length > 0 || timesCleared > 0) ? (
-          <View key={timesCleared} style={styles.header}>
-            {offline && <Banner tone="warning" icon="cloud-off" title={t('OFFLINE_TITLE')} text={t('HISTORY_OFFLINE')} />}
-            {error && !offline && !isFetchNextPageError && rows.length > 0 && failure(refetch)}
-            <SearchField onSearch={search} />
-            <FilterPanel filters={filters} onChange={change} onClear={clear} />
-          </View>
-        ) : null}
-        ListEmptyComponent={nothingToList()}
-        ListFooterComponent={isFetchingNextPage ? <LoadingState /> : isFetchNextPageError ? failure(fetchNextPage) : null}
-      />
+      <WhileLaidOut>
+        <FlashList
+          {...refresh}
+          testID="history-list"
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1.5}
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={(isFiltered || rows.length > 0 || timesCleared > 0) ? (
+            <View key={timesCleared} style={styles.header}>
+              {offline && <Banner tone="warning" icon="cloud-off" title={t('OFFLINE_TITLE')} text={t('HISTORY_OFFLINE')} />}
+              {error && !offline && !isFetchNextPageError && rows.length > 0 && failure(refetch)}
+              <SearchField onSearch={search} />
+              <FilterPanel filters={filters} onChange={change} onClear={clear} />
+            </View>
+          ) : null}
+          ListEmptyComponent={nothingToList()}
+          ListFooterComponent={isFetchingNextPage ? <LoadingState /> : isFetchNextPageError ? failure(fetchNextPage) : null}
+        />
+      </WhileLaidOut>
     </Screen>
   )
 }

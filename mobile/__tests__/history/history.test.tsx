@@ -1,7 +1,10 @@
 import { addDays, formatDay, lisbonDay } from '@credit/rules'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { api } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
+import { unlock } from '@/services/session/lock'
+import { useSessionStore } from '@/services/session/sessionStore'
 import { fakeBackend, publishFakeRates } from '../support/fakeApi'
 import { goTo, reachHome, renderApp, restartApp, setOffline } from '../support/renderApp'
 import { signInForTest } from '../support/session'
@@ -86,6 +89,30 @@ test('the end of the list, reached during a refresh, still brings the next page,
   await press('Back')
   await press('History')
   await expectRows(100)
+})
+
+test('under the lock, History asks for no more pages', async () => {
+  for (let count = 0; count < 45; count++) {
+    await addSimulation()
+  }
+  await renderApp()
+  await press('History')
+  await expectRows(20)
+
+  // Android's lock takes the app out of the layout.
+  const layout = require('@shopify/flash-list/dist/recyclerview/utils/measureLayout')
+  const collapsed = Platform.OS === 'android'
+    ? ['measureParentSize', 'measureItemLayout'].map((name) => jest.spyOn(layout, name).mockReturnValue({ x: 0, y: 0, width: 0, height: 0 }))
+    : []
+  await act(async () => useSessionStore.setState({ status: 'locked' }))
+  await addSimulation({ vehicleDescription: 'Dacia Sandero' })
+  await act(() => queryClient.invalidateQueries().then(() => new Promise((notified) => setTimeout(notified))))
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0))
+  collapsed.forEach((spy) => spy.mockRestore())
+  await act(async () => unlock())
+
+  expect(await within(screen.getByTestId('history')).findByText('Dacia Sandero')).toBeVisible()
+  await expectRows(20)
 })
 
 test('offline, History filters the rows that the phone holds, even if it was never opened', async () => {
