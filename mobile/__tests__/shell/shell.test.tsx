@@ -1,5 +1,6 @@
 import { contrastRatio, mixColors } from '@credit/rules'
-import { act, screen } from '@testing-library/react-native'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { createTheme } from '@/config/theme'
 import * as en from '@/lang/en'
 import { localeFor } from '@/lang/i18n'
@@ -56,13 +57,17 @@ test('the company and the language hold for the next launch', async () => {
   expect(useBrand.getState().primaryColor).toBe('#a31621')
 })
 
-test('losing the current company closes its screens, and having none says what to do', async () => {
+test('losing the current company closes its screens and erases its cache, and having none says what to do', async () => {
   await renderApp()
   await simulate()
+  const stored = async () => JSON.stringify(JSON.parse(await AsyncStorage.getItem('queryCache')).clientState.queries.map(({ queryKey }) => queryKey))
+  await waitFor(async () => expect(await stored()).toContain('["rateBook","blue"]'))
   fakeBackend.users[0].companyIds = ['red']
   await act(() => queryClient.invalidateQueries())
   expect(await screen.findByLabelText('Red Autos logo')).toBeOnTheScreen()
   expect(screen.queryByTestId('comparison')).toBeNull()
+  await waitFor(async () => expect(await stored()).not.toContain('blue'))
+  expect(await stored()).toContain('["rateBook","red"]')
 
   fakeBackend.users[0].companyIds = []
   await act(() => queryClient.invalidateQueries())

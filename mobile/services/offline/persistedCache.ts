@@ -1,9 +1,9 @@
-import type { HistoryRow, HomeSummary } from '@credit/types'
+import type { HistoryRow, HistorySearch, HomeSummary } from '@credit/types'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { Query, QueryKey } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client'
-import { forgetCompanyId } from '../companies'
+import { companiesQuery, forgetCompanyId } from '../companies'
 import { KEPT_HISTORY_PAGES, keptPages, type HistoryPages } from '../history'
 import { queryClient } from '../queryClient'
 import { onSessionEnd } from '../session/sessionEnd'
@@ -42,8 +42,21 @@ const keeperOf = ([subject, list, search]: QueryKey) => {
   return subject === 'list' && list === 'history' && isUnfiltered(search) ? keepHistory : undefined
 }
 
+const companyOf = ([subject, name, search]: QueryKey) => {
+  if (subject === 'list') {
+    return name === 'history' ? (search as HistorySearch).companyId : search
+  }
+  return subject === 'rateBook' ? name : undefined
+}
+
+/** Losing a company signs nobody out, so nothing else would take its rates and rows off the device. */
+const isOfLostCompany = (queryKey: QueryKey) => {
+  const companyId = companyOf(queryKey)
+  return companyId !== undefined && queryClient.getQueryData(companiesQuery.queryKey)?.every(({ id }) => id !== companyId)
+}
+
 // By default a query is dropped when its last refresh failed, which is just when it is needed.
-const isKept = (query: Query) => query.state.data !== undefined && keeperOf(query.queryKey) !== undefined
+const isKept = ({ state, queryKey }: Query) => state.data !== undefined && keeperOf(queryKey) !== undefined && !isOfLostCompany(queryKey)
 
 /** A save writes the rate book too, so scrolling past the kept pages must not cause one. */
 const isUnkeptPage = ({ state }: Query) =>
