@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 import { pipeline } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { runSheetJob } from '../src/services/rateSheet/thread/pool'
 import { makeCompany, makeSeller, makeSimulation, simulationInput } from './support/factories'
 import { refresh, signIn } from './support/signIn'
 import { client, serveForTests } from './support/testServer'
@@ -39,6 +40,8 @@ test('while the database is down every call gets 503, and afterwards the same se
     seller.post('/simulations').send(simulationInput(company.id)),
   ])
   expect(answers.map(({ status, body, headers }) => [status, body.code, headers['retry-after']])).toEqual(answers.map(() => [503, 'unavailable', '2']))
+  const exportSheet = () => runSheetJob('export', { format: 'csv' })
+  await expect(exportSheet()).rejects.toMatchObject({ code: 'unavailable', retryAfterSeconds: 2 })
 
   await once(relay.listen(uri.port, '127.0.0.1'), 'listening')
   while ((await client().get('/health')).status !== 200) {
@@ -46,4 +49,5 @@ test('while the database is down every call gets 503, and afterwards the same se
   }
   await seller.get(`/simulations?companyId=${company.id}`).expect(200, { items: [saved], nextCursor: null })
   await makeSimulation(seller, company)
+  expect(String(await exportSheet())).toContain('TAN')
 })
