@@ -66,6 +66,7 @@ test('a name is found in notes and in a vehicle, after the records that bear it,
 
   const matches = await search('inês sá')
   expect(matches.records).toMatchObject([{ id: named.id, matchingNotes: null }, { id: outlivesIt.id }, { id: inNotes.id, matchingNotes: inNotes.sellerNotes }])
+  expect(matches.records.map(({ onlyMentioned }) => onlyMentioned)).toEqual([false, true, true])
   expect(await idsFound('PT 198.765.436')).toEqual([inNotes.id])
 
   await admin.post('/back-office/customers/erase').send(matches).expect(200, { simulations: 2, proposals: 1, documents: 0 })

@@ -16,23 +16,31 @@ import useAction from '@/hooks/useAction'
 import { api } from '@/services/api'
 import { saveFile } from '@/services/saveFile'
 
+const noneTicked = (): GridRowSelectionModel => ({ type: 'include', ids: new Set() })
+
 interface CustomerRecordsProps {
   matches: CustomerMatches
   onChange: (matches: CustomerMatches) => void
 }
 
-/** What a search found. Nothing starts ticked, since a name can match more than one person. */
+/**
+ * What a search found. Nothing starts ticked, since a name can match more than one person. Mere mentions have a grid of their
+ * own, so that ticking all of a customer's records takes no one else's.
+ */
 const CustomerRecords = ({ matches, onChange }: CustomerRecordsProps) => {
   const { t } = useLocale()
   const confirm = useConfirm()
   const { run, isRunning } = useAction()
-  const [ticked, setTicked] = useState<GridRowSelectionModel>({ type: 'include', ids: new Set() })
+  const [ticked, setTicked] = useState(noneTicked)
+  const [tickedMentions, setTickedMentions] = useState(noneTicked)
 
   if (matches.records.length === 0 && !matches.truncated) {
     return <Empty text={t('CUSTOMER_NOT_FOUND')} />
   }
 
-  const chosen = matches.records.filter(({ id }) => ticked.ids.has(id))
+  const named = matches.records.filter((record) => !record.onlyMentioned)
+  const mentioned = matches.records.filter((record) => record.onlyMentioned)
+  const chosen = matches.records.filter(({ id, onlyMentioned }) => (onlyMentioned ? tickedMentions : ticked).ids.has(id))
   const selection = { records: chosen.map(({ type, id }) => ({ type, id })) }
   const isIdle = chosen.length > 0 && !isRunning
 
@@ -61,20 +69,30 @@ const CustomerRecords = ({ matches, onChange }: CustomerRecordsProps) => {
     { title: t('CREATED_AT'), width: 150, cell: (record) => formatInstant(record.createdAt) },
   ]
 
+  const gridOf = (label: string, rows: CustomerRecord[], model: GridRowSelectionModel, onTick: (model: GridRowSelectionModel) => void) => (
+    <Grid
+      label={label}
+      columns={columns}
+      rows={rows}
+      emptyText={t('CUSTOMER_SEARCH_AGAIN')}
+      checkboxSelection
+      disableRowSelectionExcludeModel
+      rowSelectionModel={model}
+      onRowSelectionModelChange={onTick}
+    />
+  )
+
   return (
     <>
       {matches.truncated && <Alert severity="warning">{t('CUSTOMER_TRUNCATED', { limit: MAX_CUSTOMER_RECORDS })}</Alert>}
       <Note>{t('CUSTOMER_CHOOSE')}</Note>
-      <Grid
-        label={t('CUSTOMERS')}
-        columns={columns}
-        rows={matches.records}
-        emptyText={t('CUSTOMER_SEARCH_AGAIN')}
-        checkboxSelection
-        disableRowSelectionExcludeModel
-        rowSelectionModel={ticked}
-        onRowSelectionModelChange={setTicked}
-      />
+      {(named.length > 0 || mentioned.length === 0) && gridOf(t('CUSTOMERS'), named, ticked, setTicked)}
+      {mentioned.length > 0 && (
+        <>
+          <Alert severity="info">{t('CUSTOMER_MENTIONS_NOTE')}</Alert>
+          {gridOf(t('CUSTOMER_MENTIONS'), mentioned, tickedMentions, setTickedMentions)}
+        </>
+      )}
       <Stack direction="row" sx={styles.buttons}>
         <Button variant="outlined" disabled={!isIdle} onClick={() => run(() => api.exportCustomer(selection).then(saveFile))}>{t('CUSTOMER_EXPORT')}</Button>
         <Button variant="contained" color="error" disabled={!isIdle} onClick={erase}>{t('CUSTOMER_ERASE')}</Button>

@@ -6,6 +6,8 @@ export default {
   CUSTOMER_TRUNCATED: 'Only %{limit} records are shown. Search by tax ID or full name.',
   CUSTOMER_SEARCH_AGAIN: 'Search again to see the remaining records.',
   CUSTOMER_CHOOSE: 'Tick the records that are this customer’s: two people can share a name. Search by name too, for simulations that led to no proposal.',
+  CUSTOMER_MENTIONS: 'Mentions',
+  CUSTOMER_MENTIONS_NOTE: 'These records have the words only in the seller’s notes or the vehicle, and may be another customer’s.',
   CUSTOMER_NOTES: 'Seller’s notes',
   CUSTOMER_EXPORT: 'Export',
   CUSTOMER_ERASE: 'Erase',

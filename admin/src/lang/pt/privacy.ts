@@ -8,6 +8,8 @@ export default {
   CUSTOMER_TRUNCATED: 'Só são mostrados %{limit} registos. Pesquise pelo NIF ou pelo nome completo.',
   CUSTOMER_SEARCH_AGAIN: 'Pesquise de novo para ver os restantes registos.',
   CUSTOMER_CHOOSE: 'Assinale os registos que são deste cliente: duas pessoas podem ter o mesmo nome. Pesquise também pelo nome, para as simulações sem proposta.',
+  CUSTOMER_MENTIONS: 'Menções',
+  CUSTOMER_MENTIONS_NOTE: 'Estes registos só têm as palavras nas notas do vendedor ou na viatura, e podem ser de outro cliente.',
   CUSTOMER_NOTES: 'Notas do vendedor',
   CUSTOMER_EXPORT: 'Exportar',
   CUSTOMER_ERASE: 'Apagar',

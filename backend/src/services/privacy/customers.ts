@@ -59,6 +59,7 @@ export const searchCustomer = async (admin: Actor, text: string): Promise<Custom
       customerName,
       taxId: proposal?.customer.taxId || null,
       vehicleDescription,
+      onlyMentioned: isUnnamed(row),
       matchingNotes: mentions.find(({ _id }) => _id === id)?.sellerNotes ?? null,
       ...namesOf(row),
       documentCount: proposal?.documents.length ?? 0,

@@ -20,6 +20,8 @@ export const customerRecordSchema = recordKeySchema.extend({
   /** Null for a simulation, and for a draft that has none yet. */
   taxId: z.string().nullable(),
   vehicleDescription: z.string(),
+  /** Found only through notes or a vehicle, so it may well be another customer's. */
+  onlyMentioned: z.boolean(),
   /** The seller's notes, where the search found its words in them or in the vehicle. */
   matchingNotes: z.string().nullable(),
   companyName: z.string(),
