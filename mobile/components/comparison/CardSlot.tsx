@@ -7,6 +7,8 @@ const MOVE = LinearTransition.duration(MOTION_MS)
 
 export interface CardSlotProps {
   shown: ShownOffer
+  /** From the top of the list. */
+  place: number
   children: ReactNode
 }
 

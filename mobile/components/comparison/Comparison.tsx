@@ -68,7 +68,7 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
           <IconButton icon="home" label={t('COMPARISON_HOME')} onPress={onHome} />
         </>
       )}
-      footer={isAdjusting ? <AdjustPanel quoteId={quoteId} onDone={stopAdjusting} /> : <QuoteActions quote={quote} />}
+      footer={isAdjusting ? <AdjustPanel quoteId={quoteId} offers={simulation.offers} onDone={stopAdjusting} /> : <QuoteActions quote={quote} />}
     >
       <RatesBanner />
       <SimulationNotices simulation={simulation} onRequote={(rates) => requoteQuote(quoteId, rates)} />

@@ -49,10 +49,10 @@ const OfferList = ({ simulation, onSelect, onToggleAddOn, onSort, waysToYes }: O
         <Banner tone="info" title={t('COMPARISON_NO_OFFER_TITLE')} text={t(offers.length > 0 ? 'COMPARISON_NO_OFFER_TEXT' : 'COMPARISON_NO_FINANCIER_TEXT')} />
       )}
       {hasRivals && sorter}
-      {cards.map((shown) => {
+      {cards.map((shown, place) => {
         const { financierId, financierName, addOns, addOnIds } = shown.offer
         return (
-          <CardSlot key={financierId} shown={shown}>
+          <CardSlot key={financierId} shown={shown} place={place}>
             <OfferCard
               financierId={financierId}
               financierName={financierName}

@@ -1,20 +1,19 @@
+import type { Offer } from '@credit/types'
 import { useFormState, type Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import Text from '@/components/ui/Text'
-import { useQuote } from '@/hooks/simulation/useQuote'
 import { useLocale } from '@/hooks/useLocale'
 import { offersText } from '@/utils/dealText'
 import type { SimulationFormResult, SimulationFormValues } from '@/utils/simulationForm'
 
 interface AdjustOutcomeProps {
-  quoteId: string
+  offers: Offer[]
   control: Control<SimulationFormValues, unknown, SimulationFormResult>
 }
 
 /** What the typed amounts lead to, in a line. */
-const AdjustOutcome = ({ quoteId, control }: AdjustOutcomeProps) => {
+const AdjustOutcome = ({ offers, control }: AdjustOutcomeProps) => {
   const locale = useLocale()
-  const offers = useQuote(quoteId)?.simulation.offers ?? []
   const { errors } = useFormState({ control })
 
   return (

@@ -1,6 +1,6 @@
 import { allowsBalloon } from '@credit/engine'
-import type { Deal } from '@credit/types'
-import { memo, useEffect, useState } from 'react'
+import type { Deal, Offer } from '@credit/types'
+import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
@@ -18,14 +18,13 @@ const haveSameAmounts = (a: Deal, b: Deal) => a.downPayment === b.downPayment &&
 interface AdjustPanelProps {
   /** An open quote's. */
   quoteId: string
+  /** May be a moment old. */
+  offers: Offer[]
   onDone: () => void
 }
 
-/**
- * Each valid keystroke reprices the quote. It sits at the foot of the screen, so the offers stay in view above it.
- * The fields and the outcome redraw themselves, so a keystroke does not redraw the panel.
- */
-const AdjustPanel = ({ quoteId, onDone }: AdjustPanelProps) => {
+/** Each valid keystroke reprices the quote. It sits at the foot of the screen, so the offers stay in view above it. */
+const AdjustPanel = ({ quoteId, offers, onDone }: AdjustPanelProps) => {
   const locale = useLocale()
   const { t } = locale
   const [opened] = useState(() => getQuote(quoteId).simulation)
@@ -52,7 +51,7 @@ const AdjustPanel = ({ quoteId, onDone }: AdjustPanelProps) => {
   return (
     <View role="group" aria-label={t('ADJUST')} testID="adjust" style={styles.panel}>
       <View style={styles.head}>
-        <AdjustOutcome quoteId={quoteId} control={control} />
+        <AdjustOutcome offers={offers} control={control} />
         <Button label={t('ADJUST_DONE')} compact onPress={onDone} />
       </View>
       <View style={styles.fields}>
@@ -79,4 +78,4 @@ const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 140 },
 })
 
-export default memo(AdjustPanel)
+export default AdjustPanel
