@@ -87,6 +87,44 @@ test('a table that follows a pause keeps them too, however many have ended since
   expect(body.entries).toMatchObject([{ outcome: 'added', terms: { interestDutyPercent: 4 } }])
 })
 
+describe('a new table over several that differ in a column that the sheet lacks', () => {
+  const store = (...tables) => publish(null, () => ({ rateTables: tables.map((terms) => tableFor(financier.id, { validFrom: '2026-01-01', ...terms })) }))
+  const commissionsOf = async (rows) => (await sendRows('preview', rows).expect(200)).body.entries
+    .filter(({ outcome }) => outcome === 'added').map(({ terms }) => terms.commissionPercent)
+  const CAMPAIGN = { minTermMonths: 24, maxTermMonths: 36, commissionPercent: 3 }
+
+  test.each([['in force', null], ['ended', '2026-06-30']])('is refused while they are %s, until it has the column', async (_, validTo) => {
+    await store({ maxTermMonths: 48, interestDutyPercent: 4, validTo }, { minTermMonths: 54, validFrom: '2026-02-01', validTo })
+    const before = await stored()
+
+    expect((await sendRows('preview', [row()]).expect(200)).body).toMatchObject({
+      entries: [],
+      problems: [{ cause: 'predecessorsDiffer', row: 2, message: expect.stringContaining('Duty on interest') }],
+    })
+    expect(Object.keys((await sendRows('import', [row()]).expect(400)).body.fields)).toEqual(['row 2'])
+    expect(await stored()).toEqual(before)
+
+    await send('import', `${HEADER};Selo sobre juros\n${row()};4`, { financierId: financier.id }).expect(200)
+    expect((await loans()).at(-1)).toMatchObject({ validFrom: '2027-01-01', interestDutyPercent: 4 })
+  })
+
+  test('is refused however many of them agree before the one that does not', async () => {
+    const band = (index) => ({ minAmount: index * 10, maxAmount: index * 10 + 9, validTo: '2026-06-30', commissionPercent: index === 0 ? 2 : 1 })
+    await store(...Array.from({ length: 1001 }, (_, index) => band(index)))
+    expect((await sendRows('preview', [row()])).body.problems).toMatchObject([{ cause: 'predecessorsDiffer' }])
+  })
+
+  test('follows the one with its own bands', async () => {
+    await store({ commissionPercent: 1 }, { ...CAMPAIGN, validTo: '2026-12-31' })
+    expect(await commissionsOf([row(), row({ terms: '24;36' })])).toEqual([1, 3])
+  })
+
+  test.each([['runs on', null], ['ended later', '2026-06-30']])('follows a standing rate that %s, and not a campaign that is over', async (_, validTo) => {
+    await store({ commissionPercent: 1, validTo }, { ...CAMPAIGN, validFrom: '2026-02-01', validTo: '2026-02-14' })
+    expect(await commissionsOf([row({ terms: '12;84' })])).toEqual([1])
+  })
+})
+
 test('withdrawing an imported table reopens the one that its sheet ended', async () => {
   await sendRows('import', [row()]).expect(200)
   await sendRows('import', [row({ terms: '24;60', from: '01/02/2090' }), row({ terms: '24;60', from: '01/03/2090' })]).expect(200)

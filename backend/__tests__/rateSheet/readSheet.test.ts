@@ -145,7 +145,7 @@ test.each(['=HYPERLINK("http://example.invalid")', '+1', '-1', '@SUM(A1)', '\'qu
   const book = await writeWorkbook([TABLES[0]], financiers, 'en')
   expect(await (await JSZip.loadAsync(book)).file('xl/worksheets/sheet1.xml').async('string')).not.toContain('<f>')
   for (const bytes of [exported, book]) {
-    expect((await readSheet(bytes, financiers)).rows).toEqual([{ number: 2, terms: TABLES[0] }])
+    expect((await readSheet(bytes, financiers)).rows.map(({ terms }) => terms)).toEqual([TABLES[0]])
   }
 })
 

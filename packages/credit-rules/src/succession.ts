@@ -38,13 +38,15 @@ export const overlapsBands: Replaces = (later, earlier) =>
   rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
 
-/** Gives what finds a table, among those, that passes a test. It tries only the ones whose amounts touch a given band's. */
+type Test = (other: Reach) => boolean
+
+/** Searches of those tables that try only the ones whose amounts touch a given band's. */
 const byAmount = <Table extends SheetTerms>(tables: Table[]) => {
   const reaches = tables.map(reachOf).sort((a, b) => a.minAmount - b.minAmount)
   let highest = -Infinity
   const highestSoFar = reaches.map(({ maxAmount }) => highest = Math.max(highest, maxAmount))
 
-  return ({ minAmount, maxAmount }: Reach, passes: (other: Reach) => boolean) => {
+  const filter = ({ minAmount, maxAmount }: Reach, passes: Test, limit = Infinity) => {
     let start = 0
     for (let end = reaches.length; start < end;) {
       const middle = (start + end) >> 1
@@ -54,12 +56,15 @@ const byAmount = <Table extends SheetTerms>(tables: Table[]) => {
         end = middle
       }
     }
-    for (let other = reaches[start]; other && other.minAmount <= maxAmount; other = reaches[++start]) {
+    const found: Table[] = []
+    for (let other = reaches[start]; other && other.minAmount <= maxAmount && found.length < limit; other = reaches[++start]) {
       if (passes(other)) {
-        return other.table
+        found.push(other.table)
       }
     }
+    return found
   }
+  return { filter, some: (band: Reach, passes: Test) => filter(band, passes, 1).length > 0 }
 }
 
 const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string) => {
@@ -76,7 +81,7 @@ const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string) => {
 /** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
 const shelve = <Table extends SheetTerms>(tables: Table[]) => {
   const byDay = (shelf: Table[]) => groupBy(shelf, (table) => table.validFrom)
-    .map(([day, starting]) => ({ day, find: byAmount(starting) }))
+    .map(([day, starting]) => ({ day, ...byAmount(starting) }))
     .sort((a, b) => a.day.localeCompare(b.day))
   const shelves = new Map(groupBy(tables.filter((one) => !isWithdrawn(one)), shelfOf).map(([name, shelf]) => [name, byDay(shelf)]))
   return (table: Scope) => shelves.get(shelfOf(table)) ?? []
@@ -88,24 +93,31 @@ export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
 
   return (table: SheetTerms): Day | null => {
     const reach = reachOf(table)
-    const replacedOn = beside(table).find(({ day, find }) =>
-      day > table.validFrom && day <= (table.validTo ?? day) && find(reach, (later) => replaces(later, reach)))?.day
+    const replacedOn = beside(table).find(({ day, some }) =>
+      day > table.validFrom && day <= (table.validTo ?? day) && some(reach, (later) => replaces(later, reach)))?.day
     return replacedOn ? addDays(replacedOn, -1) : table.validTo
   }
 }
 
-/** Indexes stored tables. The result gives the latest one, begun by a new table's first day, whose bands that table overlaps. */
-export const predecessorAmong = <Stored extends SheetTerms>(stored: Stored[]) => {
+/**
+ * Indexes stored tables. The result gives those that a new table follows: of the ones whose bands it overlaps, all that
+ * are in force as it starts, or else the last to have been. One with its very bands is followed alone.
+ */
+export const predecessorsAmong = <Stored extends SheetTerms>(stored: Stored[]) => {
   const beside = shelve(stored)
 
   return (table: Scope) => {
     const reach = reachOf(table)
-    for (const { day, find } of [...beside(table)].reverse()) {
-      const predecessor = day <= table.validFrom && find(reach, (earlier) => overlapsBands(reach, earlier))
-      if (predecessor) {
-        return predecessor
-      }
+    const overlapped = beside(table).flatMap(({ day, filter }) => day <= table.validFrom ? filter(reach, (earlier) => overlapsBands(reach, earlier)) : [])
+    if (overlapped.length < 2) {
+      return overlapped
     }
+    const eve = addDays(table.validFrom, -1)
+    const lastSeen = ({ validTo }: Stored) => validTo !== null && validTo < eve ? validTo : eve
+    const lastDay = overlapped.map(lastSeen).sort().at(-1)
+    const last = overlapped.filter((earlier) => lastSeen(earlier) === lastDay)
+    const twin = last.filter((earlier) => coversBands(reach, reachOf(earlier)) && coversBands(reachOf(earlier), reach)).at(-1)
+    return twin ? [twin] : last
   }
 }
 

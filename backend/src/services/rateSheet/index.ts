@@ -11,7 +11,8 @@ import { listFinanciers } from '../rateBook/catalogue'
 import { currentVersion } from '../rateBook/entries'
 import { publish } from '../rateBook/publish'
 import { describeFault, excerpt } from './describeFault'
-import { planImport, type PlannedEntry } from './planImport'
+import type { Fault } from './grid'
+import { planImport, type Plan } from './planImport'
 import { readSheet, type SheetContent } from './readSheet'
 import { findStoredTables } from './storedTables'
 import { writeCsv, writeWorkbook } from './writeSheet'
@@ -29,9 +30,10 @@ const read = async (bytes: Uint8Array, financierId?: string) => {
   return readSheet(Buffer.from(bytes), financiers, financierId)
 }
 
-const plan = async ({ rows }: SheetContent, session?: ClientSession) => planImport(rows, await findStoredTables(rows, session))
+const plan = async ({ rows, faults }: SheetContent, session?: ClientSession): Promise<Plan> =>
+  faults.length > 0 ? { entries: [], faults } : planImport(rows, await findStoredTables(rows, session))
 
-const toReport = ({ faults, ignored }: SheetContent, entries: PlannedEntry[], rateBookVersion: number, language: Language): SheetReport => ({
+const toReport = ({ ignored }: SheetContent, { entries, faults }: Plan, rateBookVersion: number, language: Language): SheetReport => ({
   rateBookVersion,
   entries: entries.map(({ outcome, row, terms, previous }) => ({ outcome, row, terms, previous })),
   problems: faults.slice(0, MAX_LISTED_SHEET_PROBLEMS).map((fault) => describeFault(fault, language)),
@@ -44,26 +46,31 @@ export const previewSheet = async (bytes: Uint8Array, { financierId, language }:
   // Read first: a publication in between then makes the import stale, and cannot slip past the preview.
   const rateBookVersion = await currentVersion()
   const content = await read(bytes, financierId)
-  return toReport(content, content.faults.length > 0 ? [] : await plan(content), rateBookVersion, language)
+  return toReport(content, await plan(content), rateBookVersion, language)
 }
 
 const placeOf = ({ sheet, row, column }: SheetProblem) => [sheet, row && `row ${row}`, column].filter(Boolean).join(', ') || 'file'
 
 const MAX_PROBLEMS_IN_ERROR = 20
 
+const refuseAny = (faults: Fault[], language: Language) => {
+  if (faults.length > 0) {
+    const problems = faults.slice(0, MAX_PROBLEMS_IN_ERROR).map((fault) => describeFault(fault, language))
+    throw invalidInput(Object.fromEntries(problems.map((problem) => [placeOf(problem), problem.message])))
+  }
+}
+
 /** Applies a whole sheet as one version of the rate book. Throws `staleRevision` if the book is no longer the previewed one. */
 export const importSheet = async (admin: Actor, bytes: Uint8Array, options: SheetOptions & { rateBookVersion?: number }) => {
   const content = await read(bytes, options.financierId)
-  if (content.faults.length > 0) {
-    const problems = content.faults.slice(0, MAX_PROBLEMS_IN_ERROR).map((fault) => describeFault(fault, options.language))
-    throw invalidInput(Object.fromEntries(problems.map((problem) => [placeOf(problem), problem.message])))
-  }
+  refuseAny(content.faults, options.language)
 
   const { report } = await publish(admin, async (session) => {
     // Inside a publication, the current version is the one being written.
     const before = await currentVersion(session) - 1
-    const entries = await plan(content, session)
-    const rateTables = entries.filter(({ outcome }) => outcome !== 'unchanged')
+    const planned = await plan(content, session)
+    refuseAny(planned.faults, options.language)
+    const rateTables = planned.entries.filter(({ outcome }) => outcome !== 'unchanged')
       .map(({ terms, stored, statedValidTo }) => ({ id: stored?.id ?? randomUUID(), statedValidTo, ...terms }))
     if (rateTables.length > 0) {
       if ((options.rateBookVersion ?? before) !== before) {
@@ -71,7 +78,7 @@ export const importSheet = async (admin: Actor, bytes: Uint8Array, options: Shee
       }
       await audit({ action: 'rateSheetImported', actor: admin, count: rateTables.length }, session)
     }
-    return { rateTables, report: toReport(content, entries, before, options.language) }
+    return { rateTables, report: toReport(content, planned, before, options.language) }
   })
   return report
 }

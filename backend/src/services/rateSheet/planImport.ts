@@ -1,6 +1,7 @@
-import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands, predecessorAmong } from '@credit/rules'
+import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands, predecessorsAmong } from '@credit/rules'
 import type { Day, RateTable } from '@credit/types'
 import type { SheetEntry, SheetField, SheetTerms } from '@credit/types/back-office'
+import type { Fault } from './grid'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 
@@ -9,6 +10,11 @@ export interface PlannedEntry extends SheetEntry {
   stored?: RateTable
   /** Its last day before any later table cut it short. */
   statedValidTo: Day | null
+}
+
+export interface Plan {
+  entries: PlannedEntry[]
+  faults: Fault[]
 }
 
 /** Spelt out, because copies of objects that all have one shape cost a large sheet a fraction of the time. */
@@ -32,12 +38,15 @@ const termsOf = (table: SheetRow['terms']) => ({
   validTo: table.validTo ?? null,
 } satisfies Record<SheetField, unknown>)
 
-/** A row's terms, with those of `fields` that have no column taken from another table. */
-const filledIn = (given: SheetRow['terms'], fields: readonly SheetField[], findSource: (terms: SheetTerms) => SheetTerms | undefined): SheetTerms => {
-  const terms = termsOf(given)
+/** A row's terms, with those of `fields` that have no column taken from other tables. `unclear` has those in which they differ. */
+const filledIn = (given: SheetRow['terms'], fields: readonly SheetField[], findSources: (terms: SheetTerms) => SheetTerms[]) => {
+  const terms: SheetTerms = termsOf(given)
   const absent = fields.filter((field) => !(field in given))
-  const source = absent.length > 0 && findSource(terms)
-  return source ? Object.assign(terms, ...absent.map((field) => ({ [field]: source[field] }))) : terms
+  const [source, ...others] = absent.length > 0 ? findSources(terms) : []
+  if (source) {
+    Object.assign(terms, ...absent.map((field) => ({ [field]: source[field] })))
+  }
+  return { terms, unclear: absent.filter((field) => others.some((other) => (other[field] ?? 0) !== (terms[field] ?? 0))) }
 }
 
 /** A sheet with no column for the duty on interest does not say that the duty is gone. */
@@ -51,15 +60,23 @@ const compare = (stored: RateTable, stated: SheetTerms, validTo: Day | null, row
   return { outcome: changed.length === 0 ? 'unchanged' : isOnlyShortened ? 'ended' : 'changed', row, terms, previous, stored, statedValidTo: stated.validTo }
 }
 
-/** What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends. */
-export const planImport = (rows: SheetRow[], storedTables: RateTable[]): PlannedEntry[] => {
+/**
+ * What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends.
+ * With any fault, there are no entries.
+ */
+export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Plan => {
   const storedByIdentity = new Map(storedTables.map((table) => [identityOf(table), table]))
-  const predecessorOf = predecessorAmong(storedTables)
-  const listed = rows.map(({ number, terms }) => {
-    const stored = storedByIdentity.get(identityOf(terms))
+  const predecessorsOf = predecessorsAmong(storedTables)
+  const listed = rows.map(({ sheet, number, terms: given }) => {
+    const stored = storedByIdentity.get(identityOf(given))
     const isNew = !stored || isWithdrawn(stored)
-    return { number, stored, isNew, terms: isNew ? filledIn(terms, INHERITED_FIELDS, predecessorOf) : filledIn(terms, FIELDS, () => stored) }
+    const { terms, unclear } = isNew ? filledIn(given, INHERITED_FIELDS, predecessorsOf) : filledIn(given, FIELDS, () => [stored])
+    return { sheet, number, stored, isNew, terms, unclear }
   })
+  const faults = listed.flatMap(({ sheet, number, unclear }) => unclear.map((field): Fault => ({ cause: 'predecessorsDiffer', field, sheet, row: number })))
+  if (faults.length > 0) {
+    return { entries: [], faults }
+  }
   const newTables = listed.filter(({ isNew }) => isNew).map(({ terms }) => terms)
 
   const lastDayUnderStored = lastDayAmong(storedTables, overlapsBands)
@@ -88,5 +105,5 @@ export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Planned
     const validTo = lastDayOfUnlisted(table)
     return validTo === table.validTo ? [] : [compare(table, termsOf(table), validTo, null)]
   })
-  return [...entries, ...ended]
+  return { entries: [...entries, ...ended], faults }
 }

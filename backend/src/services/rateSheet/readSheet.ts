@@ -10,6 +10,7 @@ import { FIELDS } from './vocabulary'
 import { readWorkbookGrids } from './workbookGrids'
 
 export interface SheetRow {
+  sheet: Grid['name']
   number: number
   /** An optional field whose column is absent is left out, and not set to nothing. */
   terms: Omit<SheetTerms, 'validTo'> & Partial<Pick<SheetTerms, 'validTo'>>
@@ -46,7 +47,7 @@ const createRowReader = (financiers: Financier[], financierId?: string) => {
   const firstByIdentity = new Map<string, SheetRow>()
 
   /** The row's table, or its faults. Neither, for a row that only repeats an earlier one. */
-  return ({ number, cells }: GridRow, { titles, positions }: Header): { row?: SheetRow, faults: Fault[] } => {
+  return ({ number, cells }: GridRow, { titles, positions }: Header, sheet: Grid['name']): { row?: SheetRow, faults: Fault[] } => {
     const at = (field: SheetField) => {
       const position = positions.get(field) ?? -1
       return { field, column: titles[position], value: cellText(cells[position]) }
@@ -75,7 +76,7 @@ const createRowReader = (financiers: Financier[], financierId?: string) => {
       return { faults }
     }
 
-    const row = { number, terms: values as SheetRow['terms'] }
+    const row = { sheet, number, terms: values as SheetRow['terms'] }
     const identity = identityOf(row.terms)
     const first = firstByIdentity.get(identity)
     if (first) {
@@ -114,7 +115,7 @@ const readContent = (grids: Grid[], financiers: Financier[], financierId?: strin
       } else if ((rowCount += 1) > MAX_SHEET_ROWS) {
         throw new SheetFault({ cause: 'tooManyRows' })
       } else if (header.faults.length === 0) {
-        const reading = readRow(row, header)
+        const reading = readRow(row, header, name)
         content.rows.push(...reading.row ? [reading.row] : [])
         report(row, reading.faults)
       }

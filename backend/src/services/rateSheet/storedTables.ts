@@ -1,4 +1,4 @@
-import { addDays, identityOf, isWithdrawn, predecessorAmong } from '@credit/rules'
+import { addDays, identityOf, isWithdrawn, predecessorsAmong } from '@credit/rules'
 import type { Day, RateTable } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import { NEWEST_TABLES_FIRST } from '../../models/RateBookEntry'
@@ -17,32 +17,37 @@ const distinct = <Field extends keyof Terms>(tables: Terms[], field: Field) => [
 const beside = (tables: Terms[]) =>
   Object.fromEntries((['financierId', 'productType', 'customerType'] as const).map((field) => [`value.${field}`, { $in: distinct(tables, field) }]))
 
+/** The same for their financiers alone, by the field that is indexed with the last day. */
+const ofFinanciers = (tables: Terms[]) => ({ financierId: { $in: distinct(tables, 'financierId') } })
+
 const startingOn = (days: Day[], tables: Terms[], session?: ClientSession) =>
   currentTables({ ...beside(tables), 'value.validFrom': { $in: days } }, session).hint(NEWEST_TABLES_FIRST).map(toRateTable).toArray()
 
-/**
- * A new table may follow one that has ended: after a pause, or after a campaign on top of one that is still `reaching`.
- * This reads back in time only as far as the last of the new tables needs.
- */
+/** After a pause, a new table follows ones that have ended. This reads back in time only as far as the last of the new tables needs. */
 const findEndedPredecessors = async (newTables: Terms[], reaching: RateTable[], endedBefore: Day, session?: ClientSession) => {
-  const knownPredecessorOf = predecessorAmong(reaching)
-  let waiting = newTables.map((table) => ({ table, after: knownPredecessorOf(table)?.validFrom ?? '' }))
-  const [earliest] = [...new Set(waiting.map(({ after }) => after))].sort()
-  if (earliest === undefined) {
+  const knownPredecessorsOf = predecessorsAmong(reaching)
+  let waiting = newTables.filter((table) => knownPredecessorsOf(table).length === 0).map((table) => ({ table, pausedAfter: '' }))
+  if (waiting.length === 0) {
     return []
   }
-  const ended = currentTables({ ...beside(newTables), 'value.validFrom': { $gt: earliest, $lt: endedBefore }, 'value.validTo': { $lt: endedBefore } }, session)
-    .hint(NEWEST_TABLES_FIRST).sort(NEWEST_TABLES_FIRST).batchSize(ENDED_AT_ONCE)
-  const found: RateTable[] = []
+  const ended = currentTables({ ...ofFinanciers(newTables), ...beside(newTables), 'value.validTo': { $lt: endedBefore } }, session)
+    .sort({ 'value.validTo': -1 }).batchSize(ENDED_AT_ONCE)
+  const found = new Set<RateTable>()
   while (waiting.length > 0 && await ended.hasNext()) {
     const batch = ended.readBufferedDocuments().map(toRateTable)
-    const predecessorOf = predecessorAmong(batch)
-    const reached = batch.at(-1)?.validFrom ?? ''
-    found.push(...new Set(waiting.flatMap(({ table }) => predecessorOf(table) ?? [])))
-    waiting = waiting.filter(({ table, after }) => after < reached && !predecessorOf(table))
+    const predecessorsOf = predecessorsAmong(batch)
+    for (const waiter of waiting) {
+      for (const predecessor of predecessorsOf(waiter.table)) {
+        found.add(predecessor)
+        waiter.pausedAfter ||= predecessor.validTo ?? ''
+      }
+    }
+    // The next batch may hold more that ended on the day that this one reached.
+    const reached = batch.at(-1)?.validTo ?? ''
+    waiting = waiting.filter(({ pausedAfter }) => pausedAfter <= reached)
   }
   await ended.close()
-  return found
+  return [...found]
 }
 
 const inherits = (terms: Terms) => INHERITED_FIELDS.some((field) => !(field in terms))
@@ -54,7 +59,7 @@ const findNeighbours = async (newTables: Terms[], session?: ClientSession) => {
     return []
   }
   const eve = addDays(firstDay, -1)
-  const reaching = await currentTables({ financierId: { $in: distinct(newTables, 'financierId') }, ...reachingDay(eve) }, session).map(toRateTable).toArray()
+  const reaching = await currentTables({ ...ofFinanciers(newTables), ...reachingDay(eve) }, session).map(toRateTable).toArray()
   return reaching.concat(await findEndedPredecessors(newTables.filter(inherits), reaching, eve, session))
 }
 

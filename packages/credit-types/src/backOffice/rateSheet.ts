@@ -27,6 +27,7 @@ export const SHEET_CAUSES = [
   'brokenQuotes',
   'extraCells',
   'duplicateTable',
+  'predecessorsDiffer',
   // A cell
   ...TYPED_PROBLEMS,
   'notWholeMonths',
