@@ -86,6 +86,7 @@ export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark
       text: { color: surfaces.text },
       muted: { color: surfaces.muted },
       error: { color: surfaces.error },
+      success: { color: tones.success.text },
       brandText: { color: brandText },
       onBrand: { color: onBrand },
       onGradient: { color: onBrand },

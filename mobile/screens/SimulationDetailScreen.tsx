@@ -83,7 +83,7 @@ const Detail = ({ simulation }: DetailProps) => {
         <SimulationActions simulation={simulation} />
       </DealSummary>
       <SimulationProposals simulation={simulation} />
-      <OfferList simulation={simulation} onSelect={(selectedFinancierId) => save.mutate({ selectedFinancierId })} onSort={setOrder} />
+      <OfferList simulation={simulation} onSelect={(selectedFinancierId) => save.mutate({ selectedFinancierId })} order={order} onSort={setOrder} />
       <NotesPanel notes={typedNotes ?? simulation.sellerNotes} onChange={setTypedNotes}>
         {hasNewNotes && <Button label={t('SIMULATION_SAVE_NOTES')} variant="secondary" compact onPress={saveNotes} />}
       </NotesPanel>

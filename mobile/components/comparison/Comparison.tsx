@@ -1,8 +1,9 @@
 import { findWaysToYes, type OfferOrder, rankOffers, type WayToYes } from '@credit/engine'
 import { memo, useCallback, useRef, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 import CustomerModeButton from '@/components/customerMode/CustomerModeButton'
 import AdjustPanel from '@/components/dealTools/AdjustPanel'
+import OfferTable from '@/components/dealTools/OfferTable'
 import ToolBar from '@/components/dealTools/ToolBar'
 import RatesBanner from '@/components/offline/RatesBanner'
 import SimulationNotices from '@/components/offline/SimulationNotices'
@@ -15,6 +16,7 @@ import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useLocale } from '@/hooks/useLocale'
 import { changeQuote, type Quote, requoteQuote, toggleAddOn } from '@/services/simulation/quotes'
 import Commissions from './Commissions'
+import OfferList from './OfferList'
 import QuoteActions from './QuoteActions'
 import QuoteOffers from './QuoteOffers'
 import SellerNotes from './SellerNotes'
@@ -29,6 +31,7 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
   const { simulation } = quote
   const quoteId = simulation.id
   const { t } = useLocale()
+  const { height } = useWindowDimensions()
   const today = useTodaysRates()
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
   const [isAdjusting, setAdjusting] = useState(false)
@@ -54,6 +57,7 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
       scroll.current?.scrollTo({ y: 0 })
     },
   }
+  const list = { order, onSort: setOrder, onSelect: select, waysToYes }
   const asShown = { ...simulation, offers: rankOffers(simulation.offers, order).map(({ offer }) => offer) }
 
   return (
@@ -75,11 +79,14 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
       <DealSummary deal={simulation}>
         <ToolBar quoteId={quoteId} onAdjust={startAdjusting} />
       </DealSummary>
-      <View onLayout={({ nativeEvent }) => offersTop.current = nativeEvent.layout.y} style={styles.offers}>
-        <QuoteOffers quoteId={quoteId} onSelect={select} onToggleAddOn={toggle} onSort={setOrder} waysToYes={waysToYes} />
+      {/* Tall enough that even a short table scrolls to the top, clear of the keypad. */}
+      <View onLayout={({ nativeEvent }) => offersTop.current = nativeEvent.layout.y} style={[styles.offers, isAdjusting && { minHeight: height }]}>
+        {isAdjusting
+          ? <OfferList {...list} simulation={simulation} table={<OfferTable quoteId={quoteId} productType={simulation.productType} order={order} onSelect={select} />} />
+          : <QuoteOffers {...list} quoteId={quoteId} onToggleAddOn={toggle} />}
+        <SellerNotes quoteId={quoteId} />
+        <Commissions offers={simulation.offers} />
       </View>
-      <SellerNotes quoteId={quoteId} />
-      <Commissions offers={simulation.offers} />
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import type { ProductType } from '@credit/types'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import BreakdownButton from '@/components/breakdown/BreakdownButton'
@@ -26,17 +27,18 @@ const AddOns = ({ onToggleAddOn }: AddOnsProps) => {
 interface OfferCardProps extends AddOnsProps {
   financierId: string
   financierName: string
+  productType: ProductType
   selected: boolean
   hasRivals: boolean
   hasAddOns: boolean
   onSelect: (financierId: string | null) => void
 }
 
-/** The card of the offer in the `OfferContext`. Its props hold no figure, so a keystroke does not redraw it. */
-const OfferCard = ({ hasRivals, hasAddOns, onToggleAddOn, ...head }: OfferCardProps) => (
+/** The card of the offer in the `OfferContext`. Its props hold no figure, so new figures redraw only their own text. */
+const OfferCard = ({ productType, hasRivals, hasAddOns, onToggleAddOn, ...head }: OfferCardProps) => (
   <Card selected={head.selected} role="group" aria-label={head.financierName} testID="offer">
     <OfferHead {...head} />
-    <OfferFigures>{hasRivals && <PriceMarks />}</OfferFigures>
+    <OfferFigures>{hasRivals && <PriceMarks productType={productType} />}</OfferFigures>
     <BreakdownButton />
     {hasAddOns && (
       <View style={styles.addOns}>

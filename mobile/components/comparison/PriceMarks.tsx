@@ -1,33 +1,34 @@
+import type { ProductType } from '@credit/types'
 import { StyleSheet, View } from 'react-native'
 import Figure from '@/components/simulation/Figure'
+import IfLowest from '@/components/simulation/IfLowest'
 import Chip from '@/components/ui/Chip'
 import { SPACE } from '@/config/theme'
-import { useShownOffer } from '@/hooks/simulation/useShownOffer'
 import { useLocale } from '@/hooks/useLocale'
 
-const MARKS = {
-  extraPayment: { lowest: 'COMPARISON_LOWEST_PAYMENT', dearer: <Figure text={({ extraPayment = 0 }, { t, money }) => t('COMPARISON_EXTRA_PAYMENT', { amount: money(extraPayment) })} /> },
-  extraTotal: { lowest: 'COMPARISON_LOWEST_TOTAL', dearer: <Figure text={({ extraTotal = 0 }, { t, money }) => t('COMPARISON_EXTRA_TOTAL', { amount: money(extraTotal) })} /> },
-} as const
+const MARKS = [
+  { by: 'extraPayment', lowest: 'COMPARISON_LOWEST_PAYMENT', dearer: 'COMPARISON_EXTRA_PAYMENT' },
+  { by: 'extraTotal', lowest: 'COMPARISON_LOWEST_TOTAL', dearer: 'COMPARISON_EXTRA_TOTAL' },
+] as const
 
-interface MarkProps {
-  extra: keyof typeof MARKS
-}
-
-const Mark = ({ extra }: MarkProps) => {
-  const shown = useShownOffer()
-  const { t } = useLocale(shown.deal.productType)
-
-  return shown[extra] ? <Chip label={MARKS[extra].dearer} /> : <Chip tone="success" label={t(MARKS[extra].lowest)} />
+interface PriceMarksProps {
+  productType: ProductType
 }
 
 /** Whether the offer has the lowest payment and the lowest total, or else how much more it costs. */
-const PriceMarks = () => (
-  <View style={styles.marks}>
-    <Mark extra="extraPayment" />
-    <Mark extra="extraTotal" />
-  </View>
-)
+const PriceMarks = ({ productType }: PriceMarksProps) => {
+  const { t, money } = useLocale(productType)
+
+  return (
+    <View style={styles.marks}>
+      {MARKS.map(({ by, lowest, dearer }) => (
+        <IfLowest key={by} by={by} otherwise={<Chip label={<Figure text={(shown) => t(dearer, { amount: money(shown[by] ?? 0) })} />} />}>
+          <Chip tone="success" label={t(lowest)} />
+        </IfLowest>
+      ))}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },

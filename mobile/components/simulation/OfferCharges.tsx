@@ -14,12 +14,12 @@ interface ChargeProps {
 }
 
 const Charge = memo(function Charge({ field }: ChargeProps) {
-  const { t } = useLocale()
+  const { t, money } = useLocale()
 
   return (
     <View accessible style={styles.charge}>
       <Text variant="label" color="muted">{t(LABEL_KEYS[field])}</Text>
-      <Text variant="label" color="muted" tabular><Figure text={({ offer }, { money }) => money(offer[field])} /></Text>
+      <Text variant="label" color="muted" tabular><Figure text={({ offer }) => money(offer[field])} /></Text>
     </View>
   )
 })

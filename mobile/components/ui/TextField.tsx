@@ -4,10 +4,13 @@ import { isTextKey } from '@/lang/i18n'
 import Input, { type InputProps } from './Input'
 
 export type TextFieldProps<Values extends FieldValues, Output = Values>
-  = Pick<UseControllerProps<Values, FieldPath<Values>, Output>, 'control' | 'name' | 'rules'> & Omit<InputProps, 'value' | 'ref'>
+  = Pick<UseControllerProps<Values, FieldPath<Values>, Output>, 'control' | 'name' | 'rules'> & Omit<InputProps, 'value' | 'ref'> & {
+    /** Rewrites the text as the field is left. */
+    tidy?: (text: string) => string
+  }
 
 /** An `Input` bound to a form. Its error's message may be a text key, or text that is already in the seller's language. */
-const TextField = <Values extends FieldValues, Output = Values>({ control, name, rules, onChangeText, onBlur, ...props }: TextFieldProps<Values, Output>) => {
+const TextField = <Values extends FieldValues, Output = Values>({ control, name, rules, tidy, onChangeText, onBlur, ...props }: TextFieldProps<Values, Output>) => {
   const { t } = useLocale()
   const { field, fieldState } = useController({ control, name, rules })
   const message = fieldState.error?.message
@@ -24,6 +27,9 @@ const TextField = <Values extends FieldValues, Output = Values>({ control, name,
       }}
       onBlur={(event) => {
         field.onBlur()
+        if (tidy && tidy(field.value) !== field.value) {
+          field.onChange(tidy(field.value))
+        }
         onBlur?.(event)
       }}
     />

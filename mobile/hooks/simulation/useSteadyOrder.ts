@@ -6,12 +6,12 @@ const financierOf = ({ offer }: RankedOffer) => offer.financierId
 
 /**
  * The offers in the order to show them. While an amount is typed they keep their places, and a newly eligible one joins
- * at the end, so that the cards do not jump about on the way from "8" to "8500".
+ * at the end, so that the rows do not jump about on the way from "8" to "8500".
  */
 export const useSteadyOrder = <Offer extends RankedOffer>(ranked: Offer[]) => {
   const isTyping = useTyping()
   const [beforeTyping, setBeforeTyping] = useState(ranked)
-  // A new card takes far longer to draw than new figures, so it waits for them.
+  // A new row takes far longer to draw than new figures, so it waits for them.
   const drawn = useDeferredValue(ranked).map(financierOf)
 
   if (!isTyping) {
@@ -21,5 +21,5 @@ export const useSteadyOrder = <Offer extends RankedOffer>(ranked: Offer[]) => {
     return ranked
   }
   const places = new Set([...beforeTyping.map(financierOf).filter((financierId) => drawn.includes(financierId)), ...drawn])
-  return [...places].flatMap((financierId) => ranked.filter((card) => financierOf(card) === financierId))
+  return [...places].flatMap((financierId) => ranked.filter((row) => financierOf(row) === financierId))
 }

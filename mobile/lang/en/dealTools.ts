@@ -3,6 +3,8 @@ export default {
   ADJUST_DONE: 'Done',
   ADJUST_SHORTER: 'Shorter term',
   ADJUST_LONGER: 'Longer term',
+  ADJUST_LOWEST: 'Lowest',
+  ADJUST_INCLUDES: 'Includes %{addOns}',
   ADJUST_NOT_APPLIED: 'The offers keep the last valid amounts',
   DEAL_APPLIED: 'Now %{term} with %{downPayment} down',
   WAY_TERM: 'Change to %{term}',

@@ -5,6 +5,8 @@ export default {
   ADJUST_DONE: 'Concluir',
   ADJUST_SHORTER: 'Prazo mais curto',
   ADJUST_LONGER: 'Prazo mais longo',
+  ADJUST_LOWEST: 'Menor',
+  ADJUST_INCLUDES: 'Inclui %{addOns}',
   ADJUST_NOT_APPLIED: 'As ofertas mantêm os últimos valores válidos',
   DEAL_APPLIED: 'Agora a %{term}, com %{downPayment} de entrada',
   WAY_TERM: 'Mudar para %{term}',
