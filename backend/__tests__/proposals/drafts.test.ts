@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { EMPTY_CUSTOMER } from '@credit/rules'
 import { proposalSchema } from '@credit/types'
+import Simulations from '../../src/models/Simulation'
 import { getProposal } from '../../src/services/proposals/drafts'
+import { rawCollection } from '../../src/utils/database'
 import { makeSeller, simulationInput } from '../support/factories'
 import { CUSTOMER, makeSales, storedCounts, type Sales } from '../support/proposalFactories'
 import { samplePdf } from '../support/sampleFiles'
@@ -24,6 +26,14 @@ test('a draft holds its own copy of the selected offer, and nothing of the custo
   expect(proposalSchema.strict().parse(draft)).toEqual(draft)
   expect(draft).toMatchObject({ status: 'draft', offer: simulation.offers[0], deal: { price: 20_000 }, customer: EMPTY_CUSTOMER, revision: 1 })
   expect(await sales.read(draft.id)).toEqual(draft)
+})
+
+test('an offer that its simulation still holds is copied as it was shown, however old', async () => {
+  const simulation = await sales.simulate()
+  await rawCollection(Simulations).updateOne({ _id: simulation.id }, { $set: { quotedOn: '2020-06-01', selectedFinancierId: null } })
+
+  const draft = await sales.draft({ simulationId: simulation.id, asShown: { ...simulation, quotedOn: '2020-06-01' } })
+  expect(draft).toMatchObject({ quotedOn: '2020-06-01', offer: simulation.offers[0] })
 })
 
 test('a simulation with no selected offer starts no proposal', async () => {

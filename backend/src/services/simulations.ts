@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { quoteDeal } from '@credit/engine'
-import { assertQuoteDay, changesPricing, dealOf, lisbonDay, simulationRow } from '@credit/rules'
+import { assertQuoteDay, changesPricing, dealOf, isPricedAsShown, lisbonDay, simulationRow } from '@credit/rules'
 import {
-  invalidInput, type newSimulationSchema, type Simulation, type simulationChangeSchema, type SimulationQuery,
+  invalidInput, type newSimulationSchema, type ShownQuote, type Simulation, type simulationChangeSchema, type SimulationQuery,
 } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import type { z } from 'zod'
@@ -31,7 +31,7 @@ const findOwn = (seller: Seller, id: string, session?: ClientSession) =>
 const readOwn = async (seller: Seller, id: string, session?: ClientSession) => orNotFound(await findOwn(seller, id, session), 'simulation')
 
 /** Every figure comes from here, and none from a client. */
-const price = async (input: Omit<SimulationInput, 'id'>, now: Date) => {
+const price = async (input: Omit<SimulationInput, 'id' | 'customerName' | 'sellerNotes'>, now: Date) => {
   const today = lisbonDay(now)
   const { quotedOn = today, addOnIds, selectedFinancierId } = input
   assertQuoteDay(quotedOn, today)
@@ -76,6 +76,14 @@ export const createSimulation = async (seller: Seller, input: SimulationInput, n
 }
 
 export const getSimulation = async (seller: Seller, id: string, session?: ClientSession) => toSimulation(await readOwn(seller, id, session))
+
+/** The offers that a simulation had for those inputs. They are worked out again only if it has since changed or gone. */
+export const getOffersAsShown = async (seller: Seller, id: string, shown: ShownQuote, session: ClientSession) => {
+  assertCompany(seller, shown.companyId)
+  // Another seller's is not gone, and a proposal must not lead to it.
+  const stored = await rawCollection(Simulations).findOne({ _id: id }, { projection: { _id: 1 }, session }) && await readOwn(seller, id, session)
+  return (stored && isPricedAsShown(stored, shown) ? stored : await price(shown, new Date())).offers
+}
 
 export const listSimulations = (seller: Seller, { companyId, cursor }: SimulationQuery) => {
   assertCompany(seller, companyId)

@@ -75,6 +75,21 @@ describeEachApi(({ signIn }) => {
     expect(selectedOffer(repriced).monthlyPayment).toBe(469.7)
   })
 
+  test('a proposal gets the offer that was shown, whatever has become of its simulation', async () => {
+    const shown = await simulate()
+    const request = { simulationId: shown.id, asShown: shown }
+    await api.updateSimulation(shown.id, edit(shown, { termMonths: 48, selectedFinancierId: null }))
+    expect(await api.createProposal(request)).toMatchObject({ offer: selectedOffer(shown), deal: { termMonths: 60 } })
+    await expectFailure(otherSeller.createProposal(request), 'notFound')
+
+    await api.deleteSimulation(shown.id)
+    const draft = await api.createProposal({ simulationId: (await simulate({ termMonths: 24 })).id })
+    expect(await api.updateProposal(draft.id, edit(draft, request))).toMatchObject({ offer: selectedOffer(shown), deal: { termMonths: 60 } })
+    await expectFailure(api.createProposal({ ...request, asShown: { ...shown, quotedOn: addDays(shown.quotedOn, -31) } }), 'quoteTooOld')
+    const otherCompany = (await otherSeller.getCompanies()).find(({ id }) => id !== companyId)
+    await expectFailure(api.createProposal({ ...request, asShown: { ...shown, companyId: otherCompany.id } }), 'notFound')
+  })
+
   test('another seller can neither read nor delete a record', async () => {
     const draft = await propose(CUSTOMER)
     const { id } = await upload(draft, 'payslip')

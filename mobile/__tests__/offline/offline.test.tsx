@@ -8,7 +8,7 @@ import { queryClient } from '@/services/queryClient'
 import { queryKeys } from '@/services/queryKeys'
 import { countUnsentWork } from '@/services/session/sessionEnd'
 import { fakeBackend, publishFakeRates } from '../support/fakeApi'
-import { toggleConsent } from '../support/proposal'
+import { fillProposal } from '../support/proposal'
 import { goTo, reachHome, renderApp, restartApp, setOffline } from '../support/renderApp'
 import { signInForTest } from '../support/session'
 import { offerOf, press, simulate, type } from '../support/simulate'
@@ -44,9 +44,10 @@ test('Acceptance check 8: Offline submission, after a restart while offline', as
   await press('Plain Credit', 'radio')
   await press('Make proposal')
   await screen.findByTestId('proposal-form')
-  await toggleConsent()
+  await fillProposal()
   await press('Submit')
   expect(screen.getByText('You are offline. A proposal can only be submitted with a connection.')).toBeOnTheScreen()
+  expect(screen.queryByTestId('proposal-review')).toBeNull()
 
   await setOffline(false)
   await waitFor(() => expect(fakeBackend.proposals).toMatchObject([{ status: 'draft', offer: { monthlyPayment: 386.66 } }]))

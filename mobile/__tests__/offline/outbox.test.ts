@@ -4,6 +4,8 @@ import { rateBookQuery } from '@/services/companies'
 import { newId } from '@/services/ids'
 import { openOutbox, sendUnsent, whenSimulationSent } from '@/services/offline/outbox'
 import { findUnsent, useOutbox } from '@/services/offline/outboxStore'
+import { saveDraft } from '@/services/proposals/autosave'
+import { editCustomer, giveConsent, startDraft } from '@/services/proposals/draftEdits'
 import { queryClient } from '@/services/queryClient'
 import { priceSimulation, todaysRates } from '@/services/simulation/pricing'
 import { changeQuote, saveQuote, startQuote } from '@/services/simulation/quotes'
@@ -116,6 +118,24 @@ test('a copy that is refused in its turn still takes the place of the original',
 
   const copy = await saveAsNewSimulation({ ...findSimulation(id), quotedOn: '2020-01-01' })
   expect(Object.values(useOutbox.getState().unsent)).toMatchObject([{ refusal: 'quoteTooOld', simulation: { id: copy.id, sellerNotes: 'From this phone' } }])
+})
+
+test.each([
+  ['given another selection', ({ id }) => edit(id, { selectedFinancierId: 'shared' })],
+  ['left with no selection', ({ id }) => edit(id, { selectedFinancierId: null })],
+  ['given another term', (simulation) => saveSimulation(quote({ ...simulation, termMonths: 48 }))],
+  ['deleted', ({ id }) => deleteSimulation(id)],
+])('a draft that waits offline keeps its offer when its simulation is %s', async (_name, change) => {
+  setConnected(false)
+  const simulation = await saveSimulation(quote({ selectedFinancierId: 'plain' }))
+  const draftId = startDraft(simulation)
+  giveConsent(draftId)
+  editCustomer(draftId, { address: 'Rua Inventada 1' })
+  await change(simulation)
+  setConnected(true)
+  await saveDraft(draftId)
+
+  expect(fakeBackend.proposals).toMatchObject([{ offer: { financierId: 'plain', monthlyPayment: 386.66 }, customer: { address: 'Rua Inventada 1' } }])
 })
 
 test('deleting works offline only for what the server cannot have', async () => {

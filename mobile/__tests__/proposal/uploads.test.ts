@@ -146,15 +146,15 @@ test('a file and an edit that the end of the 12 hours overtakes go once the sell
 
 test('another offer frees the details and files that wait behind a refused one', async () => {
   const [kept] = fakeBackend.simulations
-  const deleted = { ...kept, id: newId() }
+  const expired = { ...kept, id: newId(), quotedOn: '2020-06-01' }
   Object.assign(fakeBackend, { mode: 'slow', slowDelayMs: 100 })
-  id = startDraft(deleted)
+  id = startDraft(expired)
   await pass()
   giveConsent(id)
   editCustomer(id, { fullName: 'Maria Inventada' })
   await add()
   await pass(5000)
-  expect(draftOf(id).error).toMatchObject({ code: 'notFound' })
+  expect(draftOf(id).error).toMatchObject({ code: 'quoteTooOld' })
 
   changeOffer(id, kept)
   await pass(5000)

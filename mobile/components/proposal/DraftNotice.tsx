@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import Banner from '@/components/ui/Banner'
 import { useDraft } from '@/hooks/proposal/useProposal'
+import { useProposalNavigation } from '@/hooks/proposal/useProposalNavigation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLocale } from '@/hooks/useLocale'
 import { useOnline } from '@/hooks/useOnline'
@@ -22,6 +23,7 @@ const DraftNotice = ({ proposal }: DraftNoticeProps) => {
   const navigation = useNavigation()
   const confirm = useConfirm()
   const online = useOnline()
+  const { chooseOffer } = useProposalNavigation()
   const draft = useDraft(proposal.id)
   const [compared, setCompared] = useState<Proposal>()
 
@@ -46,14 +48,17 @@ const DraftNotice = ({ proposal }: DraftNoticeProps) => {
   if (!online) {
     return <Banner tone="warning" icon="cloud-off" text={t('PROPOSAL_KEEP_OPEN')} />
   }
-  if (draft?.error) {
-    const mayPass = !isVerdict(draft.error)
-    const action = mayPass
-      ? { label: t('RETRY'), onPress: () => saveDraft(proposal.id) }
-      : { label: t('PROPOSAL_DISCARD_CHANGES'), onPress: () => discard(draft) }
-    return <Banner tone={mayPass ? 'warning' : 'danger'} title={t('PROPOSAL_SAVE_FAILED')} text={errorText(draft.error)} action={action} />
+  if (!draft?.error) {
+    return null
   }
-  return draft?.offerDiffers && <Banner tone="warning" text={t('PROPOSAL_OFFER_DIFFERS')} />
+  const failure = { title: t('PROPOSAL_SAVE_FAILED'), text: errorText(draft.error) }
+  if (!isVerdict(draft.error)) {
+    return <Banner tone="warning" {...failure} action={{ label: t('RETRY'), onPress: () => saveDraft(proposal.id) }} />
+  }
+  const cure = draft.error.code === 'quoteTooOld'
+    ? { label: t('PROPOSAL_CHANGE_OFFER'), onPress: () => chooseOffer(proposal) }
+    : { label: t('PROPOSAL_DISCARD_CHANGES'), onPress: () => discard(draft) }
+  return <Banner tone="danger" {...failure} action={cure} />
 }
 
 export default DraftNotice

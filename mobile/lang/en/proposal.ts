@@ -22,7 +22,6 @@ export default {
   PROPOSAL_KEEP_OPEN_SHORT: 'Keep the app open until then.',
   PROPOSAL_SAVE_FAILED: 'The draft is not saved',
   PROPOSAL_DISCARD_CHANGES: 'Discard my changes',
-  PROPOSAL_OFFER_DIFFERS: 'The simulation changed before this draft was sent. Check the offer with the customer.',
   PROPOSAL_LEAVE_TITLE: 'Leave before it is saved?',
   PROPOSAL_LEAVE_MESSAGE: 'The latest changes have not reached the server. They stay on this device only while the app is open, and Home leads back to them.',
   PROPOSAL_LEAVE: 'Leave',

@@ -24,7 +24,6 @@ export default {
   PROPOSAL_KEEP_OPEN_SHORT: 'Até lá, mantenha a aplicação aberta.',
   PROPOSAL_SAVE_FAILED: 'O rascunho não está guardado',
   PROPOSAL_DISCARD_CHANGES: 'Descartar as minhas alterações',
-  PROPOSAL_OFFER_DIFFERS: 'A simulação mudou antes de este rascunho ser enviado. Confirme a oferta com o cliente.',
   PROPOSAL_LEAVE_TITLE: 'Sair antes de guardar?',
   PROPOSAL_LEAVE_MESSAGE: 'As últimas alterações não chegaram ao servidor. Ficam neste dispositivo só enquanto a aplicação estiver aberta, e pode retomá-las no Início.',
   PROPOSAL_LEAVE: 'Sair',

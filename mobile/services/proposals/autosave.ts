@@ -1,4 +1,4 @@
-import type { ApiError, EligibleOffer, Proposal } from '@credit/types'
+import { shownQuoteSchema, type ApiError, type Proposal, type Simulation } from '@credit/types'
 import { AppState } from 'react-native'
 import { api } from '@/services/api'
 import { isVerdict } from '@/services/api/isVerdict'
@@ -16,50 +16,41 @@ const timers = new Map<string, ReturnType<typeof setTimeout>>()
 const saves = new Map<string, Promise<void>>()
 const failureCounts = new Map<string, number>()
 
-const quoteToSend = (draft: Draft) => draft.changes[0]?.quote ?? (isCreated(draft) ? undefined : draft.base)
-
-const hasSameFigures = (one: EligibleOffer, other: EligibleOffer) =>
-  one.financierId === other.financierId && one.monthlyPayment === other.monthlyPayment && one.totalDue === other.totalDue
-
 const markFirst = ({ changes }: Draft, sent: boolean) => changes.map((change, index) => index === 0 ? { ...change, sent } : change)
 
-const request = (draft: Draft, { mutationId, customer, quote }: DraftChange) => {
+const request = (draft: Draft, { mutationId, customer, simulation }: DraftChange) => {
   const { id, revision, simulationId } = draft.base
+  const offer = simulation && { simulationId: simulation.id, asShown: shownQuoteSchema.parse(simulation) }
   return isCreated(draft)
-    ? api.updateProposal(id, { revision, mutationId, customer, simulationId: quote?.simulationId })
-    : api.createProposal({ id, simulationId: quote?.simulationId ?? simulationId, customer, copyFromProposalId: draft.original?.id })
+    ? api.updateProposal(id, { revision, mutationId, customer, ...offer })
+    : api.createProposal({ id, simulationId, customer, copyFromProposalId: draft.original?.id, ...offer })
 }
 
-const confirm = (draft: Draft, { customer }: DraftChange, answer: Proposal) => {
+const confirm = ({ customer }: DraftChange, answer: Proposal) => {
   // An upload may have finished since the server wrote this answer.
   const keptDocuments = customer?.consent === undefined ? cachedProposal(answer.id)?.documents : undefined
   const saved = { ...answer, documents: keptDocuments ?? answer.documents }
-  const shown = quoteToSend(draft)
   cacheProposal(saved)
   failureCounts.delete(saved.id)
-  patchDraft(saved.id, ({ changes, offerDiffers }) => ({
-    base: saved,
-    changes: changes.slice(1),
-    error: undefined,
-    offerDiffers: shown ? !hasSameFigures(shown.offer, saved.offer) : offerDiffers,
-  }))
+  patchDraft(saved.id, ({ changes }) => ({ base: saved, changes: changes.slice(1), error: undefined }))
   refreshLists()
 }
 
-const sendFirstChange = async (id: string, simulationId?: string) => {
-  if (simulationId) {
-    await whenSimulationSent(simulationId)
+const sendFirstChange = async (id: string, simulation?: Simulation) => {
+  if (simulation) {
+    // The change says which offer it means, so a simulation that is refused does not hold it up.
+    await whenSimulationSent(simulation.id).catch((error) => isVerdict(error) || Promise.reject(error))
   }
   const draft = draftOf(id)
   const change = draft?.changes[0]
-  if (!change || !isUnsaved(draft) || quoteToSend(draft)?.simulationId !== simulationId) {
+  if (!change || !isUnsaved(draft) || change.simulation !== simulation) {
     return
   }
   patchDraft(id, () => ({ changes: markFirst(draft, true) }))
   try {
     const answer = await request(draft, change)
     if (draftOf(id)) {
-      confirm(draft, change, answer)
+      confirm(change, answer)
     }
   } catch (error) {
     if ((error as ApiError).code !== 'staleRevision') {
@@ -88,7 +79,7 @@ const handleFailure = (id: string, error: ApiError) => {
 const sendChanges = async (id: string) => {
   try {
     for (let draft = draftOf(id); draft && isUnsaved(draft) && !draft.theirs && isOnline(); draft = draftOf(id)) {
-      await sendFirstChange(id, quoteToSend(draft)?.simulationId)
+      await sendFirstChange(id, draft.changes[0]?.simulation)
     }
   } catch (error) {
     handleFailure(id, error as ApiError)

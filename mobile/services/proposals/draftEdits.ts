@@ -22,7 +22,7 @@ const openDraft = (simulation: Simulation, known: Pick<Draft, 'prefill' | 'origi
     updatedAt: now,
     submittedAt: null,
   }
-  putDraft({ ...known, base, changes: [{ mutationId: newId() }] })
+  putDraft({ ...known, base, changes: [{ mutationId: newId(), simulation }] })
   void saveDraft(base.id)
   return base.id
 }
@@ -43,7 +43,7 @@ const changeCustomer = (id: string, customer: CustomerChange) => rewriteChanges(
   if (!last || last.sent || last.customer?.consent === false) {
     return [...changes, { mutationId: newId(), customer }]
   }
-  return [...changes.slice(0, -1), { mutationId: newId(), customer: { ...last.customer, ...customer }, quote: last.quote }]
+  return [...changes.slice(0, -1), { mutationId: newId(), customer: { ...last.customer, ...customer }, simulation: last.simulation }]
 })
 
 /**
@@ -51,12 +51,11 @@ const changeCustomer = (id: string, customer: CustomerChange) => rewriteChanges(
  * It goes first and replaces any offer that is waiting, since one that the server refuses holds up all behind it.
  */
 export const changeOffer = (id: string, simulation: Simulation) => {
-  const quote = proposalQuoteOf(simulation)
   rewriteChanges(id, (changes) => {
     const [next, ...later] = changes.filter(({ sent }) => !sent)
     return [
       ...changes.filter(({ sent }) => sent),
-      { mutationId: newId(), customer: next?.customer, quote },
+      { mutationId: newId(), customer: next?.customer, simulation },
       ...later.map(({ mutationId, customer }) => ({ mutationId, customer })),
     ]
   })
@@ -99,9 +98,9 @@ export const withdrawConsent = (id: string) => {
   dropUploads(id)
   rewriteChanges(id, (changes, draft) => {
     const sent = changes.filter((change) => change.sent)
-    const quote = changes.findLast((change) => !change.sent && change.quote)?.quote
+    const simulation = changes.findLast((change) => !change.sent && change.simulation)?.simulation
     const serverMayHoldData = isCreated(draft) || sent.length > 0
-    return [...sent, { mutationId: newId(), quote, customer: serverMayHoldData ? { consent: false } : undefined }]
+    return [...sent, { mutationId: newId(), simulation, customer: serverMayHoldData ? { consent: false } : undefined }]
   })
   patchDraft(id, (draft) => isCreated(draft) ? { prefill: undefined } : {})
   void saveDraft(id)

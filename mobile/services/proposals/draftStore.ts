@@ -1,5 +1,5 @@
-import { applyCustomerChange, type ProposalQuote } from '@credit/rules'
-import type { ApiError, CustomerChange, CustomerDetails, Proposal } from '@credit/types'
+import { applyCustomerChange, proposalQuoteOf } from '@credit/rules'
+import type { ApiError, CustomerChange, CustomerDetails, Proposal, Simulation } from '@credit/types'
 import { create } from 'zustand'
 import { onSessionEnd, trackUnsentWork } from '@/services/session/sessionEnd'
 import { cachedProposal } from './proposalCache'
@@ -7,7 +7,8 @@ import { cachedProposal } from './proposalCache'
 export interface DraftChange {
   mutationId: string
   customer?: CustomerChange
-  quote?: ProposalQuote
+  /** The one whose selected offer the draft takes, as the seller saw it then. */
+  simulation?: Simulation
   /** The server may have applied it, so it goes again exactly as it is until an answer comes. */
   sent?: boolean
 }
@@ -26,8 +27,6 @@ export interface Draft {
   error?: ApiError
   /** The newer version that another device saved. Nothing is sent until the seller chooses. */
   theirs?: Proposal
-  /** The server gave other figures than were shown, as the simulation changed before the draft was sent. */
-  offerDiffers?: boolean
 }
 
 /** The revision of a draft that the server does not have yet. */
@@ -67,9 +66,9 @@ export const takesDocuments = (id: string) => {
 // The server stamps the consent. This one is never shown or sent.
 const LOCAL_STAMP = { at: '', noticeVersion: 0 }
 
-const applyChange = (proposal: Proposal, { customer, quote }: DraftChange): Proposal => ({
+const applyChange = (proposal: Proposal, { customer, simulation }: DraftChange): Proposal => ({
   ...proposal,
-  ...quote,
+  ...simulation && proposalQuoteOf(simulation),
   customer: customer ? applyCustomerChange(proposal.customer, customer, LOCAL_STAMP) : proposal.customer,
   documents: customer?.consent === false ? [] : proposal.documents,
 })

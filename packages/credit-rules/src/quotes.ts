@@ -1,4 +1,4 @@
-import { ApiError, invalidInput, MAX_QUOTE_AGE_DAYS, type Day, type Deal, type Simulation } from '@credit/types'
+import { ApiError, invalidInput, MAX_QUOTE_AGE_DAYS, type Day, type Deal, type ShownQuote, type Simulation } from '@credit/types'
 import { addDays } from './calendar'
 
 /** The deal alone, out of anything that holds one. */
@@ -6,7 +6,7 @@ export const dealOf = ({ price, downPayment, termMonths, balloon, customerType, 
   ({ price, downPayment, termMonths, balloon, customerType, productType })
 
 /** A proposal's own copy of a simulation's deal and selected offer. Throws `noOfferSelected` without one. */
-export const proposalQuoteOf = (simulation: Simulation) => {
+export const proposalQuoteOf = (simulation: ShownQuote & Pick<Simulation, 'id' | 'offers'>) => {
   const { id, companyId, vehicleDescription, offers, selectedFinancierId, rateBookVersion, quotedOn } = simulation
   const offer = offers.find(({ financierId }) => financierId === selectedFinancierId)
   if (!offer?.eligible) {
@@ -14,8 +14,6 @@ export const proposalQuoteOf = (simulation: Simulation) => {
   }
   return { simulationId: id, companyId, vehicleDescription, deal: dealOf(simulation), offer, rateBookVersion, quotedOn }
 }
-
-export type ProposalQuote = ReturnType<typeof proposalQuoteOf>
 
 type PricingInputs = Deal & Pick<Simulation, 'addOnIds' | 'rateBookVersion' | 'quotedOn'>
 
@@ -27,6 +25,9 @@ export const changesPricing = (saved: PricingInputs, change: Partial<PricingInpu
     || addOnIds.size !== saved.addOnIds.length
     || saved.addOnIds.some((id) => !addOnIds.has(id))
 }
+
+/** Whether a simulation still holds the figures that were shown, so that they can be copied at any age. */
+export const isPricedAsShown = (simulation: ShownQuote, shown: ShownQuote) => simulation.companyId === shown.companyId && !changesPricing(simulation, shown)
 
 export const isQuoteTooOld = (quotedOn: Day, today: Day) => quotedOn < addDays(today, -MAX_QUOTE_AGE_DAYS)
 

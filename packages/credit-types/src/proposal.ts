@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { documentSchema } from './document'
 import { eligibleOfferSchema } from './offer'
 import { daySchema, eurosSchema, idSchema, instantSchema, revisedSchema, textSchema, uuidSchema } from './primitives'
-import { dealSchema, MAX_NAME_LENGTH, simulationQuerySchema } from './simulation'
+import { dealSchema, MAX_NAME_LENGTH, shownQuoteSchema, simulationQuerySchema } from './simulation'
 
 export const PROPOSAL_STATUSES = ['draft', 'submitted', 'underReview', 'approved', 'rejected', 'cancelled'] as const
 export type ProposalStatus = typeof PROPOSAL_STATUSES[number]
@@ -73,6 +73,8 @@ export type Proposal = z.infer<typeof proposalSchema>
 export const newProposalSchema = z.object({
   id: uuidSchema.optional(),
   simulationId: uuidSchema,
+  /** Gives the proposal the offer that was shown, even if the simulation has since changed or gone. */
+  asShown: shownQuoteSchema.optional(),
   customer: customerChangeSchema.optional(),
   /** Carries over that proposal's details and finished documents. It needs `customer.consent`. */
   copyFromProposalId: uuidSchema.optional(),
@@ -83,6 +85,8 @@ export const proposalChangeSchema = revisedSchema.extend({
   customer: customerChangeSchema.optional(),
   /** Takes the deal and selected offer of this simulation, and keeps the details and documents. */
   simulationId: uuidSchema.optional(),
+  /** As for a new proposal. It is read only with `simulationId`. */
+  asShown: shownQuoteSchema.optional(),
 })
 export type ProposalChange = z.input<typeof proposalChangeSchema>
 

@@ -55,6 +55,10 @@ export type NewSimulation = z.input<typeof newSimulationSchema>
 export const simulationChangeSchema = simulationFieldsSchema.partial().extend(revisedSchema.shape)
 export type SimulationChange = z.input<typeof simulationChangeSchema>
 
+/** A simulation's inputs as they stood when the seller took its offer. */
+export const shownQuoteSchema = simulationFieldsSchema.omit({ customerName: true, sellerNotes: true }).extend({ companyId: idSchema })
+export type ShownQuote = z.infer<typeof shownQuoteSchema>
+
 export const simulationSchema = dealSchema.extend({
   id: uuidSchema,
   ownerId: idSchema,

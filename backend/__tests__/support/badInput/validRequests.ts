@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { lisbonDay } from '@credit/rules'
+import { shownQuoteSchema } from '@credit/types'
 import { ACCOUNT_PATHS, ACCOUNT_ROLES } from '@credit/types/back-office'
 import { companyInput, makeAccount, makeAdmin, makeCompany, makeFinancier, makeSeller, PASSWORD, simulationInput, tableFor } from '../factories'
 import { CUSTOMER, makeSales } from '../proposalFactories'
@@ -86,7 +87,10 @@ export const VALID_REQUESTS: Record<string, (world: World) => RequestParts | Pro
   'DELETE /simulations/:id': async ({ simulate }) => byId(await simulate()),
 
   'GET /proposals': (world) => ({ query: { ...listed(world), simulationId: world.submitted.simulationId } }),
-  'POST /proposals': ({ submitted: { id, simulationId } }) => ({ body: { id: randomUUID(), simulationId, customer: CUSTOMER, copyFromProposalId: id } }),
+  'POST /proposals': async (world) => {
+    const { id, simulationId } = world.submitted
+    return { body: { id: randomUUID(), simulationId, asShown: shownQuoteSchema.parse(await quote(world)), customer: CUSTOMER, copyFromProposalId: id } }
+  },
   'GET /proposals/:id': ({ submitted }) => byId(submitted),
   'PUT /proposals/:id': async ({ draft }) => {
     const proposal = await draft()

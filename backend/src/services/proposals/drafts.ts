@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { applyCustomerChange, detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
-import type { CustomerChange, CustomerData, NewProposal, ProposalChange, ProposalQuery } from '@credit/types'
+import type { CustomerChange, CustomerData, NewProposal, ProposalChange, ProposalQuery, ShownQuote } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import Proposals from '../../models/Proposal'
 import { inTransaction } from '../../utils/database'
@@ -11,13 +11,13 @@ import { assertCompany } from '../companies'
 import { keepDocuments } from '../documents/documents'
 import { discardFiles } from '../documents/fileStore'
 import { getPrivacyNotice } from '../privacy/groupSettings'
-import { getSimulation } from '../simulations'
+import { getOffersAsShown, getSimulation } from '../simulations'
 import { assertConsent, assertDraft } from './guards'
 import { changeProposal, findProposal, insertProposal, ownProposal, removeProposals, requireProposal } from './proposalStore'
 import { openProposal, toProposal, type HeldProposal } from './sealedProposal'
 
-const copyQuote = async (seller: Seller, simulationId: string, session: ClientSession) =>
-  proposalQuoteOf(await getSimulation(seller, simulationId, session))
+const copyQuote = async (seller: Seller, id: string, shown: ShownQuote | undefined, session: ClientSession) =>
+  proposalQuoteOf(shown ? { ...shown, id, offers: await getOffersAsShown(seller, id, shown, session) } : await getSimulation(seller, id, session))
 
 const changeCustomer = async (customer: CustomerData, change: CustomerChange, now: Date, session: ClientSession) => {
   const noticeVersion = customer.noticeVersion ?? (await getPrivacyNotice(session)).version
@@ -43,7 +43,7 @@ export const createProposal = (seller: Seller, input: NewProposal, now = new Dat
   if (existing) {
     return toProposal(existing)
   }
-  const quote = await copyQuote(seller, input.simulationId, session)
+  const quote = await copyQuote(seller, input.simulationId, input.asShown, session)
   const { details, documents } = await carryOver(seller, input, session)
   const at = now.toISOString()
   const draft: HeldProposal = {
@@ -87,7 +87,7 @@ export const updateProposal = async (seller: Seller, id: string, change: Proposa
     if (!revised) {
       return draft
     }
-    const quote = change.simulationId ? await copyQuote(seller, change.simulationId, session) : {}
+    const quote = change.simulationId ? await copyQuote(seller, change.simulationId, change.asShown, session) : {}
     const customer = await changeCustomer(draft.customer, change.customer ?? {}, new Date(), session)
     return { ...keepDocuments(draft, () => customer.consent), ...quote, customer, ...revised }
   }))

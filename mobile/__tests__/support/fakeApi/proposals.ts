@@ -3,15 +3,16 @@ import { isOfferCurrent } from '@credit/engine'
 import { applyCustomerChange, canMove, detailsOf, EMPTY_CUSTOMER, findObstacles, isSubmitted, proposalQuoteOf, type Mover } from '@credit/rules'
 import {
   ApiError, newProposalSchema, parseInput, proposalChangeSchema,
-  type NewProposal, type Proposal, type ProposalChange, type ProposalStatus, type Submission, type User,
+  type NewProposal, type Proposal, type ProposalChange, type ProposalStatus, type ShownQuote, type Submission, type User,
 } from '@credit/types'
 import { fakeBackend, nowInstant, overTheWire } from './backend'
 import { findOwn, found, rateBookOf, revise, today } from './records'
-import { getSimulation } from './simulations'
+import { getOffersAsShown, getSimulation } from './simulations'
 
 const consentStamp = () => ({ at: nowInstant(), noticeVersion: fakeBackend.privacyNotice.version })
 
-const copyQuote = (user: User, simulationId: string) => proposalQuoteOf(overTheWire(getSimulation(user, simulationId)))
+const copyQuote = (user: User, id: string, shown?: ShownQuote) =>
+  proposalQuoteOf(overTheWire(shown ? { ...shown, id, offers: getOffersAsShown(user, id, shown) } : getSimulation(user, id)))
 
 export const getProposal = (user: User, id: string) => found(findOwn(user, fakeBackend.proposals, id))
 
@@ -51,7 +52,7 @@ export const createProposal = (user: User, body: NewProposal) => {
   }
   const at = nowInstant()
   const proposal: Proposal = {
-    ...copyQuote(user, input.simulationId),
+    ...copyQuote(user, input.simulationId, input.asShown),
     id: input.id ?? randomUUID(),
     ownerId: user.id,
     status: 'draft',
@@ -72,7 +73,7 @@ export const updateProposal = (user: User, id: string, body: ProposalChange) => 
   const change = parseInput(proposalChangeSchema, body)
   const draft = asDraft(getProposal(user, id))
   return revise(draft, change, () => {
-    const quote = change.simulationId ? copyQuote(user, change.simulationId) : {}
+    const quote = change.simulationId ? copyQuote(user, change.simulationId, change.asShown) : {}
     const customer = applyCustomerChange(draft.customer, change.customer ?? {}, consentStamp())
     if (!customer.consent) {
       removeFiles(draft)

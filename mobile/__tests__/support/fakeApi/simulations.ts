@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { quoteDeal } from '@credit/engine'
-import { assertQuoteDay, changesPricing, dealOf } from '@credit/rules'
+import { assertQuoteDay, changesPricing, dealOf, isPricedAsShown } from '@credit/rules'
 import {
   invalidInput, newSimulationSchema, parseInput, simulationChangeSchema,
-  type NewSimulation, type Simulation, type SimulationChange, type User,
+  type NewSimulation, type ShownQuote, type Simulation, type SimulationChange, type User,
 } from '@credit/types'
 import { fakeBackend, nowInstant } from './backend'
 import { findOwn, found, rateBookOf, revise, today } from './records'
 
-const price = (user: User, input: ReturnType<typeof newSimulationSchema.parse>) => {
+const price = (user: User, input: ShownQuote | ReturnType<typeof newSimulationSchema.parse>) => {
   const { rateBookVersion = fakeBackend.rateBooks.length, quotedOn = today(), addOnIds, selectedFinancierId } = input
   assertQuoteDay(quotedOn, today())
   const book = rateBookOf(user, input.companyId, rateBookVersion)
@@ -16,6 +16,11 @@ const price = (user: User, input: ReturnType<typeof newSimulationSchema.parse>) 
 }
 
 export const getSimulation = (user: User, id: string) => found(findOwn(user, fakeBackend.simulations, id))
+
+export const getOffersAsShown = (user: User, id: string, shown: ShownQuote) => {
+  const stored = fakeBackend.simulations.some((simulation) => simulation.id === id) && getSimulation(user, id)
+  return (stored && isPricedAsShown(stored, shown) ? stored : price(user, shown)).offers
+}
 
 export const createSimulation = (user: User, body: NewSimulation) => {
   const input = parseInput(newSimulationSchema, body)
