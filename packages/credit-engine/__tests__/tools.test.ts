@@ -128,11 +128,11 @@ describe('buildTermGrid', () => {
   })
 
   test('each cell is the first offer of the comparison that it leads to', () => {
-    assertAlways(60, smallDeal, tangledBook, fc.constantFrom('monthlyPayment', 'totalDue'), (deal, { rateTables, addOns }, by) => {
+    assertAlways(60, smallDeal, tangledBook, (deal, { rateTables, addOns }) => {
       const book = makeBook(rateTables.map((table, index) => ({ ...table, financierId: index % 2 ? 'other' : 'bank' })), addOns)
-      for (const { termMonths, cells } of buildTermGrid(deal, book, { ...options, by }).rows) {
+      for (const { termMonths, cells } of buildTermGrid(deal, book, options).rows) {
         for (const { downPayment, best } of cells) {
-          const [first] = rankOffers(compareOffers({ ...deal, termMonths, downPayment }, book, options), by)
+          const [first] = rankOffers(compareOffers({ ...deal, termMonths, downPayment }, book, options), 'monthlyPayment')
           expect(first?.offer ?? null).toEqual(best && expect.objectContaining(best))
         }
       }

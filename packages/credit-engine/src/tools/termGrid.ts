@@ -1,15 +1,10 @@
 import type { Deal, RateBook } from '@credit/types'
 import { maxDownPayment, TERMS } from '../dealLimits'
 import { acceptingBands, chooseTable, priceCredit } from '../offers/chooseTable'
-import { comparePrices, type OfferOrder } from '../offers/ranking'
+import { comparePrices } from '../offers/ranking'
 import { type Band, type CompareOptions, type Shelf, stockShelves } from '../offers/shelves'
 import { type Cents, toCents, toEuros } from '../pricing/money'
 import type { OfferFigures } from '../pricing/priceOffer'
-
-export interface TermGridOptions extends CompareOptions {
-  /** What makes an offer the best of its cell. The monthly payment by default. */
-  by?: OfferOrder
-}
 
 export interface GridOffer {
   financierId: string
@@ -41,13 +36,13 @@ const listDownPayments = (deal: Deal) => {
   return [...new Set([...roundSums, toCents(deal.downPayment)])].filter((amount) => amount <= maxDownPayment(deal)).sort((a, b) => a - b)
 }
 
-const findBest = (shelves: Shelf[], bands: Band[][], credit: Cents, balloon: Cents, months: number, by: OfferOrder) => {
+const findBest = (shelves: Shelf[], bands: Band[][], credit: Cents, balloon: Cents, months: number) => {
   let best: { shelf: Shelf, figures: OfferFigures } | null = null
   for (let index = 0; index < shelves.length; index++) {
     const shelf = shelves[index] as Shelf
     const table = chooseTable(bands[index] as Band[], credit, balloon, months)
     const figures = table && priceCredit(credit, balloon, months, table, shelf.chosenAddOns)
-    if (figures && (!best || comparePrices(figures, best.figures, by) < 0)) {
+    if (figures && (!best || comparePrices(figures, best.figures, 'monthlyPayment') < 0)) {
       best = { shelf, figures }
     }
   }
@@ -60,10 +55,10 @@ const findBest = (shelves: Shelf[], bands: Band[][], credit: Cents, balloon: Cen
 }
 
 /**
- * Every term against a few down payments, with the best eligible offer in each cell.
+ * Every term against a few down payments, with the eligible offer of the lowest payment in each cell.
  * @throws RangeError when the deal is outside the limits.
  */
-export const buildTermGrid = (deal: Deal, book: RateBook, options: TermGridOptions): TermGrid => {
+export const buildTermGrid = (deal: Deal, book: RateBook, options: CompareOptions): TermGrid => {
   const shelves = stockShelves(deal, book, options)
   const price = toCents(deal.price)
   const balloon = toCents(deal.balloon)
@@ -76,7 +71,7 @@ export const buildTermGrid = (deal: Deal, book: RateBook, options: TermGridOptio
     termMonths,
     cells: columns.map(({ downPayment, bands }) => ({
       downPayment: toEuros(downPayment),
-      best: findBest(shelves, bands, price - downPayment, balloon, termMonths, options.by ?? 'monthlyPayment'),
+      best: findBest(shelves, bands, price - downPayment, balloon, termMonths),
     })),
   }))
   return { downPayments: downPayments.map(toEuros), rows }
