@@ -33,7 +33,7 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   const addOnIds = useQuotes(({ [quoteId]: quote }) => (quote?.input ?? prefill).addOnIds)
 
   const form = useForm({ defaultValues: toFormValues(prefill, locale), resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
-  const { isDirty } = form.formState
+  const { isDirty, dirtyFields } = form.formState
 
   useLeaveGuard(isDirty || hasUnsaved, { message: t('SIMULATION_UNSAVED_MESSAGE') })
 
@@ -53,12 +53,15 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
     }
     const quote = useQuotes.getState()[quoteId]
     let id = quoteId
-    // Editing the form after a save starts another simulation, so the one that the customer was given stays as it is.
-    if (quote && (editing || !quote.saved || !isDirty)) {
+    const saved = editing ? undefined : quote?.saved?.simulation
+    // After a save, any edit but a missing name starts another simulation, so the one that the customer was given stays as it is.
+    const isAnother = saved && Object.keys(dirtyFields).some((field) => field !== 'customerName' || saved.customerName)
+    if (quote && !isAnother) {
       changeQuote(id, typed)
     } else {
-      const { addOnIds = [], selectedFinancierId = null } = quote?.input ?? prefill
-      id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: editing?.sellerNotes ?? null, ...typed }, owner, rates, editing)
+      const { addOnIds = [], selectedFinancierId = null, sellerNotes = null } = quote?.input ?? prefill
+      const areNotesSaved = saved && saved.sellerNotes === quote?.simulation.sellerNotes
+      id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: areNotesSaved ? null : sellerNotes, ...typed }, owner, rates, editing)
       setQuoteId(id)
     }
     form.reset(toFormValues(typed, locale))

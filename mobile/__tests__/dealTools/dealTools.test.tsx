@@ -110,6 +110,19 @@ test('a cell of the grid gives the figure that it showed, also after the rates h
   expect(paymentOf('Plain Credit')).toHaveTextContent('€250.00')
 })
 
+test('a budget that only today’s lower rate fits gets that rate, though the deal stays the same', async () => {
+  await renderApp()
+  await simulate()
+  publishFakeRates((book) => Object.assign(book.rateTables[0], { tanPercent: 5, version: 2 }))
+  await act(() => queryClient.refetchQueries())
+  await press('Budget')
+  await type('Most per month', '380')
+  await press(/No down payment/)
+
+  expect(paymentOf('Plain Credit')).toHaveTextContent('€377.42')
+  expect(screen.getByText('Now 60 months with €0 down, on today’s rates')).toBeOnTheScreen()
+})
+
 test('a way to yes makes the financier eligible, and the open panel follows', async () => {
   publishFakeRates((book) => {
     book.rateTables.find((table) => table.id === 'shared-loan').maxFinancedPercent = 94.5

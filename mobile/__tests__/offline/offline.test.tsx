@@ -160,6 +160,29 @@ test('new rates change nothing on screen or on the server until the seller takes
   expect(fakeBackend.simulations).toMatchObject([{ rateBookVersion: 2, selectedFinancierId: 'plain', addOnIds: ['warranty'] }])
 })
 
+test('a saved deal keeps its figures when a change is undone, and when rates arrive in the middle of an edit', async () => {
+  await renderApp()
+  await simulate()
+  await save()
+  await press('Home')
+  await goTo('SimulationDetail', { id: fakeBackend.simulations[0].id })
+  await press('Edit')
+  raisePlainRate()
+  await returnToForeground()
+  await type('Customer name (optional)', 'Ana Reis')
+  await press('Compare offers')
+  expect(plainPayment()).toHaveTextContent('€386.66')
+
+  await press('Adjust')
+  await press('Longer term')
+  expect(plainPayment()).toHaveTextContent(/^€365.97/)
+  await press('Shorter term')
+  await press('Done')
+  expect(screen.getByText('The rates have changed')).toBeOnTheScreen()
+  await save()
+  expect(fakeBackend.simulations).toMatchObject([{ customerName: 'Ana Reis', rateBookVersion: 1, offers: { 0: { monthlyPayment: 386.66 } } }])
+})
+
 test('unsent work waits out a forced sign-out for its own seller, and is requoted when it is too old', async () => {
   await renderApp()
   await setOffline(true)

@@ -100,7 +100,7 @@ test('an edit from another device is not overwritten, and the refused work holds
 
 test('nor is it overwritten when it reaches this phone in the middle of an edit', async () => {
   const saved = await saveSimulation(quote())
-  const id = startQuote(saved, saved, todaysRates('blue'), saved)
+  const id = startQuote(saved, saved, todaysRates('blue'), { simulation: saved, rates: todaysRates('blue') })
   changeQuote(id, { termMonths: 48 })
   await saveQuote(id)
 

@@ -88,3 +88,24 @@ test('going back to the form keeps the work, and leaving it unsaved asks first',
   expect(navigationRef.getCurrentRoute().name).toBe('Home')
   expect(fakeBackend.simulations).toEqual([])
 })
+
+test('after a save, a missing name joins the same simulation, and another deal starts a second with the unsaved notes', async () => {
+  const editAndSave = async (label, text) => {
+    await goBack()
+    await type(label, text)
+    await press('Compare offers')
+    await press('Save')
+    await screen.findByRole('button', { name: 'Saved' })
+  }
+  await renderApp()
+  await simulate()
+  await press('Save')
+  await editAndSave('Customer name (optional)', 'Ana Reis')
+  await press(/Seller’s notes/)
+  await type('Notes', 'Trades in a Polo')
+  await editAndSave('Term in months', '48')
+  await editAndSave('Customer name (optional)', 'Rui Lopes')
+
+  expect(fakeBackend.simulations.map(({ customerName, termMonths, sellerNotes }) => [customerName, termMonths, sellerNotes]))
+    .toEqual([['Ana Reis', 60, null], ['Ana Reis', 48, 'Trades in a Polo'], ['Rui Lopes', 48, null]])
+})

@@ -14,7 +14,7 @@ import Screen, { type ScreenScroll } from '@/components/ui/Screen'
 import { SPACE } from '@/config/theme'
 import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useLocale } from '@/hooks/useLocale'
-import { changeQuote, type Quote, requoteQuote, toggleAddOn } from '@/services/simulation/quotes'
+import { changeQuote, type Quote, toggleAddOn } from '@/services/simulation/quotes'
 import Commissions from './Commissions'
 import OfferList from './OfferList'
 import QuoteActions from './QuoteActions'
@@ -32,7 +32,8 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
   const quoteId = simulation.id
   const { t } = useLocale()
   const { height } = useWindowDimensions()
-  const today = useTodaysRates()
+  // A changed deal is priced on today's rates, so a way to yes must be found on them.
+  const rates = useTodaysRates() ?? quote.rates
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
   const [isAdjusting, setAdjusting] = useState(false)
   const scroll = useRef<ScreenScroll>(null)
@@ -48,12 +49,10 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
     setAdjusting(false)
   }, [])
 
-  // A changed deal is priced on today's rates, so a way to yes must be found on them.
-  const { book, on } = today ?? quote.rates
   const waysToYes = simulation.offers.every((offer) => offer.eligible) ? undefined : {
-    byFinancier: findWaysToYes(simulation, book, { on }),
+    byFinancier: findWaysToYes(simulation, rates.book, { on: rates.on }),
     onApply: ({ field, value }: WayToYes) => {
-      changeQuote(quoteId, { [field]: value })
+      changeQuote(quoteId, { [field]: value }, rates)
       scroll.current?.scrollTo({ y: 0 })
     },
   }
@@ -75,7 +74,7 @@ const Comparison = ({ quote, onHome }: ComparisonProps) => {
       footer={isAdjusting ? <AdjustPanel quoteId={quoteId} offers={simulation.offers} onDone={stopAdjusting} /> : <QuoteActions quote={quote} />}
     >
       <RatesBanner />
-      <SimulationNotices simulation={simulation} onRequote={(rates) => requoteQuote(quoteId, rates)} />
+      <SimulationNotices simulation={simulation} onRequote={(accepted) => changeQuote(quoteId, {}, accepted)} />
       <DealSummary deal={simulation}>
         <ToolBar quoteId={quoteId} onAdjust={startAdjusting} />
       </DealSummary>

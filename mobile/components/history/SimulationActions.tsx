@@ -20,9 +20,9 @@ const SimulationActions = ({ simulation }: SimulationActionsProps) => {
   const openForEditing = useEditSimulation()
 
   const edit = async () => {
-    const keepsFigures = rates !== undefined && !haveRatesChanged(simulation, rates)
-    if (keepsFigures || await confirm({ title: t('REQUOTE_CHANGED_TITLE'), message: t('SIMULATION_EDIT_REQUOTES'), confirmLabel: t('CONTINUE') })) {
-      openForEditing(simulation)
+    const question = { title: t('REQUOTE_CHANGED_TITLE'), message: t('SIMULATION_EDIT_REQUOTES'), confirmLabel: t('CONTINUE') }
+    if (rates && (!haveRatesChanged(simulation, rates) || await confirm(question))) {
+      openForEditing({ simulation, rates })
     }
   }
 

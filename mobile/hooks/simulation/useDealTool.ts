@@ -2,6 +2,7 @@ import type { Deal } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { Keyboard } from 'react-native'
 import { useLocale } from '@/hooks/useLocale'
+import { haveRatesChanged } from '@/services/simulation/pricing'
 import { changeQuote } from '@/services/simulation/quotes'
 import { toast } from '@/services/toast'
 import { useOpenQuote } from './useOpenQuote'
@@ -17,14 +18,17 @@ export const useDealTool = (quoteId: string) => {
   const quote = useOpenQuote(quoteId)
   // A changed deal is priced on today's rates, so the search must be too.
   const rates = useTodaysRates() ?? quote?.rates
+  if (!quote || !rates) {
+    return undefined
+  }
 
   /** Moves the quote to the answer, selects its financier and returns to Comparison. */
   const apply = ({ termMonths, downPayment, financierId }: DealAnswer) => {
-    changeQuote(quoteId, { termMonths, downPayment, selectedFinancierId: financierId })
+    changeQuote(quoteId, { termMonths, downPayment, selectedFinancierId: financierId }, rates)
     Keyboard.dismiss()
-    toast(t('DEAL_APPLIED', { term: t('MONTHS', { count: termMonths }), downPayment: shortMoney(downPayment) }))
+    toast(t(haveRatesChanged(quote.simulation, rates) ? 'DEAL_APPLIED_NEW_RATES' : 'DEAL_APPLIED', { term: t('MONTHS', { count: termMonths }), downPayment: shortMoney(downPayment) }))
     navigation.goBack()
   }
 
-  return quote && rates && { deal: quote.simulation, book: rates.book, options: { on: rates.on, addOnIds: quote.input.addOnIds }, apply }
+  return { deal: quote.simulation, book: rates.book, options: { on: rates.on, addOnIds: quote.input.addOnIds }, apply }
 }

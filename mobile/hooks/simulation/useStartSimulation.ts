@@ -1,9 +1,9 @@
 import { dealOf } from '@credit/rules'
-import type { Deal, Simulation } from '@credit/types'
+import type { Deal } from '@credit/types'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { newId } from '@/services/ids'
 import type { QuoteInput } from '@/services/simulation/pricing'
-import { prefills, type Prefill } from '@/services/simulation/quotes'
+import { prefills, type Prefill, type SavedQuote } from '@/services/simulation/quotes'
 
 const useOpenForm = () => {
   const navigation = useNavigation()
@@ -29,5 +29,5 @@ export const useStartSimulation = () => {
 export const useEditSimulation = () => {
   const openForm = useOpenForm()
 
-  return (simulation: Simulation) => openForm({ input: simulation, editing: simulation })
+  return (editing: SavedQuote) => openForm({ input: editing.simulation, editing })
 }

@@ -7,6 +7,7 @@ export default {
   ADJUST_INCLUDES: 'Includes %{addOns}',
   ADJUST_NOT_APPLIED: 'The offers keep the last valid amounts',
   DEAL_APPLIED: 'Now %{term} with %{downPayment} down',
+  DEAL_APPLIED_NEW_RATES: 'Now %{term} with %{downPayment} down, on today’s rates',
   WAY_TERM: 'Change to %{term}',
   WAY_MORE_DOWN: 'Put down %{amount} more',
   WAY_LESS_DOWN: 'Put down %{amount} less',

@@ -9,6 +9,7 @@ export default {
   ADJUST_INCLUDES: 'Inclui %{addOns}',
   ADJUST_NOT_APPLIED: 'As ofertas mantêm os últimos valores válidos',
   DEAL_APPLIED: 'Agora a %{term}, com %{downPayment} de entrada',
+  DEAL_APPLIED_NEW_RATES: 'Agora a %{term}, com %{downPayment} de entrada e as taxas de hoje',
   WAY_TERM: 'Mudar para %{term}',
   WAY_MORE_DOWN: 'Dar mais %{amount} de entrada',
   WAY_LESS_DOWN: 'Dar menos %{amount} de entrada',

@@ -1,10 +1,16 @@
 import { changesPricing, dealOf } from '@credit/rules'
-import type { Simulation } from '@credit/types'
+import type { Deal, Simulation } from '@credit/types'
 import { create } from 'zustand'
 import { newId } from '../ids'
 import { onSessionEnd } from '../session/sessionEnd'
 import { priceSimulation, todaysRates, type QuoteInput, type Rates } from './pricing'
 import { changedFields, saveSimulation } from './simulations'
+
+export interface SavedQuote {
+  simulation: Simulation
+  /** Those that its deal was last shown on. The deal gets them again, so a change that is undone requotes nothing. */
+  rates: Rates
+}
 
 /** A simulation that the seller is working on. It lives in memory until it is saved. */
 export interface Quote {
@@ -14,8 +20,8 @@ export interface Quote {
   input: QuoteInput
   /** The rates behind the figures. A refresh of the cache does not move them. */
   rates: Rates
-  /** The state that was last saved, or null before the first save. */
-  saved: Simulation | null
+  /** The state that was last saved. */
+  saved?: SavedQuote
 }
 
 export const useQuotes = create<Record<string, Quote | undefined>>(() => ({}))
@@ -23,7 +29,7 @@ export const useQuotes = create<Record<string, Quote | undefined>>(() => ({}))
 export interface Prefill {
   input: Partial<QuoteInput>
   /** The saved simulation that the quote is to replace. */
-  editing?: Simulation
+  editing?: SavedQuote
 }
 
 /** What a simulation form starts from, by the id in its route. */
@@ -44,32 +50,36 @@ export const getQuote = (id: string) => {
 const tidy = (input: QuoteInput): QuoteInput =>
   ({ ...input, customerName: input.customerName?.trim() || null, sellerNotes: input.sellerNotes?.trim() || null })
 
+const isSavedDeal = (saved: SavedQuote | undefined, deal: Deal): saved is SavedQuote => saved !== undefined && !changesPricing(saved.simulation, dealOf(deal))
+
 /** Prices a deal that is within the limits, and gives the quote's id. */
-export const startQuote = (input: QuoteInput, owner: Pick<Simulation, 'ownerId' | 'companyId'>, rates: Rates, editing?: Simulation) => {
-  const id = editing?.id ?? newId()
+export const startQuote = (input: QuoteInput, owner: Pick<Simulation, 'ownerId' | 'companyId'>, today: Rates, saved?: SavedQuote) => {
+  const id = saved?.simulation.id ?? newId()
   const createdAt = new Date().toISOString()
-  const simulation = priceSimulation({ revision: 0, createdAt, updatedAt: createdAt, ...editing, ...tidy(input), ...owner, id }, rates)
-  putQuote({ simulation, input, rates, saved: editing ?? null })
+  const rates = isSavedDeal(saved, input) ? saved.rates : today
+  const simulation = priceSimulation({ revision: 0, createdAt, updatedAt: createdAt, ...saved?.simulation, ...tidy(input), ...owner, id }, rates)
+  putQuote({ simulation, input, rates, saved })
   return id
 }
 
 /**
  * Applies an edit, which must leave the deal within the limits. A new deal is a new calculation, and takes today's rates.
- * Anything else keeps the rates on screen.
+ * Anything else keeps the rates on screen. `chosenRates` are those of an answer or a requote that the seller has seen.
  */
-export const changeQuote = (id: string, change: Partial<QuoteInput>) => {
+export const changeQuote = (id: string, change: Partial<QuoteInput>, chosenRates?: Rates) => {
   const quote = getQuote(id)
-  const { simulation } = quote
+  const { simulation, saved } = quote
   const input = { ...quote.input, ...change }
   const isNewDeal = changesPricing(simulation, dealOf(input))
-  const rates = (isNewDeal ? todaysRates(simulation.companyId) : undefined) ?? quote.rates
-  const keepsOffers = !isNewDeal && change.addOnIds === undefined && change.selectedFinancierId === undefined
+  const dealRates = isSavedDeal(saved, input) ? saved.rates : todaysRates(simulation.companyId)
+  const rates = chosenRates ?? (isNewDeal ? dealRates : undefined) ?? quote.rates
+  const keepsOffers = !isNewDeal && !chosenRates && change.addOnIds === undefined && change.selectedFinancierId === undefined
   const { customerName, sellerNotes, vehicleDescription } = tidy(input)
 
   putQuote({
-    ...quote,
     input,
     rates,
+    saved: isSavedDeal(saved, input) ? { ...saved, rates } : saved,
     simulation: keepsOffers ? { ...simulation, customerName, sellerNotes, vehicleDescription } : priceSimulation({ ...simulation, ...tidy(input) }, rates),
   })
 }
@@ -79,21 +89,15 @@ export const toggleAddOn = (id: string, addOnId: string) => {
   changeQuote(id, { addOnIds: addOnIds.includes(addOnId) ? addOnIds.filter((other) => other !== addOnId) : [...addOnIds, addOnId] })
 }
 
-/** Moves the quote to other rates, once the seller has seen the difference. */
-export const requoteQuote = (id: string, rates: Rates) => {
-  const quote = getQuote(id)
-  putQuote({ ...quote, rates, simulation: priceSimulation({ ...quote.simulation, ...tidy(quote.input) }, rates) })
-}
-
-export const isUnsaved = ({ saved, simulation }: Quote) => saved === null || Object.keys(changedFields(saved, simulation)).length > 0
+export const isUnsaved = ({ saved, simulation }: Quote) => !saved || Object.keys(changedFields(saved.simulation, simulation)).length > 0
 
 /** Saves the quote, or queues it, as `saveSimulation` does. Saving again updates the same simulation. */
 export const saveQuote = async (id: string) => {
-  const { simulation, saved } = getQuote(id)
-  const result = await saveSimulation(simulation, saved)
+  const { simulation, rates, saved } = getQuote(id)
+  const result = await saveSimulation(simulation, saved?.simulation)
   const quote = useQuotes.getState()[id]
   if (quote) {
-    putQuote({ ...quote, saved: { ...simulation, revision: result.revision } })
+    putQuote({ ...quote, saved: { simulation: { ...simulation, revision: result.revision }, rates } })
   }
   return result
 }

@@ -33,7 +33,7 @@ export const changedFields = (before: Simulation | undefined, after: Simulation)
  * safe on the device or the server, and `findUnsent` tells which. A refusal rejects, and the work stays in the queue.
  * `base` is the state that a long edit began from: if another device has changed that since, the save is a conflict.
  */
-export const saveSimulation = async (simulation: Simulation, base?: Simulation | null): Promise<Simulation> => {
+export const saveSimulation = async (simulation: Simulation, base?: Simulation): Promise<Simulation> => {
   const { id } = simulation
   const waiting = findUnsent(id)
   const latest = findSimulation(id)
