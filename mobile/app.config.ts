@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withGradleProperties } from 'expo/config-plugins'
 import { version } from './package.json'
 
 const { API_URL = 'http://localhost:4000', APP_ID = 'pt.creditsales.app', BUILD_NUMBER = '1', SENTRY_DSN, SENTRY_AUTH_TOKEN } = process.env
@@ -76,4 +77,9 @@ const config: ExpoConfig = {
   extra: { apiUrl: API_URL, sentryDsn: SENTRY_DSN },
 }
 
-export default config
+// AsyncStorage holds 6 MB in all on Android by default, and large rate books would leave no room for unsent work.
+export default withGradleProperties(config, (gradle) => {
+  const key = 'AsyncStorage_db_size_in_MB'
+  const others = gradle.modResults.filter((line) => line.type !== 'property' || line.key !== key)
+  return { ...gradle, modResults: [...others, { type: 'property', key, value: '200' }] }
+})

@@ -112,6 +112,21 @@ test('the cache holds no names, survives failed refreshes, and leaves the phone 
   expect(queryClient.getQueryCache().findAll().filter((query) => query.state.data)).toEqual([])
 })
 
+test('a cache too large for one value on Android opens whole, and leaves nothing behind as it shrinks', async () => {
+  const name = `Garantia ${'€🚗'.repeat(400_000)}`
+  publishFakeRates((book) => Object.assign(book.addOns[0], { name }))
+  await renderApp()
+  await setOffline(true)
+  await restartApp()
+  expect(queryClient.getQueryData(queryKeys.rateBook('blue')).addOns[0].name === name).toBe(true)
+  const values = (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(([, value]) => value ?? '')
+  expect(values.every((value) => Buffer.byteLength(value) < 2_000_000 && value.isWellFormed())).toBe(true)
+
+  publishFakeRates((book) => Object.assign(book.addOns[0], { name: 'Garantia' }))
+  await setOffline(false)
+  await waitFor(async () => expect((await storage()).includes('🚗')).toBe(false))
+})
+
 test('the banner warns of a silent server and of tables over a day old, and an expired table is not used', async () => {
   publishFakeRates((book) => Object.assign(book.rateTables[0], { validTo: addDays(lisbonDay(new Date()), -1) }))
   await renderApp()

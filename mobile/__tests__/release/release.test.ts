@@ -45,6 +45,7 @@ describe('the native project that prebuild writes', () => {
       .toEqual(['ACCESS_NETWORK_STATE', 'CAMERA', 'DETECT_SCREEN_CAPTURE', 'INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT'])
     expect(manifest).toContain('android:allowBackup="false"')
     expect(manifest).toContain('android:usesCleartextTraffic="false"')
+    expect(readFileSync(join(project, 'android/gradle.properties'), 'utf8')).toContain('AsyncStorage_db_size_in_MB=200')
   }
 
   const checkIos = () => {

@@ -1,5 +1,4 @@
 import type { HistoryRow, HistorySearch, HomeSummary } from '@credit/types'
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { Query, QueryKey } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client'
@@ -8,6 +7,7 @@ import { KEPT_HISTORY_PAGES, keptPages, type HistoryPages } from '../history'
 import { queryClient } from '../queryClient'
 import { onSessionEnd } from '../session/sessionEnd'
 import { useSessionStore } from '../session/sessionStore'
+import { partedStorage } from './partedStorage'
 
 const STORAGE_KEY = 'queryCache'
 
@@ -96,9 +96,9 @@ export const openPersistedCache = async (userId: string) => {
     throttleTime: 0,
     serialize,
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key).then((text) => isOpen() ? text : null),
-      setItem: (key, text) => isOpen() && AsyncStorage.setItem(key, text),
-      removeItem: (key) => AsyncStorage.removeItem(key),
+      getItem: (key) => partedStorage.getItem(key).then((text) => isOpen() ? text : null),
+      setItem: (key, text) => isOpen() && partedStorage.setItem(key, text),
+      removeItem: partedStorage.removeItem,
     },
   })
   const options = { queryClient, persister, buster: `${FORMAT}:${userId}` }
@@ -120,5 +120,5 @@ onSessionEnd(({ userId }) => {
   stopPersisting?.()
   stopPersisting = undefined
   queryClient.clear()
-  return Promise.all([AsyncStorage.removeItem(STORAGE_KEY), wasOpen && forgetCompanyId(userId)])
+  return Promise.all([partedStorage.removeItem(STORAGE_KEY), wasOpen && forgetCompanyId(userId)])
 })
