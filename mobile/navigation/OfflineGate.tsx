@@ -18,6 +18,7 @@ const RETRY_MS = 15_000
 const Synchronizer = () => {
   const { data: companies = [] } = useCompanies()
   const silent = useServerSilent()
+  const userId = useUser().id
   useQueries({ queries: companies.map(({ id }) => rateBookQuery(id)) })
   useQuery(privacyNoticeQuery)
 
@@ -28,13 +29,15 @@ const Synchronizer = () => {
   }, [silent])
 
   useEffect(() => {
+    // The device may have failed to give the queue at launch.
+    const send = () => Promise.allSettled([openOutbox(userId)]).then(sendUnsent)
     const timer = setInterval(() => {
       retryFailedReads()
-      void sendUnsent()
+      void send()
     }, RETRY_MS)
-    const stops = [() => clearInterval(timer), onReconnect(sendUnsent), focusManager.subscribe((focused) => focused && sendUnsent())]
+    const stops = [() => clearInterval(timer), onReconnect(send), focusManager.subscribe((focused) => focused && send())]
     return () => stops.forEach((stop) => stop())
-  }, [])
+  }, [userId])
 
   return null
 }

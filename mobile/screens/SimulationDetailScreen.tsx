@@ -9,6 +9,7 @@ import OfferList from '@/components/comparison/OfferList'
 import CustomerModeButton from '@/components/customerMode/CustomerModeButton'
 import SimulationActions from '@/components/history/SimulationActions'
 import SimulationProposals from '@/components/history/SimulationProposals'
+import RatesBanner from '@/components/offline/RatesBanner'
 import SimulationNotices from '@/components/offline/SimulationNotices'
 import PdfButton from '@/components/pdf/PdfButton'
 import ProposalButton from '@/components/proposal/ProposalButton'
@@ -23,6 +24,7 @@ import { useSimulation } from '@/hooks/simulation/useSimulation'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useLocale } from '@/hooks/useLocale'
+import { useUnsent } from '@/hooks/useUnsentSimulations'
 import { findUnsent } from '@/services/offline/outboxStore'
 import { deleteSimulation, saveSimulation } from '@/services/simulation/simulations'
 import { toast } from '@/services/toast'
@@ -36,6 +38,7 @@ const Detail = ({ simulation }: DetailProps) => {
   const { t, day, errorText } = useLocale()
   const navigation = useNavigation()
   const confirm = useConfirm()
+  const unsent = useUnsent(simulation.id)
   const [order, setOrder] = useState<OfferOrder>('monthlyPayment')
   const [typedNotes, setTypedNotes] = useState<string>()
   const sellerNotes = typedNotes === undefined ? simulation.sellerNotes : typedNotes.trim() || null
@@ -77,6 +80,7 @@ const Detail = ({ simulation }: DetailProps) => {
       banner={failure && <Banner tone="danger" text={errorText(failure)} />}
       footer={<ProposalButton save={() => saveSimulation(simulation)} disabled={!simulation.selectedFinancierId} />}
     >
+      <RatesBanner />
       <SimulationNotices simulation={simulation} />
       <DealSummary deal={simulation}>
         <Text variant="label" color="muted">{`${t('SIMULATION_QUOTED_ON')} ${day(simulation.quotedOn)}`}</Text>
@@ -84,9 +88,11 @@ const Detail = ({ simulation }: DetailProps) => {
       </DealSummary>
       <SimulationProposals simulation={simulation} />
       <OfferList simulation={simulation} onSelect={(selectedFinancierId) => save.mutate({ selectedFinancierId })} order={order} onSort={setOrder} />
-      <NotesPanel notes={typedNotes ?? simulation.sellerNotes} onChange={setTypedNotes}>
-        {hasNewNotes && <Button label={t('SIMULATION_SAVE_NOTES')} variant="secondary" compact onPress={saveNotes} />}
-      </NotesPanel>
+      {!unsent?.lacksPersonal && (
+        <NotesPanel notes={typedNotes ?? simulation.sellerNotes} onChange={setTypedNotes}>
+          {hasNewNotes && <Button label={t('SIMULATION_SAVE_NOTES')} variant="secondary" compact onPress={saveNotes} />}
+        </NotesPanel>
+      )}
       <Commissions offers={simulation.offers} />
       <Button label={t('DELETE')} icon="delete-outline" variant="danger" compact loading={remove.isPending} onPress={askToDelete} />
     </Screen>

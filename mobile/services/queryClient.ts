@@ -1,5 +1,5 @@
 import { ApiError } from '@credit/types'
-import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query'
+import { focusManager, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
 import { isOnline } from './connectivity'
@@ -36,6 +36,14 @@ export const retryFailedReads = () => {
       { cancelRefetch: false },
     )
   }
+}
+
+/** Caches the result of a write. A read that set out before it would undo it on arrival, so that starts again. */
+export const cacheWritten = <Data>(queryKey: QueryKey, next: (cached?: Data) => Data | undefined) => {
+  if (queryClient.isFetching({ queryKey })) {
+    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }))
+  }
+  queryClient.setQueryData<Data>(queryKey, next)
 }
 
 /** Call after any write, so that Home and History show it. */

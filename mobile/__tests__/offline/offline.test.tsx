@@ -33,6 +33,13 @@ const plainPayment = () => offerOf('Plain Credit').getByTestId('monthly-payment'
 
 const unsentId = () => Object.keys(useOutbox.getState().unsent)[0]
 
+/** Has that storage call fail for the queue's keys while `work` runs. */
+const whileFailing = async (call, work) => {
+  const working = AsyncStorage[call].getMockImplementation()
+  AsyncStorage[call].mockImplementation((keys, ...rest) => String(keys).startsWith('unsent') ? Promise.reject(new Error('Storage failed')) : working(keys, ...rest))
+  await work().finally(() => AsyncStorage[call].mockImplementation(working))
+}
+
 test('Acceptance check 8: Offline submission, after a restart while offline', async () => {
   await renderApp()
   await setOffline(true)
@@ -242,4 +249,60 @@ test('signing out with unsent work asks first, and only then erases it', async (
   await press('Sign out')
   await press(/^Sign out/)
   await waitFor(async () => expect(await storage()).not.toContain('Renault'))
+})
+
+test('a queue that the device fails to give is not erased at sign-out, and is sent once it can be read', async () => {
+  await renderApp({ email: 'new-seller@demo.example' })
+  await setOffline(true)
+  await simulate()
+  await save()
+  await whileFailing('multiGet', async () => {
+    fakeBackend.mode = 'online'
+    await restartApp()
+    await goTo('Profile')
+    await press('Sign out')
+    await press('Sign out')
+    await screen.findByLabelText('Email')
+    await setOffline(false)
+    await act(() => signInForTest('new-seller@demo.example'))
+    await reachHome()
+  })
+  expect(fakeBackend.simulations).toEqual([])
+
+  await returnToForeground()
+  await waitFor(() => expect(fakeBackend.simulations).toHaveLength(1))
+})
+
+test('a save that reaches neither the device nor the server says so, and is still sent', async () => {
+  await renderApp()
+  await setOffline(true)
+  await simulate()
+  await whileFailing('setItem', async () => {
+    await press('Save')
+    expect(await screen.findByText(/^This device could not store it/)).toBeOnTheScreen()
+    expect(screen.queryByText(/saved on this device/i)).toBeNull()
+    await setOffline(false)
+    await waitFor(() => expect(fakeBackend.simulations).toHaveLength(1))
+  })
+})
+
+test('notes that a restart took off the phone cannot be written over until they are back', async () => {
+  await renderApp()
+  await simulate()
+  await press(/Seller’s notes/)
+  await type('Notes', 'Trades in a Polo')
+  await save()
+  await setOffline(true)
+  await press('Plain Credit', 'radio')
+  await save()
+  await restartApp()
+  await goTo('SimulationDetail', { id: unsentId() })
+  expect(screen.getByText('You are offline')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled()
+  expect(screen.queryByText(/Seller’s notes/)).toBeNull()
+
+  await setOffline(false)
+  await screen.findByText(/Seller’s notes/)
+  await press(/Seller’s notes/)
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Trades in a Polo')
 })

@@ -6,6 +6,7 @@ import { useEditSimulation, useStartSimulation } from '@/hooks/simulation/useSta
 import { useTodaysRates } from '@/hooks/simulation/useTodaysRates'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLocale } from '@/hooks/useLocale'
+import { useUnsent } from '@/hooks/useUnsentSimulations'
 import { haveRatesChanged } from '@/services/simulation/pricing'
 
 interface SimulationActionsProps {
@@ -16,6 +17,7 @@ const SimulationActions = ({ simulation }: SimulationActionsProps) => {
   const { t } = useLocale()
   const confirm = useConfirm()
   const rates = useTodaysRates()
+  const unsent = useUnsent(simulation.id)
   const duplicate = useStartSimulation()
   const openForEditing = useEditSimulation()
 
@@ -28,7 +30,7 @@ const SimulationActions = ({ simulation }: SimulationActionsProps) => {
 
   return (
     <View style={styles.row}>
-      <Button label={t('SIMULATION_EDIT')} icon="edit" variant="secondary" compact disabled={!rates} onPress={edit} style={styles.action} />
+      <Button label={t('SIMULATION_EDIT')} icon="edit" variant="secondary" compact disabled={!rates || unsent?.lacksPersonal} onPress={edit} style={styles.action} />
       <Button label={t('SIMULATION_DUPLICATE')} icon="content-copy" variant="secondary" compact onPress={() => duplicate(simulation)} style={styles.action} />
     </View>
   )

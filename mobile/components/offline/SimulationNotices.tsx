@@ -12,6 +12,7 @@ import { haveRatesChanged, priceSimulation, requoteChanges, type Rates } from '@
 import { closeQuote } from '@/services/simulation/quotes'
 import { saveAsNewSimulation, saveSimulation } from '@/services/simulation/simulations'
 import RequoteSheet from './RequoteSheet'
+import UnsentBanner from './UnsentBanner'
 
 /** Refusals that are about the record on the server. Any other is about the rates, and a requote cures it. */
 const CONFLICTS: (ErrorCode | undefined)[] = ['staleRevision', 'notFound', 'alreadyExists']
@@ -44,7 +45,6 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
   const isTooOld = unsent?.writes.some(({ fields }) => fields.quotedOn) && rates && isQuoteTooOld(simulation.quotedOn, rates.on)
   const isConflict = CONFLICTS.includes(unsent?.refusal)
   const needsRequote = !isConflict && Boolean(isTooOld || unsent?.refusal)
-  const holdsPersonal = unsent?.writes.some(({ fields }) => fields.customerName || fields.sellerNotes)
 
   return (
     <>
@@ -57,9 +57,7 @@ const SimulationNotices = ({ simulation, onRequote = (rates) => saveSimulation(p
         />
       )}
       {needsRequote && <Banner tone="danger" title={t('UNSENT_REFUSED_TITLE')} text={t(isTooOld ? 'ERROR_QUOTE_TOO_OLD' : 'UNSENT_RATES_REFUSED')} action={requote} />}
-      {unsent && !unsent.saving && !isConflict && !needsRequote && (
-        <Banner tone="info" icon="schedule" title={t('UNSENT_TITLE')} text={holdsPersonal ? `${t('UNSENT_TEXT')} ${t('UNSENT_PERSONAL')}` : t('UNSENT_TEXT')} />
-      )}
+      {unsent && !unsent.saving && !isConflict && !needsRequote && <UnsentBanner unsent={unsent} />}
       {hasChanged && !needsRequote && (
         <Banner tone="warning" icon="update" title={t('REQUOTE_CHANGED_TITLE')} text={t('REQUOTE_CHANGED_TEXT', { day: day(simulation.quotedOn) })} action={requote} />
       )}

@@ -9,5 +9,5 @@ export const useSimulation = (id: string) => {
   const { data, error, refetch } = useQuery({ ...simulationQuery(id), enabled: !unsent })
   const isGone = error instanceof ApiError && error.code === 'notFound'
 
-  return { simulation: unsent?.simulation ?? (isGone ? undefined : data), unsent, error, refetch }
+  return { simulation: unsent?.simulation ?? (isGone ? undefined : data), error, refetch }
 }

@@ -7,6 +7,8 @@ export default {
   UNSENT_TITLE: 'Not yet sent',
   UNSENT_TEXT: 'It is saved on this device, and is sent as soon as there is a connection.',
   UNSENT_PERSONAL: 'The customer’s name and your notes are not stored on it: they are lost if the app closes before then.',
+  UNSENT_LACKS_PERSONAL: 'Until then it cannot be edited, as any name and notes are on the server only.',
+  UNSENT_NOT_STORED: 'This device could not store it, and may be full. Keep the app open until it is sent.',
   UNSENT_REFUSED_TITLE: 'Could not be sent',
   UNSENT_RATES_REFUSED: 'The server no longer accepts these rates. Requote it with today’s rates.',
   UNSENT_CONFLICT: 'This simulation was changed or deleted on another device.',

@@ -9,6 +9,8 @@ export default {
   UNSENT_TITLE: 'Por enviar',
   UNSENT_TEXT: 'Está guardada neste dispositivo e segue assim que houver ligação.',
   UNSENT_PERSONAL: 'O nome do cliente e as notas não ficam guardados no dispositivo: perdem-se se a aplicação fechar antes do envio.',
+  UNSENT_LACKS_PERSONAL: 'Até lá não pode ser editada, porque o nome e as notas, se existirem, só estão no servidor.',
+  UNSENT_NOT_STORED: 'Não foi possível guardá-la neste dispositivo, que pode estar sem espaço. Mantenha a aplicação aberta até ao envio.',
   UNSENT_REFUSED_TITLE: 'Não foi possível enviar',
   UNSENT_RATES_REFUSED: 'O servidor já não aceita estas taxas. Recalcule com as taxas de hoje.',
   UNSENT_CONFLICT: 'Esta simulação foi alterada ou eliminada noutro dispositivo.',

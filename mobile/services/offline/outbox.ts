@@ -3,7 +3,7 @@ import { api } from '../api'
 import { isVerdict } from '../api/isVerdict'
 import { isOnline } from '../connectivity'
 import { newId } from '../ids'
-import { queryClient, refreshLists } from '../queryClient'
+import { cacheWritten, refreshLists } from '../queryClient'
 import { queryKeys } from '../queryKeys'
 import { onSessionEnd, trackUnsentWork } from '../session/sessionEnd'
 import { useSessionStore } from '../session/sessionStore'
@@ -17,10 +17,11 @@ const isSignedIn = (userId: string | null) => useSessionStore.getState().user?.i
 export const mergeWrites = (writes: UnsentSimulation['writes']): UnsentSimulation['writes'] =>
   [{ mutationId: newId(), fields: Object.assign({}, ...writes.map(({ fields }) => fields)) }]
 
-/** A device that cannot store must not stop the sending, which is then the only way to keep the work. */
 export const updateUnsent = async (id: string, change: (entry: UnsentSimulation) => Partial<UnsentSimulation>) => {
   const entry = findUnsent(id)
-  await Promise.allSettled([entry && putUnsent({ ...entry, ...change(entry) })])
+  if (entry) {
+    await putUnsent({ ...entry, ...change(entry) })
+  }
 }
 
 const sendNextWrite = async ({ simulation: { id, companyId, revision, ownerId }, writes: [write], tried }: UnsentSimulation) => {
@@ -39,7 +40,7 @@ const sendNextWrite = async ({ simulation: { id, companyId, revision, ownerId },
   if (!isSignedIn(ownerId)) {
     return
   }
-  queryClient.setQueryData(queryKeys.simulation(id), answer)
+  cacheWritten(queryKeys.simulation(id), () => answer)
   refreshLists()
   await (findUnsent(id)?.writes.length === 1
     ? Promise.allSettled([removeUnsent(id)])
@@ -93,12 +94,12 @@ export const sendUnsent = async () => {
   }
 }
 
-/** Loads what this seller left unsent. Other sellers' work stays on the device, unread. */
+/** Loads what this seller left unsent, unless that is done. Other sellers' work stays on the device, unread. */
 export const openOutbox = async (ownerId: string) => {
   if (useOutbox.getState().ownerId !== ownerId) {
-    const unsent = await readStoredUnsent(ownerId)
+    const stored = await readStoredUnsent(ownerId)
     if (isSignedIn(ownerId)) {
-      useOutbox.setState({ ownerId, unsent })
+      useOutbox.setState((outbox) => ({ ownerId, unsent: { ...stored, ...outbox.unsent } }))
     }
   }
 }
@@ -106,8 +107,10 @@ export const openOutbox = async (ownerId: string) => {
 trackUnsentWork(() => Object.keys(useOutbox.getState().unsent).length)
 
 onSessionEnd(async ({ userId, discardWork }) => {
+  // A queue that could not be read was not counted when the seller agreed to lose their work.
+  const wasCounted = useOutbox.getState().ownerId === userId
   useOutbox.setState({ ownerId: null, unsent: {} })
-  if (discardWork) {
+  if (discardWork && wasCounted) {
     await eraseStoredUnsent(userId)
   }
 })

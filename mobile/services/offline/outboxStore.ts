@@ -26,7 +26,13 @@ export interface UnsentSimulation extends z.infer<typeof storedSchema> {
   refusal?: ErrorCode
   /** The seller is still waiting on the Save button, so it is too early to call it unsent. */
   saving?: boolean
+  /** The device failed to store it. */
+  inMemoryOnly?: boolean
+  /** It was read back without a name and notes, which the server may hold. An edit would write over them unseen. */
+  lacksPersonal?: boolean
 }
+
+export const mayBeOnServer = ({ tried, simulation }: UnsentSimulation) => tried || simulation.revision > 0
 
 interface Outbox {
   /** The seller whose work is loaded. */
@@ -54,9 +60,10 @@ const serialize = ({ simulation, writes, tried }: UnsentSimulation) => JSON.stri
   tried,
 })
 
-const deserialize = (text: string | null) => {
+const deserialize = (text: string | null): UnsentSimulation[] => {
   try {
-    return [storedSchema.parse(JSON.parse(text ?? ''))]
+    const entry = storedSchema.parse(JSON.parse(text ?? ''))
+    return [{ ...entry, lacksPersonal: mayBeOnServer(entry) }]
   } catch {
     return []
   }
@@ -64,10 +71,17 @@ const deserialize = (text: string | null) => {
 
 export const findUnsent = (id: string) => useOutbox.getState().unsent[id]
 
-/** Shows at once, and resolves when it is on the device. */
-export const putUnsent = (entry: UnsentSimulation) => {
-  useOutbox.setState(({ unsent }) => ({ unsent: { ...unsent, [entry.simulation.id]: entry } }))
-  return AsyncStorage.setItem(keyOf(entry.simulation), serialize(entry))
+const hold = (entry: UnsentSimulation) => useOutbox.setState(({ unsent }) => ({ unsent: { ...unsent, [entry.simulation.id]: entry } }))
+
+/** Shows at once, and gives whether the device stored it. If not, sending it is the only way to keep the work. */
+export const putUnsent = async (entry: UnsentSimulation) => {
+  hold(entry)
+  const isStored = await AsyncStorage.setItem(keyOf(entry.simulation), serialize(entry)).then(() => true, () => false)
+  const current = findUnsent(entry.simulation.id)
+  if (current) {
+    hold({ ...current, inMemoryOnly: !isStored })
+  }
+  return isStored
 }
 
 export const removeUnsent = async (id: string) => {

@@ -1,24 +1,15 @@
 import type { Proposal, ProposalDocument } from '@credit/types'
-import { queryClient } from '@/services/queryClient'
+import { cacheWritten, queryClient } from '@/services/queryClient'
 import { queryKeys } from '@/services/queryKeys'
 
 export const cachedProposal = (id: string) => queryClient.getQueryData<Proposal>(queryKeys.proposal(id))
 
 export const refreshProposal = (id: string) => queryClient.invalidateQueries({ queryKey: queryKeys.proposal(id) })
 
-/** A read that set out before this write would undo it on arrival, so it starts again. */
-const write = (id: string, next: (cached?: Proposal) => Proposal | undefined) => {
-  const queryKey = queryKeys.proposal(id)
-  if (queryClient.isFetching({ queryKey })) {
-    void queryClient.cancelQueries({ queryKey }).then(() => refreshProposal(id))
-  }
-  queryClient.setQueryData<Proposal>(queryKey, next)
-}
-
-export const cacheProposal = (proposal: Proposal) => write(proposal.id, () => proposal)
+export const cacheProposal = (proposal: Proposal) => cacheWritten(queryKeys.proposal(proposal.id), () => proposal)
 
 const writeDocuments = (proposalId: string, next: (documents: ProposalDocument[]) => ProposalDocument[]) =>
-  write(proposalId, (cached) => cached && { ...cached, documents: next(cached.documents) })
+  cacheWritten<Proposal>(queryKeys.proposal(proposalId), (cached) => cached && { ...cached, documents: next(cached.documents) })
 
 /** `documents` with `document` in its own place, or last if it is new. */
 export const withDocument = <Document extends { id: string }>(documents: Document[], document: Document) =>

@@ -6,7 +6,7 @@ import { api } from '../api'
 import { isVerdict } from '../api/isVerdict'
 import { newId } from '../ids'
 import { mergeWrites, updateUnsent, whenIdle, whenSimulationSent } from '../offline/outbox'
-import { findUnsent, putUnsent, removeUnsent, SIMULATION_FIELDS, type SimulationFields } from '../offline/outboxStore'
+import { findUnsent, mayBeOnServer, putUnsent, removeUnsent, SIMULATION_FIELDS, type SimulationFields } from '../offline/outboxStore'
 import { queryClient, refreshLists } from '../queryClient'
 import { queryKeys } from '../queryKeys'
 
@@ -49,7 +49,8 @@ export const saveSimulation = async (simulation: Simulation, base?: Simulation):
       writes: waiting && (waiting.refusal || !waiting.tried) ? mergeWrites(writes) : writes,
       tried: waiting?.tried ?? false,
       saving: !waiting,
-    }).then(() => true, () => false)
+      lacksPersonal: waiting?.lacksPersonal,
+    })
   }
 
   try {
@@ -91,7 +92,7 @@ export const saveAsNewSimulation = async (simulation: Simulation) => {
 export const deleteSimulation = async (id: string) => {
   await whenIdle(id)
   const waiting = findUnsent(id)
-  if (!waiting || waiting.tried || waiting.simulation.revision > 0) {
+  if (!waiting || mayBeOnServer(waiting)) {
     await api.deleteSimulation(id)
   }
   await removeUnsent(id)
