@@ -30,7 +30,7 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   const [quoteId, setQuoteId] = useState('')
   // Not the whole quote: this screen stays mounted under Comparison, and would be redrawn on each keystroke there.
   const hasUnsaved = useQuotes(({ [quoteId]: quote }) => quote !== undefined && isUnsaved(quote))
-  const addOnIds = useQuotes(({ [quoteId]: quote }) => (quote?.input ?? prefill).addOnIds)
+  const [addOnIds, setAddOnIds] = useState(prefill.addOnIds ?? [])
 
   const form = useForm({ defaultValues: toFormValues(prefill, locale), resolver: simulationResolver(locale), mode: 'onChange', delayError: ERROR_DELAY_MS })
   const { isDirty, dirtyFields } = form.formState
@@ -39,11 +39,12 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
 
   useEffect(() => quoteId ? () => closeQuote(quoteId) : undefined, [quoteId])
 
-  // Comparison can change the deal too.
+  // Comparison can change the deal too, and chooses the add-ons.
   useEffect(() => navigation.addListener('focus', () => {
     const quote = useQuotes.getState()[quoteId]
     if (quote) {
       form.reset(toFormValues(quote.input, locale))
+      setAddOnIds(quote.input.addOnIds)
     }
   }), [navigation, quoteId, form, locale])
 
@@ -59,7 +60,7 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
     if (quote && !isAnother) {
       changeQuote(id, typed)
     } else {
-      const { addOnIds = [], selectedFinancierId = null, sellerNotes = null } = quote?.input ?? prefill
+      const { selectedFinancierId = null, sellerNotes = null } = quote?.input ?? prefill
       const areNotesSaved = saved && saved.sellerNotes === quote?.simulation.sellerNotes
       id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: areNotesSaved ? null : sellerNotes, ...typed }, owner, rates, editing)
       setQuoteId(id)
