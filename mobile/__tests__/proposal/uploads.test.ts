@@ -190,16 +190,29 @@ test('after a kill, the pages that never went show as failed until added again o
   cacheProposal(await api.getProposal(id))
   expect(listed().map(({ problem }) => problem)).toEqual([undefined, 'interrupted', 'interrupted'])
 
-  await add(pages('Page 2.pdf'))
-  removeDocument(id, listed().find(({ fileName }) => fileName === 'Page 3.pdf').id)
+  const otherPage = new Uint8Array(Buffer.concat([PDF, PDF]))
+  await add([...pages('Page 2.pdf'), { name: 'Page 3.pdf', bytes: otherPage }])
+  expect(onServer()).toEqual(['Page 1.pdf done', 'Page 3.pdf pending', 'Page 2.pdf done', 'Page 3.pdf done'])
+
+  removeDocument(id, listed()[1].id)
   await pass()
-  expect(onServer()).toEqual(['Page 1.pdf done', 'Page 2.pdf done'])
-  expect(states()).toEqual(['done', 'done'])
+  expect(states()).toEqual(['done', 'done', 'done'])
 })
 
-test('numbers photos by the first page that is free', async () => {
+test.each([['failed', NETWORK], ['refused', new ApiError('fileCutOff', 'Cut off')]])('a %s file stays when another of its name is added', async (status, error) => {
+  upload.mockRejectedValue(error)
+  await add(pages('Scan.pdf'))
+  await pass(60_000)
+  upload.mockImplementation(uploadDocument)
+  await add(pages('Scan.pdf'))
+  expect(listed()).toMatchObject([{ upload: { status } }, { uploadState: 'done' }])
+})
+
+test('numbers photos by the first page that is free, which a failed one is only once removed', async () => {
   const bytes = imageFile('jpeg', { width: 10, height: 10 })
   await add([{ name: 'Payslip 1.jpg', bytes }, { name: 'Payslip 2.jpg', bytes: bytes.subarray(0, 50) }, { name: 'Payslip 3.jpg', bytes }])
+  expect(nextPhotoName(id, 'payslip', 'Payslip')).toBe('Payslip 4.jpg')
+  removeDocument(id, listed().find(({ uploadState }) => uploadState === 'failed').id)
   expect(nextPhotoName(id, 'payslip', 'Payslip')).toBe('Payslip 2.jpg')
 })
 

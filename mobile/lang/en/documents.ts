@@ -34,7 +34,7 @@ export default {
   UPLOAD_REMOVING: 'Removing…',
   UPLOAD_REMOVE_WAITING: 'To be removed once connected',
   UPLOAD_REMOVE_FAILED: 'Not removed. %{cause}',
-  UPLOAD_INTERRUPTED: 'The upload was interrupted. Add the file again, or remove it.',
+  UPLOAD_INTERRUPTED: 'The upload was interrupted. Remove the file and add it again.',
   UPLOAD_IMAGE_UNREADABLE: 'This device cannot read the image. Save it as JPG, or photograph the document.',
 
   CAMERA_TAKE: 'Take photo',

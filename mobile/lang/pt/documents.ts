@@ -36,7 +36,7 @@ export default {
   UPLOAD_REMOVING: 'A remover…',
   UPLOAD_REMOVE_WAITING: 'Será removido quando houver ligação',
   UPLOAD_REMOVE_FAILED: 'Não foi removido. %{cause}',
-  UPLOAD_INTERRUPTED: 'O envio foi interrompido. Junte o ficheiro de novo ou remova-o.',
+  UPLOAD_INTERRUPTED: 'O envio foi interrompido. Remova o ficheiro e junte-o de novo.',
   UPLOAD_IMAGE_UNREADABLE: 'Este dispositivo não consegue ler a imagem. Guarde-a em JPG ou fotografe o documento.',
 
   CAMERA_TAKE: 'Tirar fotografia',

@@ -16,7 +16,7 @@ type Prepared
   = | { uri: string, fileName: string, mimeType: DocumentMimeType, sizeBytes: number, thumbnail?: string }
     | { uri: null, problem: DocumentProblem, thumbnail?: undefined }
 
-export const stemOf = (name: string) => name.replace(/\.[a-z\d]{2,4}$/i, '')
+const stemOf = (name: string) => name.replace(/\.[a-z\d]{2,4}$/i, '')
 
 /** The name, with an extension that tells the truth. */
 const nameFor = (name: string, mimeType: DocumentMimeType) => {

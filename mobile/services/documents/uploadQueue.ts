@@ -9,7 +9,7 @@ import { backOffMillis } from '@/services/proposals/backOff'
 import { currentProposal, takesDocuments, useDraftStore } from '@/services/proposals/draftStore'
 import { cacheDocument, refreshProposal, uncacheDocument } from '@/services/proposals/proposalCache'
 import { onSessionEnd, trackUnsentWork } from '@/services/session/sessionEnd'
-import { prepareDocument, stemOf } from './prepareDocument'
+import { prepareDocument } from './prepareDocument'
 import { rememberThumbnail } from './documentCopies'
 import { register, send } from './uploadSteps'
 import { allUploads, hasStopped, listDocuments, patchUpload, putUpload, type Upload, uploadOf, type UploadStep, useUploadStore } from './uploadStore'
@@ -52,6 +52,15 @@ const complete = (upload: Upload, document: ProposalDocument) => {
   }
 }
 
+/** A name alone proves nothing: scanners give every page the same one. */
+const removeInterruptedCopy = ({ proposalId, kind, fileName, sizeBytes }: Upload) => {
+  const copy = documentsOf(proposalId).find((other) =>
+    other.problem === 'interrupted' && other.kind === kind && other.fileName === fileName && other.sizeBytes === sizeBytes)
+  if (copy) {
+    removeDocument(proposalId, copy.id)
+  }
+}
+
 const STEPS: Record<UploadStep, (upload: Upload) => Promise<void>> = {
   prepare: async (upload) => {
     const { thumbnail, ...prepared } = await prepareDocument({ uri: upload.uri ?? '', name: upload.fileName })
@@ -70,9 +79,7 @@ const STEPS: Record<UploadStep, (upload: Upload) => Promise<void>> = {
     if (isStillAt(upload)) {
       cacheDocument(upload.proposalId, document)
       patchUpload(upload.id, { ...FRESH, step: 'send', problem: undefined })
-      if (upload.replaces) {
-        removeDocument(upload.proposalId, upload.replaces)
-      }
+      removeInterruptedCopy(upload)
     }
   },
   send: async (upload) => {
@@ -162,23 +169,21 @@ const advance = () => {
   }
 }
 
-/** Takes over the temporary files. One with the name of a failed file of that item takes its place. */
+/** Takes over the temporary files. */
 export const addDocuments = (proposalId: string, kind: DocumentKind, files: LocalFile[]) => {
   if (!currentProposal(proposalId)?.customer.consent) {
     files.forEach(({ uri }) => deleteTemporaryFile(uri))
     return
   }
-  const failed = documentsOf(proposalId).filter((document) => document.kind === kind && document.uploadState === 'failed')
   for (const { uri, name } of files) {
-    const replaces = failed.find(({ fileName }) => stemOf(fileName) === stemOf(name))?.id
-    putUpload({ ...FRESH, id: newId(), proposalId, kind, fileName: name, mimeType: null, sizeBytes: 0, uri, step: 'prepare', replaces })
+    putUpload({ ...FRESH, id: newId(), proposalId, kind, fileName: name, mimeType: null, sizeBytes: 0, uri, step: 'prepare' })
   }
   advance()
 }
 
-/** The name for an item's next photo. A page that failed gives its number up, and so is replaced. */
+/** The name for an item's next photo. A page that failed keeps its number, since the next photo may be of another page. */
 export const nextPhotoName = (proposalId: string, kind: DocumentKind, title: string) => {
-  const taken = documentsOf(proposalId).filter((document) => document.kind === kind && document.uploadState !== 'failed')
+  const taken = documentsOf(proposalId).filter((document) => document.kind === kind)
   let page = 1
   while (taken.some(({ fileName }) => fileName === `${title} ${page}.jpg`)) {
     page++

@@ -27,8 +27,6 @@ export interface Upload {
   problem?: DocumentProblem
   /** Whether the server may know of it, and so must be told if it is removed. */
   announced?: boolean
-  /** The failed document that it takes the place of. */
-  replaces?: string
 }
 
 export const useUploadStore = create<{ uploads: Upload[] }>(() => ({ uploads: [] }))
