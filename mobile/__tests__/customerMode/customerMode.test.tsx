@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 import { useCustomerMode } from '@/services/customerMode'
 import { blockScreenCapture } from '@/services/device/screenCapture'
 import { useQuotes } from '@/services/simulation/quotes'
-import { choosePin, turnBiometricsOn, typePin } from '../support/access'
+import { choosePin, recreateActivity, turnBiometricsOn, typePin } from '../support/access'
 import { phone } from '../support/device/phone'
 import { HOUR, pressBack, stayAway, takeOverSystem } from '../support/device/system'
 import { renderApp, setOffline } from '../support/renderApp'
@@ -64,6 +64,16 @@ it('has a seller with no way out set a PIN first, shows only the selected offer,
   expectInCustomerMode()
   await typePin()
   expect(await screen.findByTestId('comparison')).toBeOnTheScreen()
+})
+
+it('stays on in a new activity, whose window blocks screenshots too', async () => {
+  await turnBiometricsOn()
+  await enter()
+  await recreateActivity()
+  await screen.findByTestId('home', { includeHiddenElements: true })
+  expect(screen.getByTestId('customer-mode')).toBeVisible()
+  expect(screen.queryByTestId('home')).toBeNull()
+  expect(phone.captureBlocked).toBe(true)
 })
 
 it('is not ended by a crash in it, under it or outside any component', async () => {

@@ -5,7 +5,7 @@ import { Platform } from 'react-native'
 import { api } from '@/services/api'
 import { setPin } from '@/services/session/pin'
 import { trackUnsentWork } from '@/services/session/sessionEnd'
-import { choosePin, launch, PIN, turnBiometricsOn, typePassword, typePin, typeSignIn } from '../support/access'
+import { choosePin, launch, PIN, recreateActivity, turnBiometricsOn, typePassword, typePin, typeSignIn } from '../support/access'
 import { phone } from '../support/device/phone'
 import { DAY, HOUR, MINUTE, passTime, setAppState, skewClock, stayAway, takeOverSystem } from '../support/device/system'
 import { FAKE_PASSWORD, fakeBackend } from '../support/fakeApi'
@@ -236,6 +236,13 @@ it('takes the PIN offline, and after five wrong ones across restarts only the pa
   await stayAway(HOUR)
   await typePin()
   await reachHome()
+})
+
+it.each(['background', 'active'])('counts the time away when the screens are torn down in the %s state', async (appState) => {
+  await renderApp()
+  await setAppState(appState)
+  await recreateActivity(() => stayAway(5 * MINUTE))
+  await expectLocked()
 })
 
 it('says why a refusal signed the seller out', async () => {

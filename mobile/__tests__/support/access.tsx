@@ -20,6 +20,14 @@ export const launch = async () => {
   await waitFor(() => expect(useSessionStore.getState().status).not.toBe('starting'), { timeout: 20_000 })
 }
 
+/** As Android does at a change of font size: the screens and the window go, and the JavaScript runtime stays. */
+export const recreateActivity = async (meanwhile = async () => {}) => {
+  await cleanupAsync()
+  phone.captureBlocked = false
+  await meanwhile()
+  render(<App />)
+}
+
 export const typeSignIn = async (email = 'new-seller@demo.example', password = FAKE_PASSWORD) => {
   await type('Email', email)
   await type('Password', password)

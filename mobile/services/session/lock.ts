@@ -1,4 +1,4 @@
-import { AppState } from 'react-native'
+import { AppState, type AppStateStatus, type NativeEventSubscription } from 'react-native'
 import { millisSince, type Moment, now } from './clock'
 import { useSessionStore } from './sessionStore'
 import { hasExpired, heldTokens } from './tokens'
@@ -25,28 +25,28 @@ export const unlock = () => {
   }
 }
 
+let leftAt: Moment | undefined
+let appStateSubscription: NativeEventSubscription | undefined
+
+/** System dialogs only make the app inactive; a picker or share sheet counts as time away like any other app. */
+const lockAfterTimeAway = (appState: AppStateStatus) => {
+  if (appState === 'background') {
+    leftAt ??= now()
+  } else if (appState === 'active') {
+    if (leftAt && millisSince(leftAt) >= AWAY_LIMIT_MILLIS && useSessionStore.getState().status === 'active') {
+      useSessionStore.setState({ status: 'locked' })
+    }
+    leftAt = undefined
+    lockIfExpired()
+  }
+}
+
 /**
- * Locks after time away and at the session's end, until the returned function is called.
- * System dialogs only make the app inactive; a picker or share sheet counts as time away like any other app.
+ * Locks at the session's end until the returned function is called, and after time away for good:
+ * the session outlives the screens when they crash, or when Android recreates its activity.
  */
 export const startAutoLock = () => {
-  let leftAt: Moment | undefined
-
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') {
-      leftAt ??= now()
-    } else if (appState === 'active') {
-      if (leftAt && millisSince(leftAt) >= AWAY_LIMIT_MILLIS && useSessionStore.getState().status === 'active') {
-        useSessionStore.setState({ status: 'locked' })
-      }
-      leftAt = undefined
-      lockIfExpired()
-    }
-  })
+  appStateSubscription ??= AppState.addEventListener('change', lockAfterTimeAway)
   const timer = setInterval(lockIfExpired, EXPIRY_CHECK_MILLIS)
-
-  return () => {
-    subscription.remove()
-    clearInterval(timer)
-  }
+  return () => clearInterval(timer)
 }
