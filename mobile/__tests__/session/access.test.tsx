@@ -252,7 +252,7 @@ it('says why a refusal signed the seller out', async () => {
   expect(await screen.findByText(/The server ended your session/)).toBeOnTheScreen()
 })
 
-it('has Profile set quick access, guard the PIN, and warn of unsent work at sign-out', async () => {
+it('has Profile set quick access, guard the PIN and biometrics, and warn of unsent work at sign-out', async () => {
   phone.biometrics = 'ready'
   await renderApp()
   await goTo('Profile')
@@ -260,15 +260,22 @@ it('has Profile set quick access, guard the PIN, and warn of unsent work at sign
   await typePin('123456', 'Choose a PIN of 6 digits')
   await screen.findByText(/too easy to guess/)
   await choosePin()
+
+  await press(/Fingerprint or face/, 'switch')
+  expect(screen.queryByLabelText('Type your PIN')).toBeNull()
+  await typePassword('mistyped', 'Turn on biometrics')
+  await screen.findByText('The password is wrong.')
+  expect([phone.prompts, fakeBackend.deviceCredentials]).toEqual([[], []])
+  await typePassword(FAKE_PASSWORD, 'Turn on biometrics')
+  await screen.findByRole('switch', { name: /Fingerprint or face/, checked: true })
+  expect(fakeBackend.deviceCredentials).toHaveLength(1)
+  await press(/Fingerprint or face/, 'switch')
+  expect(fakeBackend.deviceCredentials).toEqual([])
+
   await press(/Change PIN/)
   expect(screen.queryByText('Remove PIN')).toBeNull()
   await typePin()
   await press('Remove PIN')
-
-  await press(/Fingerprint or face/, 'switch')
-  expect(fakeBackend.deviceCredentials).toHaveLength(1)
-  await press(/Fingerprint or face/, 'switch')
-  expect(fakeBackend.deviceCredentials).toEqual([])
 
   const stopTracking = trackUnsentWork(() => 2)
   await press('Sign out')

@@ -8,6 +8,7 @@ import useBiometrics from '@/hooks/session/useBiometrics'
 import { useLocale } from '@/hooks/useLocale'
 import { BIOMETRIC_PROBLEM_KEYS } from '@/lang/sessionProblems'
 import { useSessionStore } from '@/services/session/sessionStore'
+import BiometricsSheet from './BiometricsSheet'
 import PinSheet from './PinSheet'
 
 const SecuritySettings = () => {
@@ -16,16 +17,25 @@ const SecuritySettings = () => {
   const { support, enabled, busy, problem, setEnabled } = useBiometrics()
   const hasPin = useSessionStore((state) => state.quickAccess.pin !== null)
   const [editingPin, setEditingPin] = useState(false)
+  const [askingPassword, setAskingPassword] = useState(false)
   const unsupportedKey = support && support !== 'ready' ? BIOMETRIC_PROBLEM_KEYS[support] : undefined
+
+  const switchBiometrics = (on: boolean) => on ? setAskingPassword(true) : setEnabled(false)
+
+  const turnBiometricsOn = () => {
+    setAskingPassword(false)
+    setEnabled(true)
+  }
 
   return (
     <Card title={t('PROFILE_SECURITY')}>
       {unsupportedKey && !enabled
         ? <ListRow icon="fingerprint" title={t('BIOMETRICS')} detail={t(unsupportedKey)} />
-        : <SwitchRow label={t('BIOMETRICS')} detail={t(unsupportedKey ?? 'BIOMETRICS_DETAIL')} value={enabled} disabled={busy} onChange={setEnabled} />}
+        : <SwitchRow label={t('BIOMETRICS')} detail={t(unsupportedKey ?? 'BIOMETRICS_DETAIL')} value={enabled} disabled={busy} onChange={switchBiometrics} />}
       {problem && <Banner tone="danger" text={problem} />}
       <ListRow icon="dialpad" title={t(hasPin ? 'PIN_CHANGE' : 'PIN_SET')} detail={t('PIN_DETAIL')} onPress={() => setEditingPin(true)} />
       <ListRow icon="key" title={t('PASSWORD_CHANGE')} onPress={() => navigation.navigate('PasswordChange')} />
+      {askingPassword && <BiometricsSheet onPassed={turnBiometricsOn} onClose={() => setAskingPassword(false)} />}
       {editingPin && <PinSheet onClose={() => setEditingPin(false)} />}
     </Card>
   )
