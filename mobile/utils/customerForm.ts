@@ -46,15 +46,24 @@ export const showCustomerField = (customer: CustomerDetails, field: CustomerFiel
   return typeCustomer(customer, locale)[field] || '–'
 }
 
+/** Why a field's text cannot be read, and so cannot be kept in the draft. */
+const findTypedProblem = (typed: TypedCustomer, field: CustomerField) => {
+  const parsed = field === 'birthDate' ? parseDay(typed[field]) : field === 'monthlyIncome' && parseMoney(typed[field])
+  return parsed && !parsed.ok && parsed.problem !== 'empty' ? parsed.problem : undefined
+}
+
+export const findUnreadableFields = (typed: TypedCustomer) =>
+  (Object.keys(typed) as CustomerField[]).filter((field) => findTypedProblem(typed, field))
+
 /** Each field's error as a text key: why it cannot be read, or else the rule for submission that it breaks. */
 export const findFieldErrors = (typed: TypedCustomer, customerType: CustomerType, today: Day) => {
   const obstacles = findObstacles({ deal: { customerType }, customer: { ...readCustomer(typed), consent: true }, documents: [] }, today)
   const errors: FieldErrors<TypedCustomer> = {}
   for (const [field] of customerFields(customerType)) {
     const obstacle = obstacles[`customer.${field}`]
-    const parsed = field === 'birthDate' ? parseDay(typed[field]) : field === 'monthlyIncome' && parseMoney(typed[field])
-    if (parsed && !parsed.ok && parsed.problem !== 'empty') {
-      errors[field] = { type: parsed.problem, message: TYPED_PROBLEM_KEYS[parsed.problem] }
+    const problem = findTypedProblem(typed, field)
+    if (problem) {
+      errors[field] = { type: problem, message: TYPED_PROBLEM_KEYS[problem] }
     } else if (obstacle) {
       errors[field] = { type: obstacle, message: OBSTACLE_KEYS[obstacle] }
     }

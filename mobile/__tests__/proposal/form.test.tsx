@@ -97,6 +97,28 @@ test('names every obstacle at once, and clears each as it is cured', async () =>
   expect(screen.getByTestId('obstacles')).toHaveTextContent(/8 things.*Pension statement/)
 })
 
+test('a date or an income that cannot be read is neither passed off as saved nor lost without a question', async () => {
+  await openProposal()
+  await toggleConsent()
+  await type('Date of birth', '310190')
+  await type('Monthly income', '12,3456')
+  await press('Save draft')
+  expect(await screen.findByText(/Type the day, month and year/)).toBeVisible()
+  expect(screen.getByText('Use at most 2 decimals.')).toBeVisible()
+  expect(screen.queryByText('Required.')).toBeNull()
+  expect(screen.getByTestId('save-status')).toHaveTextContent('Not saved')
+
+  await press('Back')
+  expect(await screen.findByText(/A date or an amount cannot be read/)).toBeVisible()
+  await press('Keep editing')
+  await type('Date of birth', '31011990')
+  await type('Monthly income', '1.500')
+  expect(screen.queryByText(/month and year|2 decimals/)).toBeNull()
+  await press('Save draft')
+  await screen.findByTestId('proposal-detail')
+  expect(stored().customer).toMatchObject({ birthDate: '1990-01-31', monthlyIncome: 1500 })
+})
+
 test('takes the name from the simulation only with consent, and erases all on withdrawal', async () => {
   await openProposal({ 'Customer name (optional)': 'Rui Fictício' })
   await whenSaved()

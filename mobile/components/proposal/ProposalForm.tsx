@@ -3,6 +3,7 @@ import type { Proposal } from '@credit/types'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import DocumentChecklist from '@/components/documents/DocumentChecklist'
 import Banner from '@/components/ui/Banner'
@@ -19,6 +20,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { saveDraft } from '@/services/proposals/autosave'
 import { draftOf, useDraftStore } from '@/services/proposals/draftStore'
 import { toast } from '@/services/toast'
+import { findUnreadableFields } from '@/utils/customerForm'
 import ConsentFields from './ConsentFields'
 import CustomerFields from './CustomerFields'
 import DraftNotice from './DraftNotice'
@@ -43,7 +45,9 @@ const ProposalForm = ({ proposal }: ProposalFormProps) => {
   const paths = Object.keys(obstacles) as ObstaclePath[]
   const [attempted, setAttempted] = useState(false)
   const hasChanges = useDraftStore((drafts) => Boolean(drafts[id]?.changes.length))
-  useDraftLeaveGuard(id)
+  const unreadable = useWatch({ control: form.control, compute: findUnreadableFields })
+  const hasUnreadable = unreadable.length > 0
+  useDraftLeaveGuard(id, hasUnreadable)
 
   const submit = async () => {
     Keyboard.dismiss()
@@ -68,13 +72,26 @@ const ProposalForm = ({ proposal }: ProposalFormProps) => {
     },
   })
 
+  const save = async () => {
+    if (unreadable[0]) {
+      Keyboard.dismiss()
+      void saveDraft(id)
+      // Marked as touched, so that each error clears as it is cured.
+      unreadable.forEach((field) => form.setValue(field, form.getValues(field), { shouldTouch: true }))
+      await form.trigger(unreadable)
+      anchors.scrollTo(`customer.${unreadable[0]}`)
+    } else {
+      saving.mutate()
+    }
+  }
+
   const footer = (
     <>
       {attempted && !online && <Banner tone="danger" icon="cloud-off" title={t('PROPOSAL_SUBMIT_OFFLINE')} text={t('PROPOSAL_KEEP_OPEN_SHORT')} />}
       {attempted && <ObstacleSummary proposal={proposal} obstacles={obstacles} />}
       {!attempted && saving.isSuccess && hasChanges && !online && <Banner tone="warning" title={t('PROPOSAL_SAVE_FAILED')} text={t('ERROR_NETWORK')} />}
       <View style={styles.actions}>
-        <Button variant="secondary" label={t('PROPOSAL_SAVE_DRAFT')} disabled={!consent && hasChanges} loading={saving.isPending} onPress={saving.mutate} style={styles.action} />
+        <Button variant="secondary" label={t('PROPOSAL_SAVE_DRAFT')} disabled={!consent && hasChanges} loading={saving.isPending} onPress={save} style={styles.action} />
         <Button label={t('PROPOSAL_SUBMIT')} onPress={submit} style={styles.action} />
       </View>
     </>
@@ -90,7 +107,7 @@ const ProposalForm = ({ proposal }: ProposalFormProps) => {
   const isComplete = (section: string) => !paths.some((path) => path.startsWith(section))
 
   return (
-    <Screen testID="proposal-form" title={t('PROPOSAL_TITLE')} actions={<SaveStatus id={id} />} banner={banner} footer={footer} scrollRef={anchors.attachScroll}>
+    <Screen testID="proposal-form" title={t('PROPOSAL_TITLE')} actions={<SaveStatus id={id} hasUnreadable={hasUnreadable} />} banner={banner} footer={footer} scrollRef={anchors.attachScroll}>
       <View ref={anchors.at('top')} collapsable={false} style={styles.sections}>
         <View ref={anchors.at('customer.consent')}>
           <FormSection step={1} title={t('CONSENT_TITLE')} complete={consent}>

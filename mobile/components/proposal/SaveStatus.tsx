@@ -24,13 +24,16 @@ const stateOf = (draft: Draft | undefined, online: boolean) => {
 
 interface SaveStatusProps {
   id: string
+  /** The form holds text that the draft cannot. */
+  hasUnreadable: boolean
 }
 
 /** For the header. */
-const SaveStatus = ({ id }: SaveStatusProps) => {
+const SaveStatus = ({ id, hasUnreadable }: SaveStatusProps) => {
   const { t } = useLocale()
   const color = use(IconColorContext)
-  const { icon, key } = LOOKS[stateOf(useDraft(id), useOnline())]
+  const state = stateOf(useDraft(id), useOnline())
+  const { icon, key } = LOOKS[hasUnreadable ? 'stuck' : state]
   return (
     <View style={styles.status}>
       <Icon name={icon} size={18} color={color} />

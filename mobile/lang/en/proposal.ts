@@ -24,6 +24,7 @@ export default {
   PROPOSAL_DISCARD_CHANGES: 'Discard my changes',
   PROPOSAL_LEAVE_TITLE: 'Leave before it is saved?',
   PROPOSAL_LEAVE_MESSAGE: 'The latest changes have not reached the server. They stay on this device only while the app is open, and Home leads back to them.',
+  PROPOSAL_LEAVE_UNREADABLE: 'A date or an amount cannot be read, so the draft will have that field empty.',
   PROPOSAL_LEAVE: 'Leave',
   PROPOSAL_UNSENT_TITLE: 'Proposal not fully sent: %{vehicle}',
   PROPOSAL_UNSENT_TEXT: 'Some changes or files are on this device only. Keep the app open.',

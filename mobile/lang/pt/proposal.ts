@@ -26,6 +26,7 @@ export default {
   PROPOSAL_DISCARD_CHANGES: 'Descartar as minhas alterações',
   PROPOSAL_LEAVE_TITLE: 'Sair antes de guardar?',
   PROPOSAL_LEAVE_MESSAGE: 'As últimas alterações não chegaram ao servidor. Ficam neste dispositivo só enquanto a aplicação estiver aberta, e pode retomá-las no Início.',
+  PROPOSAL_LEAVE_UNREADABLE: 'Há uma data ou um valor inválido, por isso esse campo fica vazio no rascunho.',
   PROPOSAL_LEAVE: 'Sair',
   PROPOSAL_UNSENT_TITLE: 'Proposta por enviar: %{vehicle}',
   PROPOSAL_UNSENT_TEXT: 'Há alterações ou ficheiros que só estão neste dispositivo. Mantenha a aplicação aberta.',
