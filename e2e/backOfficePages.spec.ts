@@ -188,10 +188,15 @@ test('edits are guarded, lists are paged, and a customer is exported and erased'
     expect(new Set(lines.map((line) => line.split(',')[1]))).toEqual(new Set(['Leasing']))
   })
 
-  await test.step('a session that the server ends leads back to sign-in', async () => {
+  await test.step('a session that the server ends leads back to sign-in, and takes an open question with it', async () => {
+    await goTo(page, 'Sellers')
+    await act(page, 'Vendedor Novo Demo', 'End sessions')
+    await expect(page.getByRole('alertdialog')).toBeVisible()
     const { id } = await (await request.post('/back-office/sign-in', { data: { email: 'admin@demo.example', password: DEMO_PASSWORD } })).json()
     await expect(await request.delete(`/back-office/administrators/${id}/sessions`)).toBeOK()
-    await page.getByRole('link', { name: 'Sellers' }).click()
+    // A return to the tab reloads the list.
+    await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')))
+    await expect(page.getByRole('alertdialog')).toBeHidden()
     await expect(page.getByRole('alert')).toHaveText('Your session has ended. Sign in again.')
     await expectAccessible(page)
     await screenshot(page, 'admin-en-sign-in')

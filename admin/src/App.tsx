@@ -3,7 +3,6 @@ import { ThemeProvider } from '@mui/material/styles'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { RouterProvider } from 'react-router/dom'
 import { theme } from '@/config/theme'
-import ConfirmProvider from '@/context/ConfirmProvider'
 import LocaleProvider from '@/context/LocaleProvider'
 import ToastProvider from '@/context/ToastProvider'
 import { router } from '@/router'
@@ -15,9 +14,7 @@ const App = () => (
     <LocaleProvider>
       <QueryClientProvider client={queryClient}>
         <ToastProvider>
-          <ConfirmProvider>
-            <RouterProvider router={router} />
-          </ConfirmProvider>
+          <RouterProvider router={router} />
         </ToastProvider>
       </QueryClientProvider>
     </LocaleProvider>

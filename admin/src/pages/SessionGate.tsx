@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import Shell from '@/components/layout/Shell'
 import Loaded from '@/components/ui/Loaded'
+import ConfirmProvider from '@/context/ConfirmProvider'
 import { sessionQuery } from '@/services/queryClient'
 import FirstPassword from './FirstPassword'
 import SignIn from './SignIn'
@@ -12,7 +13,12 @@ const SessionGate = () => (
       if (!administrator) {
         return <SignIn interrupted={interrupted} />
       }
-      return administrator.mustChangePassword ? <FirstPassword administrator={administrator} /> : <Shell administrator={administrator} />
+      // An open question may name customers, so it goes with the session.
+      return (
+        <ConfirmProvider>
+          {administrator.mustChangePassword ? <FirstPassword administrator={administrator} /> : <Shell administrator={administrator} />}
+        </ConfirmProvider>
+      )
     }}
   </Loaded>
 )
