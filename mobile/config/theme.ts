@@ -1,9 +1,8 @@
-import { contrastRatio, LIGHT_TONES, MIN_CONTRAST, mixColors, readableOn, textOn } from '@credit/rules'
-import type { Company } from '@credit/types'
+import { type Brand, brandColors, contrastRatio, LIGHT_TONES, mixColors, textOn } from '@credit/rules'
 import { StyleSheet } from 'react-native'
 import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper'
 
-export { DEFAULT_BRAND, STATUS_TONES, type Tone } from '@credit/rules'
+export { type Brand, DEFAULT_BRAND, STATUS_TONES, type Tone } from '@credit/rules'
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
 export const RADIUS = { card: 5, control: 10, sheet: 16 } as const
@@ -38,8 +37,6 @@ export const TYPE = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
 } as const
 
-export type Brand = Pick<Company, 'primaryColor' | 'secondaryColor'>
-
 const LIGHT = {
   surfaces: { page: '#f5f5f5', card: '#ffffff', border: '#d9d8d9', inputBorder: '#8a8a8e', text: '#212121', muted: '#5f6368', error: '#d32f2f' },
   tones: LIGHT_TONES,
@@ -61,21 +58,11 @@ export const LOGO_GROUND = '#ffffff'
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } })
 
-const TENTHS = Array.from({ length: 11 }, (_, step) => step / 10)
-
-/** The middle of a gradient can be darker than both its ends, so the end is shaded until `ink` reads all along it. */
-const gradientEnd = (start: string, end: string, ink: string) =>
-  TENTHS.map((share) => mixColors(readableOn(end, ink), textOn(ink), share))
-    .find((shade) => TENTHS.every((share) => contrastRatio(ink, mixColors(start, shade, share)) >= MIN_CONTRAST)) ?? start
-
 /** Every colour of the app for one brand. Text on or in a brand colour keeps a contrast of 4.5, whatever that colour is. */
-export const createTheme = ({ primaryColor: brand, secondaryColor }: Brand, dark: boolean) => {
+export const createTheme = (company: Brand, dark: boolean) => {
   const paper = dark ? MD3DarkTheme : MD3LightTheme
   const { surfaces, tones } = dark ? DARK : LIGHT
-  const onBrand = textOn(brand)
-  // The neutral ground is the hardest of the grounds on which brand-coloured text sits.
-  const brandText = readableOn(brand, tones.neutral.ground)
-  const gradient = [brand, gradientEnd(brand, secondaryColor, onBrand)] as const
+  const { brand, onBrand, brandText, gradient } = brandColors(company, tones)
 
   return {
     ...paper,

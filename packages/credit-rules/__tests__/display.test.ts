@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import {
-  contrastRatio, formatFileSize, formatInstant, formatMoney, formatPercent, formatShortMoney, matchesSearch, readableOn, textOn,
+  brandColors, contrastRatio, formatFileSize, formatInstant, formatMoney, formatPercent, formatShortMoney, matchesSearch, readableOn, textOn,
 } from '../src'
 
 const withPlainSpaces = (text) => text.replace(/\s/g, ' ')
@@ -34,4 +34,13 @@ test('text is readable on any brand colour, and any brand colour has a readable 
   }), { seed: 1, numRuns: 500 })
   expect(contrastRatio('#767676', '#ffffff')).toBeCloseTo(4.54, 2)
   expect([textOn('#ffd400'), readableOn('#0b4f9e', '#ffffff')]).toEqual(['#000000', '#0b4f9e'])
+})
+
+test('a brand keeps its colours where they are readable, and is shaded where not', () => {
+  expect(brandColors({ primaryColor: '#1f3a5f', secondaryColor: '#2f6690' }))
+    .toEqual({ brand: '#1f3a5f', onBrand: '#ffffff', brandText: '#1f3a5f', gradient: ['#1f3a5f', '#2f6690'] })
+
+  const { onBrand, brandText, gradient } = brandColors({ primaryColor: '#767676', secondaryColor: '#ffffff' })
+  expect(contrastRatio(onBrand, gradient[1])).toBeGreaterThanOrEqual(4.5)
+  expect(contrastRatio(brandText, '#e4e6e8')).toBeGreaterThanOrEqual(4.5)
 })

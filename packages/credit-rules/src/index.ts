@@ -1,3 +1,4 @@
+export * from './brandColors'
 export * from './calendar'
 export * from './checklist'
 export * from './contrast'

@@ -1,4 +1,4 @@
-import { readableOn, textOn } from '@credit/rules'
+import { brandColors } from '@credit/rules'
 import type { Company } from '@credit/types'
 import Box from '@mui/material/Box'
 import { useLocale } from '@/context/LocaleProvider'
@@ -8,19 +8,20 @@ const SAMPLE_PAYMENT = 386.66
 
 type BrandPreviewProps = Pick<Company, 'name' | 'logoUrl' | 'primaryColor' | 'secondaryColor'>
 
-/** The brand as the app wears it, with the text colours that the app derives from it. */
-const BrandPreview = ({ name, logoUrl, primaryColor, secondaryColor }: BrandPreviewProps) => {
+/** The brand as the app wears it. */
+const BrandPreview = ({ name, logoUrl, ...colors }: BrandPreviewProps) => {
   const { t, money } = useLocale()
-  const filled = { bgcolor: primaryColor, color: textOn(primaryColor) }
+  const { brand, onBrand, brandText, gradient } = brandColors(colors)
+  const filled = { bgcolor: brand, color: onBrand }
 
   return (
     <Box role="img" aria-label={t('BRAND_PREVIEW')} sx={styles.frame}>
       <Box sx={[styles.header, filled]}>{name}</Box>
-      <Box sx={[styles.hero, { background: `linear-gradient(${primaryColor}, ${secondaryColor})` }]}>
+      <Box sx={[styles.hero, { background: `linear-gradient(${gradient.join(', ')})` }]}>
         {logoUrl && <Box component="img" src={logoUrl} alt="" sx={styles.logo} />}
       </Box>
       <Box sx={styles.offer}>
-        <Box sx={[styles.payment, { color: readableOn(primaryColor, WHITE) }]}>{money(SAMPLE_PAYMENT)}</Box>
+        <Box sx={[styles.payment, { color: brandText }]}>{money(SAMPLE_PAYMENT)}</Box>
         <Box sx={[styles.button, filled]}>{t('BRAND_PREVIEW_BUTTON')}</Box>
       </Box>
     </Box>
