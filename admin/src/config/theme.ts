@@ -30,8 +30,8 @@ export const theme = createTheme({
     MuiButton: { defaultProps: { disableElevation: true }, styleOverrides: { root: { minHeight: 44, borderRadius: 10, paddingInline: 16 } } },
     MuiIconButton: { styleOverrides: { root: { minWidth: 44, minHeight: 44 } } },
     MuiCard: { defaultProps: { variant: 'outlined' } },
+    // Autocomplete would keep each customer's name and tax ID that was searched for, past any erasure.
     MuiTextField: { defaultProps: { fullWidth: true, autoComplete: 'off' } },
     MuiOutlinedInput: { styleOverrides: { root: { borderRadius: 10, backgroundColor: '#fff' }, notchedOutline: { borderColor: '#8a8a8e' } } },
-    MuiTableCell: { styleOverrides: { head: { fontWeight: 600 } } },
   },
 })

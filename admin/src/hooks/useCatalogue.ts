@@ -1,14 +1,12 @@
 import type { RateTableQuery } from '@credit/types/back-office'
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { api } from '@/services/api'
 
 export const useCompanies = () => useQuery({ queryKey: ['companies'], queryFn: api.listCompanies })
 
 export const useFinanciers = () => useQuery({ queryKey: ['financiers'], queryFn: api.listFinanciers })
 
-/** Loads nothing without a query. */
-export const useRateTables = (query: RateTableQuery | null) =>
-  useQuery({ queryKey: ['rateTables', query], queryFn: query ? () => api.listRateTables(query) : skipToken })
+export const useRateTables = (query: RateTableQuery) => useQuery({ queryKey: ['rateTables', query], queryFn: () => api.listRateTables(query) })
 
 /** Gives a financier's name by its id, and an empty text while the names load. */
 export const useFinancierName = () => {

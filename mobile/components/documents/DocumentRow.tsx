@@ -50,7 +50,7 @@ const DocumentRow = ({ proposalId, document, removable }: DocumentRowProps) => {
   )
 
   return (
-    <View testID={`document-${name}`} style={styles.frame}>
+    <View style={styles.frame}>
       <View style={styles.row}>
         {viewable
           ? <Touchable onPress={() => navigation.navigate('Document', { proposalId, id })} style={styles.file}>{content}</Touchable>

@@ -14,7 +14,7 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
-  variant?: 'primary' | 'secondary' | 'text' | 'danger' | 'onBrand'
+  variant?: 'primary' | 'secondary' | 'text' | 'danger'
   icon?: IconName
   /** Shows that the work is under way, and ignores presses meanwhile. */
   loading?: boolean
@@ -29,13 +29,12 @@ interface ButtonProps extends Action {
 
 const Button = ({ label, onPress, variant = 'primary', icon, loading, disabled, compact, accessibilityLabel, style, testID }: ButtonProps) => {
   const { colors, dark } = useTheme()
-  const { ink, ground = 'transparent', border = 'transparent' } = {
+  const { ink, ground, border } = {
     // A dark brand colour needs an edge on a dark page.
     primary: { ink: colors.onBrand, ground: colors.brand, border: dark ? colors.brandText : colors.brand },
     secondary: { ink: colors.brandText, ground: colors.card, border: colors.brandText },
-    text: { ink: colors.brandText, ground: undefined, border: undefined },
+    text: { ink: colors.brandText, ground: 'transparent', border: 'transparent' },
     danger: { ink: colors.error, ground: colors.card, border: colors.error },
-    onBrand: { ink: colors.brand, ground: colors.onBrand, border: undefined },
   }[variant]
 
   return (

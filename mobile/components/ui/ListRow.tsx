@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACE, TOUCH_TARGET } from '@/config/theme'
 import Icon, { type IconName } from './Icon'
@@ -10,11 +9,9 @@ interface ListRowProps {
   detail?: string
   icon?: IconName
   onPress?: () => void
-  /** A row that can be pressed ends in a chevron unless this is given. */
-  trailing?: ReactNode
 }
 
-const ListRow = ({ title, detail, icon, onPress, trailing = onPress && <Icon name="chevron-right" /> }: ListRowProps) => {
+const ListRow = ({ title, detail, icon, onPress }: ListRowProps) => {
   const content = (
     <>
       {icon && <Icon name={icon} />}
@@ -22,7 +19,7 @@ const ListRow = ({ title, detail, icon, onPress, trailing = onPress && <Icon nam
         <Text>{title}</Text>
         {detail !== undefined && <Text variant="label" color="muted">{detail}</Text>}
       </View>
-      {trailing}
+      {onPress && <Icon name="chevron-right" />}
     </>
   )
 

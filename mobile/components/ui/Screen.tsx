@@ -14,8 +14,6 @@ interface ScreenProps {
   title?: string
   /** Icon buttons at the end of the header. */
   actions?: ReactNode
-  /** By default the arrow goes back, where there is a screen to go back to. Null hides it. */
-  onBack?: (() => void) | null
   /** Stays in view under the header. */
   banner?: ReactNode
   /** Spans the full width above the column, and scrolls with it. */
@@ -32,7 +30,7 @@ interface ScreenProps {
 }
 
 /** The frame of every screen, inside the navigator or outside it. */
-const Screen = ({ title, actions, onBack, banner, hero, footer, scroll = true, scrollRef, onRefresh, refreshing = false, testID, children }: ScreenProps) => {
+const Screen = ({ title, actions, banner, hero, footer, scroll = true, scrollRef, onRefresh, refreshing = false, testID, children }: ScreenProps) => {
   const { colors } = useTheme()
   const { top, bottom, left, right } = useSafeAreaInsets()
   const navigation = use(NavigationContext)
@@ -44,7 +42,7 @@ const Screen = ({ title, actions, onBack, banner, hero, footer, scroll = true, s
 
   return (
     <View testID={testID} style={[styles.fill, { backgroundColor: colors.page, paddingTop: title === undefined ? top : 0 }]}>
-      {title !== undefined && <Header title={title} actions={actions} onBack={onBack === undefined ? goBack : onBack} />}
+      {title !== undefined && <Header title={title} actions={actions} onBack={goBack} />}
       {banner ? <View style={styles.banner}>{banner}</View> : null}
       {scroll
         ? (

@@ -54,7 +54,6 @@ export default {
   BIOMETRICS_CHANGED: 'The fingerprints or face on this device have changed. Type your password to turn biometrics on again.',
   BIOMETRICS_LAPSED: 'Biometric access is renewed every 30 days. Type your password.',
 
-  PIN: 'PIN',
   PIN_ENTER: 'Type your PIN',
   PIN_CHOOSE: 'Choose a PIN of %{length} digits',
   PIN_REPEAT: 'Repeat the PIN',

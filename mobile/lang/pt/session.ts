@@ -56,7 +56,6 @@ export default {
   BIOMETRICS_CHANGED: 'As impressões digitais ou o rosto deste dispositivo mudaram. Escreva a palavra-passe para voltar a ativar a biometria.',
   BIOMETRICS_LAPSED: 'O acesso biométrico renova-se a cada 30 dias. Escreva a palavra-passe.',
 
-  PIN: 'PIN',
   PIN_ENTER: 'Introduza o PIN',
   PIN_CHOOSE: 'Escolha um PIN de %{length} dígitos',
   PIN_REPEAT: 'Repita o PIN',

@@ -22,8 +22,6 @@ const Field = <Typed extends FieldValues, Value>({ control, name, hint, unit, op
 
   return (
     <TextField
-      // Or the browser would keep each customer's name and tax ID that was searched for, past any erasure.
-      autoComplete="off"
       {...field}
       {...input}
       inputRef={ref}

@@ -16,7 +16,6 @@ const TextFilter = ({ label, onChange }: TextFilterProps) => {
     <TextField
       type="search"
       size="small"
-      autoComplete="off"
       label={label}
       slotProps={{ htmlInput: { maxLength: MAX_NAME_LENGTH } }}
       onChange={({ target }) => afterPause(() => onChange(target.value.trim() || undefined))}
