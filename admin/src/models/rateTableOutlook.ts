@@ -1,5 +1,5 @@
 import { findCoverageProblems } from '@credit/engine'
-import { placeNewTable } from '@credit/rules'
+import { placeTable } from '@credit/rules'
 import type { Day, RateTable } from '@credit/types'
 
 /**
@@ -7,8 +7,8 @@ import type { Day, RateTable } from '@credit/types'
  * end, and the overlaps and gaps that any of those would be part of. `draft` has the version that saving would give it.
  */
 export const outlookOf = (draft: RateTable, saved: RateTable[], today: Day) => {
-  const { table, ended } = draft.version === 1 ? placeNewTable(draft, saved) : { table: draft, ended: [] }
-  const written = [table, ...ended]
+  const { table, ended, reopened } = placeTable(draft, saved, today)
+  const written = [table, ...ended, ...reopened]
   const untouched = saved.filter(({ id }) => !written.some((other) => other.id === id))
   const problems = findCoverageProblems([...written, ...untouched], today).filter(({ tables }) => tables.some((one) => written.includes(one)))
   return { table, ended, problems }

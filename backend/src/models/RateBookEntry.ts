@@ -1,4 +1,5 @@
-import type { AddOn, Day, Financier, RateTable } from '@credit/types'
+import type { Lineage } from '@credit/rules'
+import type { AddOn, Financier, RateTable } from '@credit/types'
 import { model, Schema } from 'mongoose'
 
 /** The financiers that a company works with. Its id is the company's. */
@@ -19,8 +20,11 @@ export type EntryKind = keyof EntryValues
 /** The `until` of an entry that nothing has replaced. */
 export const STILL_CURRENT = 2 ** 31 - 1
 
-/** One revision of one thing, which is part of every rate book from version `since` up to, but not including, `until`. */
-export interface StoredEntry<Kind extends EntryKind = EntryKind> {
+/**
+ * One revision of one thing, which is part of every rate book from version `since` up to, but not including, `until`.
+ * A table's lineage is in no rate book, and changes in place.
+ */
+export interface StoredEntry<Kind extends EntryKind = EntryKind> extends Lineage {
   _id: string
   kind: Kind
   /** The id of the financier, add-on, table or company. */
@@ -29,8 +33,6 @@ export interface StoredEntry<Kind extends EntryKind = EntryKind> {
   financierId: string | null
   revision: number
   value: EntryValues[Kind]
-  /** Only on a table that a later one cut short: the last day that was asked for it, to go back to. */
-  statedValidTo?: Day | null
   since: number
   until: number
   savedBy: string | null
@@ -45,6 +47,8 @@ const schema = new Schema<StoredEntry>({
   revision: Number,
   value: Schema.Types.Mixed,
   statedValidTo: String,
+  sheetId: String,
+  leftOutOf: { type: [String], default: undefined },
   since: Number,
   until: Number,
   savedBy: String,

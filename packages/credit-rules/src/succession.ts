@@ -14,17 +14,41 @@ export const identityOf = (table: Scope) =>
 /** Ended before it began, and so never in force. */
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
+/** What a table's last day is worked out from, beside its terms. */
+export interface Lineage {
+  /** The last day that was asked for it. Absent, that is `validTo`. */
+  statedValidTo?: Day | null
+  /** The import that added it. */
+  sheetId?: string
+  /** The imports that added tables over its bands, and did not list it. */
+  leftOutOf?: string[]
+}
+
+export type PlacedTable = SheetTerms & Lineage & { id: string }
+
+type Ends = Lineage & { validTo?: Day | null }
+
+const statedEndOf = ({ validTo = null, statedValidTo = validTo }: Ends) => statedValidTo
+
+export const isCutShort = (table: SheetTerms & Lineage) => statedEndOf(table) !== table.validTo
+
+export const hasSameLineage = (table: PlacedTable, other: PlacedTable) =>
+  statedEndOf(table) === statedEndOf(other) && table.sheetId === other.sheetId && String(table.leftOutOf ?? '') === String(other.leftOutOf ?? '')
+
+/** Compares last days, of which null is the latest. */
+export const endsLater = (lastDay: Day | null, other: Day | null) => other !== null && (lastDay === null || lastDay > other)
+
 /** A large sheet compares many pairs, which is many times faster when both sides always have one shape. */
-const reachOf = <Table extends Scope & { validTo?: Day | null }>(table: Table) => {
-  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo = null } = table
-  return { minTermMonths, maxTermMonths, minAmount, maxAmount, validTo, table }
+const reachOf = <Table extends Scope & Ends>(table: Table) => {
+  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validFrom, sheetId, leftOutOf } = table
+  return { minTermMonths, maxTermMonths, minAmount, maxAmount, validFrom, statedEnd: statedEndOf(table), sheetId, leftOutOf, table }
 }
 type Reach = ReturnType<typeof reachOf>
 
 /** Whether a later table of the same shelf takes an earlier one's place. It never does unless their amounts touch. */
-export type Replaces = (later: Reach, earlier: Reach) => boolean
+type Replaces = (later: Reach, earlier: Reach) => boolean
 
-export const coversBands: Replaces = (later, earlier) =>
+const coversBands: Replaces = (later, earlier) =>
   later.minTermMonths <= earlier.minTermMonths && later.maxTermMonths >= earlier.maxTermMonths
   && later.minAmount <= earlier.minAmount && later.maxAmount >= earlier.maxAmount
 
@@ -34,9 +58,20 @@ const rangesOverlap = (low: number, high: number, otherLow: number, otherHigh: n
   return shared > 0 || (shared === 0 && (low === high || otherLow === otherHigh))
 }
 
-export const overlapsBands: Replaces = (later, earlier) =>
+const overlapsBands: Replaces = (later, earlier) =>
   rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
+
+/** One that stops sooner is a campaign on top. */
+const lastsAsLong: Replaces = (later, earlier) => !endsLater(earlier.statedEnd, later.statedEnd)
+
+/** A sheet's row ends the tables under it that the sheet left out. From their very first day, that corrects them. */
+const displaces: Replaces = (later, earlier) =>
+  later.sheetId !== undefined && earlier.leftOutOf !== undefined && overlapsBands(later, earlier)
+  && earlier.leftOutOf.includes(later.sheetId) && (later.validFrom > earlier.validFrom || lastsAsLong(later, earlier))
+
+const supersedes: Replaces = (later, earlier) =>
+  (coversBands(later, earlier) && later.validFrom > earlier.validFrom && lastsAsLong(later, earlier)) || displaces(later, earlier)
 
 type Test = (other: Reach) => boolean
 
@@ -88,14 +123,31 @@ const shelve = <Table extends SheetTerms>(tables: Table[]) => {
 }
 
 /** Indexes the tables that may replace others. The result gives a table's last day: the eve of its first replacement. */
-export const lastDayAmong = (successors: SheetTerms[], replaces: Replaces) => {
+const lastDayAmong = (successors: PlacedTable[], replaces: Replaces) => {
   const beside = shelve(successors)
 
-  return (table: SheetTerms): Day | null => {
+  return (table: PlacedTable): Day | null => {
     const reach = reachOf(table)
-    const replacedOn = beside(table).find(({ day, some }) =>
-      day > table.validFrom && day <= (table.validTo ?? day) && some(reach, (later) => replaces(later, reach)))?.day
-    return replacedOn ? addDays(replacedOn, -1) : table.validTo
+    const mayEndOn = (day: Day) => (table.leftOutOf ? day >= table.validFrom : day > table.validFrom) && !endsLater(day, reach.statedEnd)
+    const replacedOn = beside(table).find(({ day, some }) => mayEndOn(day) && some(reach, (later) => replaces(later, reach)))?.day
+    return replacedOn ? addDays(replacedOn, -1) : reach.statedEnd
+  }
+}
+
+/** Indexes tables. The result says whether those that one import added would end a table that it left out. */
+export const displacedAmong = (successors: PlacedTable[]) => {
+  const lastDay = lastDayAmong(successors, displaces)
+  return (table: PlacedTable, sheetId: string) => lastDay({ ...table, leftOutOf: [sheetId] }) !== statedEndOf(table)
+}
+
+/** Indexes tables. The result says whether one of them starts over a table's bands on the day after its last. */
+export const followedAmong = (successors: SheetTerms[]) => {
+  const beside = shelve(successors)
+
+  return (table: SheetTerms) => {
+    const reach = reachOf(table)
+    const morrow = table.validTo && addDays(table.validTo, 1)
+    return beside(table).some(({ day, some }) => day === morrow && some(reach, (later) => overlapsBands(later, reach)))
   }
 }
 
@@ -121,50 +173,54 @@ export const predecessorsAmong = <Stored extends SheetTerms>(stored: Stored[]) =
   }
 }
 
-/** One that stops sooner is a campaign on top, and no correction. */
-const lastsAsLong: Replaces = (later, earlier) => later.validTo === null || (earlier.validTo !== null && later.validTo >= earlier.validTo)
+/**
+ * Gives the written tables, then the other stored ones, each with its last day: its own, or the eve of the first table
+ * that supersedes it. Every write goes through this, so undoing one also undoes what it did to the others.
+ */
+export const settleLastDays = <Table extends PlacedTable>(written: Table[], stored: Table[], today: Day) => {
+  const storedById = new Map(stored.map((table) => [table.id, table]))
+  const writtenIds = new Set(written.map(({ id }) => id))
+  const tables = [...written, ...stored.filter(({ id }) => !writtenIds.has(id))]
+  const lastDayBefore = lastDayAmong(stored, supersedes)
+  const yesterday = addDays(today, -1)
 
-/** Indexes new tables. The result says whether one takes a table's place from its very first day, under other bands. */
-export const correctedAmong = (newTables: SheetTerms[]) => {
-  const lastDay = lastDayAmong(newTables, (later, earlier) => overlapsBands(later, earlier) && lastsAsLong(later, earlier))
-
-  return (table: SheetTerms) => {
-    const eve = addDays(table.validFrom, -1)
-    return lastDay({ ...table, validFrom: eve }) === eve
+  const movesTo = (table: Table, due: Day | null) => {
+    const was = storedById.get(table.id)
+    if (!was || was.validTo !== table.validTo) {
+      return true
+    }
+    // A last day that these tables do not explain is not theirs to undo, and rates that are over may be long out of date.
+    const dueBefore = lastDayBefore(was)
+    return endsLater(due, was.validTo) ? dueBefore === was.validTo && !endsLater(yesterday, was.validTo) : due !== dueBefore
   }
+
+  const settleAmong = (successors: Table[]): Table[] => {
+    const lastDay = lastDayAmong(successors, supersedes)
+    const settled = tables.map((table) => {
+      const due = lastDay(table)
+      return due !== table.validTo && movesTo(table, due) ? { ...table, statedValidTo: statedEndOf(table), validTo: due } : table
+    })
+    // A withdrawn table ends no other. Only a later import withdraws one, so this comes to rest.
+    return settled.every((table, index) => isWithdrawn(table) === isWithdrawn(successors[index] as Table)) ? settled : settleAmong(settled)
+  }
+  return settleAmong(tables)
 }
 
-/**
- * What adding one table by hand does: it ends the earlier ones whose bands it covers whole, and a later one that covers
- * it ends it. Gives the table and those that it ends, each with its new last day.
- */
-export const placeNewTable = <Added extends SheetTerms, Stored extends SheetTerms>(added: Added, stored: Stored[]) => {
-  const lastDay = lastDayAmong([added], coversBands)
+/** The lineage of a stored table that is written again. Repeating its last day says nothing new about its own. */
+export const lineageAfter = (stored: PlacedTable, validTo: Day | null): Lineage =>
+  ({ statedValidTo: validTo === stored.validTo ? statedEndOf(stored) : validTo, sheetId: stored.sheetId, leftOutOf: stored.leftOutOf })
+
+/** What adding or editing one table by hand does. Gives it and the others that change, each with its new last day. */
+export const placeTable = <Table extends PlacedTable>(typed: Table, stored: Table[], today: Day) => {
+  const was = stored.find((table) => table.id === typed.id && !isWithdrawn(table))
+  // Typing a later last day overrules the sheets that left the table out.
+  const lineage = was && { ...lineageAfter(was, typed.validTo), ...endsLater(typed.validTo, was.validTo) && { leftOutOf: undefined } }
+  const [table = typed, ...others] = settleLastDays<Table>([{ ...lineage, ...typed }], stored, today)
+
+  const lastDays = new Map(stored.map(({ id, validTo }) => [id, validTo]))
   return {
-    table: { ...added, validTo: lastDayAmong(stored, coversBands)(added) },
-    ended: stored.filter((table) => lastDay(table) !== table.validTo).map((table) => ({ ...table, validTo: lastDay(table) })),
+    table,
+    ended: others.filter(({ id, validTo }) => endsLater(lastDays.get(id) ?? null, validTo)),
+    reopened: others.filter(({ id, validTo }) => endsLater(validTo, lastDays.get(id) ?? null)),
   }
-}
-
-/** A table with the last day that was asked for it, which is later than `validTo` where another table cut it short. */
-export type WithStatedEnd<Table> = Table & { statedValidTo: Day | null }
-
-const earliest = (...days: (Day | null)[]) => days.filter((day) => day !== null).sort()[0] ?? null
-
-/**
- * What withdrawing a table, putting it off or moving it to other bands does to those that it had ended: each runs on to
- * its own last day, or until another table takes over. Gives the ones that change. `others` is without the table.
- */
-export const reopenAfter = <Stored extends SheetTerms>(was: WithStatedEnd<SheetTerms>, now: SheetTerms, others: WithStatedEnd<Stored>[]) => {
-  const lastDayUnderWas = lastDayAmong([was], overlapsBands)
-  const lastDayUnderNow = lastDayAmong([now], overlapsBands)
-  const lastDayUnderOthers = lastDayAmong(others, coversBands)
-  // Whatever ended the table would have ended these in its place.
-  const inherited = was.validTo === was.statedValidTo ? null : was.validTo
-
-  return others.filter((table) => !isWithdrawn(table) && table.validTo === addDays(was.validFrom, -1)).flatMap((table) => {
-    const uncut = { ...table, validTo: table.statedValidTo }
-    const validTo = earliest(lastDayUnderNow(uncut), lastDayUnderOthers(uncut), inherited)
-    return lastDayUnderWas(uncut) === table.validTo && (validTo === null || validTo >= was.validFrom) ? [{ ...table, validTo }] : []
-  })
 }

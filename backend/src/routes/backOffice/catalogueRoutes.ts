@@ -1,6 +1,6 @@
 import { pageSchema, rateTableSchema } from '@credit/types'
 import {
-  addOnChangeSchema, addOnTermsSchema, financierChangeSchema, managedAddOnSchema, managedFinancierSchema, newFinancierSchema,
+  addOnChangeSchema, addOnTermsSchema, financierChangeSchema, listedRateTableSchema, managedAddOnSchema, managedFinancierSchema, newFinancierSchema,
   rateTableChangeSchema, rateTableEndSchema, rateTableQuerySchema, rateTableSearchSchema, rateTableTermsSchema, rateTableVersionSchema,
   sheetExportSchema, sheetImportSchema, sheetPreviewSchema, sheetReportSchema,
 } from '@credit/types/back-office'
@@ -67,7 +67,7 @@ export default [
     access: 'admin',
     summary: 'The latest version of each table, all at once',
     query: rateTableQuerySchema,
-    response: rateTableSchema.array(),
+    response: listedRateTableSchema.array(),
     handler: catalogueController.listRateTables,
   }),
   route({
@@ -83,7 +83,7 @@ export default [
     method: 'post',
     path: '/back-office/rate-tables',
     access: 'admin',
-    summary: 'Create a table, and end the earlier ones whose bands it covers whole',
+    summary: 'Create a table, and end the earlier ones whose bands and remaining days it covers',
     body: rateTableTermsSchema,
     response: rateTableSchema,
     status: 201,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, identityOf, isWithdrawn, lisbonDay, placeNewTable, reopenAfter } from '@credit/rules'
-import { ApiError, invalidInput } from '@credit/types'
+import { addDays, identityOf, isWithdrawn, lisbonDay, placeTable, type PlacedTable } from '@credit/rules'
+import { ApiError, invalidInput, type Day } from '@credit/types'
 import type { AuditAction, RateTableChange, RateTableEnd, RateTableTerms } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
 import { orNotFound } from '../../utils/notFound'
@@ -8,8 +8,8 @@ import { assertRevision } from '../../utils/revisions'
 import type { Actor } from '../actor'
 import { audit } from '../audit'
 import { currentTables, findRateTable, listRateTableVersions } from '../rateBook/catalogue'
-import { reachingDay, toStatedTable } from '../rateBook/entries'
-import { publish, type TableWrite } from '../rateBook/publish'
+import { reachingDay, toPlacedTable } from '../rateBook/entries'
+import { publish } from '../rateBook/publish'
 import { findFinancier } from './financiers'
 
 export const getRateTableVersions = async (id: string) => {
@@ -25,16 +25,9 @@ const readForEdit = async (id: string, version: number, session: ClientSession) 
   return table
 }
 
-/** Every table that could be the same as this one, withdrawn or not, or end it or be ended by it. */
-const listSiblings = ({ financierId, validFrom }: RateTableTerms, session: ClientSession) =>
-  currentTables({ financierId, ...reachingDay(addDays(validFrom, -1)) }, session).map(toStatedTable).toArray()
-
-/** One that has begun gives nothing back: the rates that it replaced are long gone. */
-const findReopened = async (before: TableWrite, after: TableWrite, session: ClientSession) => {
-  const siblings = before.validFrom < lisbonDay(new Date()) ? [] : await listSiblings(before, session)
-  const was = siblings.find(({ id }) => id === before.id)
-  return was ? reopenAfter(was, after, siblings.filter((table) => table !== was)) : []
-}
+/** Every table that could be the same as one that starts on that day, withdrawn or not, or end it or be ended by it. */
+const listSiblings = (financierId: string, firstDay: Day, session: ClientSession) =>
+  currentTables({ financierId, ...reachingDay(addDays(firstDay, -1)) }, session).map(toPlacedTable).toArray()
 
 const sameTableExists = () => new ApiError(
   'alreadyExists',
@@ -42,25 +35,27 @@ const sameTableExists = () => new ApiError(
   { fields: { validFrom: 'Already in use' } },
 )
 
-/** `prepare` gives the table that the administrator wrote, then any that it ends or reopens. */
-const saveTables = async (admin: Actor, action: AuditAction, prepare: (session: ClientSession) => Promise<[TableWrite, ...TableWrite[]]>) => {
-  const { rateTables: [{ id }] } = await publish(admin, async (session) => {
-    const rateTables = await prepare(session)
-    const { name } = await findFinancier(rateTables[0].financierId, session)
+type Prepare = (session: ClientSession) => Promise<{ typed: PlacedTable, siblings: PlacedTable[] }>
+
+/** Saves the table that the administrator wrote, with any siblings that it ends or reopens. */
+const saveTables = async (admin: Actor, action: AuditAction, prepare: Prepare) => {
+  const { id } = await publish(admin, async (session) => {
+    const { typed, siblings } = await prepare(session)
+    const { table, ended, reopened } = placeTable(typed, siblings, lisbonDay(new Date()))
+    const { name } = await findFinancier(table.financierId, session)
     await audit({ action, actor: admin, subject: name }, session)
-    return { rateTables }
+    return { id: table.id, rateTables: [table, ...ended, ...reopened] }
   })
   return getRateTable(id)
 }
 
 export const createRateTable = (admin: Actor, terms: RateTableTerms) => saveTables(admin, 'rateTableCreated', async (session) => {
-  const siblings = await listSiblings(terms, session)
+  const siblings = await listSiblings(terms.financierId, terms.validFrom, session)
   const twin = siblings.find((table) => identityOf(table) === identityOf(terms))
   if (twin && !isWithdrawn(twin)) {
     throw sameTableExists()
   }
-  const { table, ended } = placeNewTable({ ...terms, id: twin?.id ?? randomUUID(), statedValidTo: terms.validTo }, siblings)
-  return [table, ...ended]
+  return { typed: { ...terms, id: twin?.id ?? randomUUID() }, siblings }
 })
 
 export const updateRateTable = (admin: Actor, id: string, { version, ...terms }: RateTableChange) => saveTables(admin, 'rateTableChanged', async (session) => {
@@ -68,11 +63,11 @@ export const updateRateTable = (admin: Actor, id: string, { version, ...terms }:
   if (terms.financierId !== before.financierId) {
     throw invalidInput({ financierId: 'A table stays with its financier' })
   }
-  if ((await listSiblings(terms, session)).some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
+  const siblings = await listSiblings(terms.financierId, terms.validFrom < before.validFrom ? terms.validFrom : before.validFrom, session)
+  if (siblings.some((table) => table.id !== id && identityOf(table) === identityOf(terms))) {
     throw sameTableExists()
   }
-  const table = { ...terms, id }
-  return [table, ...await findReopened(before, table, session)]
+  return { typed: { ...terms, id }, siblings }
 })
 
 export const endRateTable = (admin: Actor, id: string, { version, validTo }: RateTableEnd) => saveTables(admin, 'rateTableEnded', async (session) => {
@@ -81,6 +76,5 @@ export const endRateTable = (admin: Actor, id: string, { version, validTo }: Rat
   if (validTo < earliest) {
     throw invalidInput({ validTo: `At least ${earliest}` })
   }
-  const table = { ...before, validTo }
-  return [table, ...await findReopened(before, table, session)]
+  return { typed: { ...before, validTo, statedValidTo: validTo }, siblings: await listSiblings(before.financierId, before.validFrom, session) }
 })

@@ -1,6 +1,6 @@
 import { lisbonDay } from '@credit/rules'
 import { invalidInput, PAGE_SIZE, type Page, type RateTable } from '@credit/types'
-import type { RateTableQuery, RateTableSearch } from '@credit/types/back-office'
+import type { ListedRateTable, RateTableQuery, RateTableSearch } from '@credit/types/back-office'
 import Entries, { NEWEST_TABLES_FIRST, type StoredEntry } from '../../models/RateBookEntry'
 import { rawCollection } from '../../utils/database'
 import { currentTables } from '../rateBook/catalogue'
@@ -11,6 +11,9 @@ const NOT_WITHDRAWN = { $expr: { $gte: [{ $ifNull: ['$value.validTo', '$value.va
 
 const BY_SHELF = ['financierId', 'productType', 'customerType', 'validFrom', 'minTermMonths', 'minAmount'].map((field) => `value.${field}`)
 
+/** The editor needs a table's own last day to say what saving another would do. */
+const toListedTable = (entry: StoredEntry<'rateTable'>): ListedRateTable => Object.assign(toRateTable(entry), { statedValidTo: entry.statedValidTo })
+
 /** All at once, from one version of the book: by financier, product and customer type, then by first day and bands. */
 export const listAllTables = async ({ financierId, productType, period }: RateTableQuery) => rawCollection(Entries)
   .find<StoredEntry<'rateTable'>>({
@@ -20,9 +23,9 @@ export const listAllTables = async ({ financierId, productType, period }: RateTa
     ...productType && { 'value.productType': productType },
     ...period !== 'all' && { ...reachingDay(lisbonDay(new Date())), ...NOT_WITHDRAWN },
   })
-  .sort(BY_SHELF).map(toRateTable).toArray()
+  .sort(BY_SHELF).map(toListedTable).toArray()
 
-/** A cursor names the entry that ended a page. Entries never change, so its place in the order stays, whatever is edited. */
+/** A cursor names the entry that ended a page. Its value never changes, so its place in the order stays, whatever is edited. */
 const after = async (cursor: string) => {
   const entry = await rawCollection(Entries).findOne<StoredEntry<'rateTable'>>({ _id: Buffer.from(cursor, 'base64url').toString(), kind: 'rateTable' })
   if (!entry) {

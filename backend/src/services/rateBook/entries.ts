@@ -1,3 +1,4 @@
+import type { PlacedTable } from '@credit/rules'
 import type { Day, RateTable } from '@credit/types'
 import type { ClientSession, mongo } from 'mongoose'
 import Markers from '../../models/Marker'
@@ -19,7 +20,8 @@ export const findEntries = <Kind extends EntryKind>(kind: Kind, filter: mongo.Fi
 
 export const toRateTable = ({ value, revision }: StoredEntry<'rateTable'>): RateTable => ({ ...value, version: revision })
 
-export const toStatedTable = ({ value, statedValidTo = value.validTo }: StoredEntry<'rateTable'>) => ({ ...value, statedValidTo })
+export const toPlacedTable = ({ value, statedValidTo, sheetId, leftOutOf }: StoredEntry<'rateTable'>): PlacedTable =>
+  ({ statedValidTo, sheetId, leftOutOf, ...value })
 
 const collator = new Intl.Collator('pt')
 

@@ -1,24 +1,23 @@
 import { isDeepStrictEqual } from 'node:util'
+import { hasSameLineage, isCutShort, type Lineage, type PlacedTable } from '@credit/rules'
 import { addOnSchema, financierSchema, invalidInput, rateTableSchema } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import Markers from '../../models/Marker'
 import Entries, { STILL_CURRENT, type EntryKind, type EntryValues, type StoredEntry } from '../../models/RateBookEntry'
 import { inTransaction, rawCollection } from '../../utils/database'
 import type { Actor } from '../actor'
-import { findEntries, toStatedTable } from './entries'
+import { findEntries, toPlacedTable } from './entries'
 
 /** Room for the largest import, inside MongoDB's own minute for a transaction. */
 const PUBLICATION_MS = 55_000
-
-export type TableWrite = EntryValues['rateTable'] & Pick<StoredEntry, 'statedValidTo'>
 
 /** Each item is whole, and is added or replaces the one with its id. Revisions and table versions are counted here. */
 export interface CatalogueChanges {
   financiers?: EntryValues['financier'][]
   addOns?: EntryValues['addOn'][]
   removedAddOnIds?: string[]
-  /** A table is never removed: it is ended through `validTo`. Where a later table set that, `statedValidTo` is its own last day. */
-  rateTables?: TableWrite[]
+  /** A table is never removed: it is ended through `validTo`. */
+  rateTables?: PlacedTable[]
   lineUps?: EntryValues['lineUp'][]
 }
 
@@ -42,11 +41,12 @@ const ownFields = <Value extends object>(kind: EntryKind, value: Value) => {
   return own as Value
 }
 
-/** A write that only repeats the stored last day says nothing new about the table's own. */
-const statedEndOf = ({ validTo, statedValidTo = validTo }: TableWrite, current?: StoredEntry<'rateTable'>) => {
-  const stated = current && statedValidTo === current.value.validTo ? toStatedTable(current).statedValidTo : statedValidTo
-  return stated !== validTo && { statedValidTo: stated }
-}
+/** Only the parts that say something. */
+const lineageOf = (table: PlacedTable): Lineage => ({
+  ...isCutShort(table) && { statedValidTo: table.statedValidTo },
+  ...table.sheetId && { sheetId: table.sheetId },
+  ...table.leftOutOf?.length && { leftOutOf: table.leftOutOf },
+})
 
 const financierOf = (value: EntryValues[EntryKind]) => {
   if ('financierIds' in value) {
@@ -70,26 +70,38 @@ const revise = async (kind: EntryKind, values: EntryValues[EntryKind][], stamp: 
   }
   const found = await findEntries(kind, { key: { $in: values.map((value) => value.id) }, until: STILL_CURRENT }, session)
   const current = new Map(found.map((entry) => [entry.key, entry]))
-  const entries = values.flatMap((written): StoredEntry | [] => {
+  const added: StoredEntry[] = []
+  const amended: StoredEntry[] = []
+  for (const written of values) {
     const value = ownFields(kind, written)
-    const stored = current.get(value.id)
-    return isDeepStrictEqual(value, stored?.value) ? [] : {
-      _id: `${kind} ${value.id} ${stamp.since}`,
+    const toEntry = (revision: number, { since, savedBy, savedAt }: Stamp): StoredEntry => ({
+      _id: `${kind} ${value.id} ${since}`,
       kind,
       key: value.id,
       financierId: financierOf(value),
-      revision: (stored?.revision ?? 0) + 1,
+      revision,
       value,
-      ...'validTo' in written && statedEndOf(written, stored as StoredEntry<'rateTable'> | undefined),
       until: STILL_CURRENT,
-      ...stamp,
+      since,
+      savedBy,
+      savedAt,
+      ...'validTo' in written && lineageOf(written),
+    })
+    const stored = current.get(value.id)
+    if (!stored || !isDeepStrictEqual(value, stored.value)) {
+      added.push(toEntry((stored?.revision ?? 0) + 1, stamp))
+    } else if ('validTo' in written && !hasSameLineage(written, toPlacedTable(stored as StoredEntry<'rateTable'>))) {
+      amended.push(toEntry(stored.revision, stored))
     }
-  })
-  if (entries.length > 0) {
-    await retire(kind, entries.map((entry) => entry.key).filter((key) => current.has(key)), stamp.since, session)
-    await rawCollection(Entries).insertMany(entries, { session })
   }
-  return entries.length
+  if (added.length > 0) {
+    await retire(kind, added.map((entry) => entry.key).filter((key) => current.has(key)), stamp.since, session)
+    await rawCollection(Entries).insertMany(added, { session })
+  }
+  if (amended.length > 0) {
+    await rawCollection(Entries).bulkWrite(amended.map((entry) => ({ replaceOne: { filter: { _id: entry._id }, replacement: entry } })), { session })
+  }
+  return added.length + amended.length
 }
 
 const assertFinanciersExist = async ({ financiers = [], addOns = [], rateTables = [], lineUps = [] }: CatalogueChanges, session: ClientSession) => {

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto'
-import { isWithdrawn, type Language } from '@credit/rules'
+import { isWithdrawn, lisbonDay, type Language } from '@credit/rules'
 import { invalidInput } from '@credit/types'
 import { MAX_LISTED_SHEET_PROBLEMS, type SheetExportOptions, type SheetProblem, type SheetReport } from '@credit/types/back-office'
 import type { ClientSession } from 'mongoose'
@@ -30,8 +29,10 @@ const read = async (bytes: Uint8Array, financierId?: string) => {
   return readSheet(Buffer.from(bytes), financiers, financierId)
 }
 
-const plan = async ({ rows, faults }: SheetContent, session?: ClientSession): Promise<Plan> =>
-  faults.length > 0 ? { entries: [], faults } : planImport(rows, await findStoredTables(rows, session))
+const plan = async ({ rows, faults }: SheetContent, session?: ClientSession): Promise<Plan> => {
+  const today = lisbonDay(new Date())
+  return faults.length > 0 ? { entries: [], writes: [], faults } : planImport(rows, await findStoredTables(rows, today, session), today)
+}
 
 const toReport = ({ ignored }: SheetContent, { entries, faults }: Plan, rateBookVersion: number, language: Language): SheetReport => ({
   rateBookVersion,
@@ -70,8 +71,7 @@ export const importSheet = async (admin: Actor, bytes: Uint8Array, options: Shee
     const before = await currentVersion(session) - 1
     const planned = await plan(content, session)
     refuseAny(planned.faults, options.language)
-    const rateTables = planned.entries.filter(({ outcome }) => outcome !== 'unchanged')
-      .map(({ terms, stored, statedValidTo }) => ({ id: stored?.id ?? randomUUID(), statedValidTo, ...terms }))
+    const rateTables = planned.writes
     if (rateTables.length > 0) {
       if ((options.rateBookVersion ?? before) !== before) {
         throw staleRevision()

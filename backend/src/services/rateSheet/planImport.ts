@@ -1,19 +1,18 @@
-import { addDays, correctedAmong, coversBands, identityOf, isWithdrawn, lastDayAmong, overlapsBands, predecessorsAmong } from '@credit/rules'
-import type { Day, RateTable } from '@credit/types'
+import { randomUUID } from 'node:crypto'
+import {
+  displacedAmong, endsLater, followedAmong, hasSameLineage, identityOf, isCutShort, isWithdrawn, lineageAfter, predecessorsAmong,
+  settleLastDays, type PlacedTable,
+} from '@credit/rules'
+import type { Day } from '@credit/types'
 import type { SheetEntry, SheetField, SheetTerms } from '@credit/types/back-office'
 import type { Fault } from './grid'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 
-export interface PlannedEntry extends SheetEntry {
-  /** The stored table that the entry is about. */
-  stored?: RateTable
-  /** Its last day before any later table cut it short. */
-  statedValidTo: Day | null
-}
-
 export interface Plan {
-  entries: PlannedEntry[]
+  entries: SheetEntry[]
+  /** The tables to store. Some differ only in their lineage, which no entry shows. */
+  writes: PlacedTable[]
   faults: Fault[]
 }
 
@@ -52,19 +51,42 @@ const filledIn = (given: SheetRow['terms'], fields: readonly SheetField[], findS
 /** A sheet with no column for the duty on interest does not say that the duty is gone. */
 export const INHERITED_FIELDS = ['interestDutyPercent', 'commissionPercent'] as const
 
-const compare = (stored: RateTable, stated: SheetTerms, validTo: Day | null, row: number | null): PlannedEntry => {
-  const terms = { ...stated, validTo }
+const compare = (table: PlacedTable, stored: PlacedTable | undefined, row: number | null): SheetEntry => {
+  const terms = termsOf(table)
+  if (!stored) {
+    return { outcome: 'added', row, terms, previous: {} }
+  }
   const changed = FIELDS.filter((field) => stored[field] !== terms[field])
   const previous = Object.fromEntries(changed.map((field) => [field, stored[field] ?? null]))
-  const isOnlyShortened = changed.join() === 'validTo' && terms.validTo !== null && (stored.validTo === null || terms.validTo < stored.validTo)
-  return { outcome: changed.length === 0 ? 'unchanged' : isOnlyShortened ? 'ended' : 'changed', row, terms, previous, stored, statedValidTo: stated.validTo }
+  const isOnlyShortened = changed.join() === 'validTo' && endsLater(stored.validTo, terms.validTo)
+  return { outcome: changed.length === 0 ? 'unchanged' : isOnlyShortened ? 'ended' : 'changed', row, terms, previous }
+}
+
+/** The result gives a stored table as a row writes it again. An old sheet, sent again, must not reopen what a later one ended. */
+const relistAmong = (storedTables: PlacedTable[], unlisted: PlacedTable[]) => {
+  const isFollowed = followedAmong(storedTables)
+  const isDisplaced = displacedAmong(unlisted)
+
+  return (terms: SheetTerms, stored: PlacedTable): PlacedTable => {
+    const table = { id: stored.id, ...lineageAfter(stored, terms.validTo), ...terms }
+    if (!endsLater(terms.validTo, stored.validTo) || !isFollowed(stored)) {
+      return table
+    }
+    return {
+      ...table,
+      validTo: stored.validTo,
+      statedValidTo: isCutShort(stored) ? terms.validTo : stored.validTo,
+      // Listed beside the rows that ended it, it is no longer left out.
+      leftOutOf: stored.leftOutOf?.filter((sheetId) => isDisplaced(stored, sheetId)),
+    }
+  }
 }
 
 /**
- * What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends.
- * With any fault, there are no entries.
+ * What a sheet does to the stored tables of its financiers: an entry for each row, and for each table that it ends or
+ * reopens. With any fault, there are no entries.
  */
-export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Plan => {
+export const planImport = (rows: SheetRow[], storedTables: PlacedTable[], today: Day): Plan => {
   const storedByIdentity = new Map(storedTables.map((table) => [identityOf(table), table]))
   const predecessorsOf = predecessorsAmong(storedTables)
   const listed = rows.map(({ sheet, number, terms: given }) => {
@@ -75,35 +97,29 @@ export const planImport = (rows: SheetRow[], storedTables: RateTable[]): Plan =>
   })
   const faults = listed.flatMap(({ sheet, number, unclear }) => unclear.map((field): Fault => ({ cause: 'predecessorsDiffer', field, sheet, row: number })))
   if (faults.length > 0) {
-    return { entries: [], faults }
+    return { entries: [], writes: [], faults }
   }
-  const newTables = listed.filter(({ isNew }) => isNew).map(({ terms }) => terms)
-
-  const lastDayUnderStored = lastDayAmong(storedTables, overlapsBands)
-  const lastDayUnderNew = lastDayAmong(newTables, overlapsBands)
-  // A listed table is ended only by one that covers it whole, so a sheet can hold a standing rate and a campaign on top.
-  const lastDayOfNew = lastDayAmong([...storedTables, ...newTables], coversBands)
-  const lastDayUnderCovering = lastDayAmong(newTables, coversBands)
-  const isCorrected = correctedAmong(newTables)
-
-  const lastDayOfListed = (terms: SheetTerms, { validTo }: RateTable) => {
-    // An old sheet, sent again, must not reopen a table whose successor starts the day after its end.
-    const wasReplaced = validTo !== null && lastDayUnderStored({ ...terms, validFrom: validTo }) === validTo
-    return lastDayUnderCovering(wasReplaced ? { ...terms, validTo } : terms)
-  }
-  const lastDayOfUnlisted = (table: RateTable) => isCorrected(table) ? addDays(table.validFrom, -1) : lastDayUnderNew(table)
-
-  const entries = listed.map(({ number, stored, isNew, terms }): PlannedEntry => {
-    const validTo = stored && !isNew ? lastDayOfListed(terms, stored) : lastDayOfNew(terms)
-    return stored
-      ? compare(stored, terms, validTo, number)
-      : { outcome: 'added', row: number, terms: { ...terms, validTo }, previous: {}, statedValidTo: terms.validTo }
-  })
-
   const inSheet = new Set(listed.map(({ stored }) => stored))
-  const ended = storedTables.filter((table) => !inSheet.has(table)).flatMap((table) => {
-    const validTo = lastDayOfUnlisted(table)
-    return validTo === table.validTo ? [] : [compare(table, termsOf(table), validTo, null)]
-  })
-  return { entries: [...entries, ...ended], faults }
+  const unlisted = storedTables.filter((table) => !inSheet.has(table))
+  const relist = relistAmong(storedTables, unlisted)
+  const sheetId = randomUUID()
+  const ofRows = listed.map(({ stored, isNew, terms }) => stored && !isNew ? relist(terms, stored) : { id: stored?.id ?? randomUUID(), sheetId, ...terms })
+
+  // Also those that another table ends sooner, since that one may yet be withdrawn.
+  const isDisplaced = displacedAmong(ofRows.filter((table) => table.sheetId === sheetId))
+  const leftOut = unlisted.filter((table) => isDisplaced(table, sheetId)).map((table) => ({ ...table, leftOutOf: [...table.leftOutOf ?? [], sheetId] }))
+
+  const storedById = new Map(storedTables.map((table) => [table.id, table]))
+  const plan: Plan = { entries: [], writes: [], faults }
+  for (const [index, table] of settleLastDays([...ofRows, ...leftOut], storedTables, today).entries()) {
+    const stored = storedById.get(table.id)
+    const entry = compare(table, stored, listed[index]?.number ?? null)
+    if (entry.row !== null || entry.outcome !== 'unchanged') {
+      plan.entries.push(entry)
+    }
+    if (entry.outcome !== 'unchanged' || (stored && !hasSameLineage(table, stored))) {
+      plan.writes.push(table)
+    }
+  }
+  return plan
 }

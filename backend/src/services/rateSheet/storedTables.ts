@@ -1,9 +1,9 @@
-import { addDays, identityOf, isWithdrawn, predecessorsAmong } from '@credit/rules'
-import type { Day, RateTable } from '@credit/types'
+import { addDays, identityOf, isWithdrawn, predecessorsAmong, type PlacedTable } from '@credit/rules'
+import type { Day } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import { NEWEST_TABLES_FIRST } from '../../models/RateBookEntry'
 import { currentTables } from '../rateBook/catalogue'
-import { reachingDay, toRateTable } from '../rateBook/entries'
+import { reachingDay, toPlacedTable } from '../rateBook/entries'
 import { INHERITED_FIELDS } from './planImport'
 import type { SheetRow } from './readSheet'
 
@@ -21,10 +21,10 @@ const beside = (tables: Terms[]) =>
 const ofFinanciers = (tables: Terms[]) => ({ financierId: { $in: distinct(tables, 'financierId') } })
 
 const startingOn = (days: Day[], tables: Terms[], session?: ClientSession) =>
-  currentTables({ ...beside(tables), 'value.validFrom': { $in: days } }, session).hint(NEWEST_TABLES_FIRST).map(toRateTable).toArray()
+  currentTables({ ...beside(tables), 'value.validFrom': { $in: days } }, session).hint(NEWEST_TABLES_FIRST).map(toPlacedTable).toArray()
 
 /** After a pause, a new table follows ones that have ended. This reads back in time only as far as the last of the new tables needs. */
-const findEndedPredecessors = async (newTables: Terms[], reaching: RateTable[], endedBefore: Day, session?: ClientSession) => {
+const findEndedPredecessors = async (newTables: Terms[], reaching: PlacedTable[], endedBefore: Day, session?: ClientSession) => {
   const knownPredecessorsOf = predecessorsAmong(reaching)
   let waiting = newTables.filter((table) => knownPredecessorsOf(table).length === 0).map((table) => ({ table, pausedAfter: '' }))
   if (waiting.length === 0) {
@@ -32,9 +32,9 @@ const findEndedPredecessors = async (newTables: Terms[], reaching: RateTable[], 
   }
   const ended = currentTables({ ...ofFinanciers(newTables), ...beside(newTables), 'value.validTo': { $lt: endedBefore } }, session)
     .sort({ 'value.validTo': -1 }).batchSize(ENDED_AT_ONCE)
-  const found = new Set<RateTable>()
+  const found = new Set<PlacedTable>()
   while (waiting.length > 0 && await ended.hasNext()) {
-    const batch = ended.readBufferedDocuments().map(toRateTable)
+    const batch = ended.readBufferedDocuments().map(toPlacedTable)
     const predecessorsOf = predecessorsAmong(batch)
     for (const waiter of waiting) {
       for (const predecessor of predecessorsOf(waiter.table)) {
@@ -52,26 +52,28 @@ const findEndedPredecessors = async (newTables: Terms[], reaching: RateTable[], 
 
 const inherits = (terms: Terms) => INHERITED_FIELDS.some((field) => !(field in terms))
 
-/** Those that new tables may end or be ended by, and those that they take absent columns from. */
-const findNeighbours = async (newTables: Terms[], session?: ClientSession) => {
-  const [firstDay] = distinct(newTables, 'validFrom').sort()
-  if (!firstDay) {
-    return []
-  }
-  const eve = addDays(firstDay, -1)
-  const reaching = await currentTables({ ...ofFinanciers(newTables), ...reachingDay(eve) }, session).map(toRateTable).toArray()
-  return reaching.concat(await findEndedPredecessors(newTables.filter(inherits), reaching, eve, session))
-}
+const eveOfFirst = (days: Day[]) => addDays(days.reduce((first, day) => day < first ? day : first), -1)
 
 /** The stored tables that bear on a sheet. Those that ended long before it, which are most of them after a year, stay unread. */
-export const findStoredTables = async (rows: SheetRow[], session?: ClientSession) => {
+export const findStoredTables = async (rows: SheetRow[], today: Day, session?: ClientSession) => {
   const tables = rows.map(({ terms }) => terms)
   const sameDay = await startingOn(distinct(tables, 'validFrom'), tables, session)
   const live = new Map(sameDay.filter((table) => !isWithdrawn(table)).map((table) => [identityOf(table), table]))
 
-  const listed = tables.flatMap((table) => live.get(identityOf(table)) ?? [])
-  const daysAfterListed = distinct(listed, 'validTo').flatMap((day) => day ? addDays(day, 1) : [])
-  const successors = daysAfterListed.length > 0 ? await startingOn(daysAfterListed, listed, session) : []
-  const neighbours = await findNeighbours(tables.filter((table) => !live.has(identityOf(table))), session)
-  return [...new Map([...sameDay, ...successors, ...neighbours].map((table) => [table.id, table])).values()]
+  // Only a new row, or one with another last day, can end or reopen a table.
+  const moving = tables.map((terms) => ({ terms, stored: live.get(identityOf(terms)) }))
+    .filter(({ terms, stored }) => !stored || ('validTo' in terms && (terms.validTo ?? null) !== stored.validTo))
+  if (moving.length === 0) {
+    return sameDay
+  }
+  const daysAfterListed = distinct(moving.flatMap(({ stored }) => stored ?? []), 'validTo').flatMap((day) => day ? addDays(day, 1) : [])
+  const successors = daysAfterListed.length > 0 ? await startingOn(daysAfterListed, tables, session) : []
+
+  const restated = moving.flatMap(({ terms, stored }) => (terms.validTo ?? null) === stored?.statedValidTo ? [] : terms)
+  const eve = eveOfFirst([today, ...distinct(restated, 'validFrom')])
+  const reaching = await currentTables({ ...ofFinanciers(tables), ...reachingDay(eve) }, session).map(toPlacedTable).toArray()
+
+  const heirs = moving.flatMap(({ terms, stored }) => !stored && inherits(terms) ? terms : [])
+  const ended = await findEndedPredecessors(heirs, reaching, eve, session)
+  return [...new Map([...sameDay, ...successors, ...reaching, ...ended].map((table) => [table.id, table])).values()]
 }

@@ -5,7 +5,7 @@ import type { RateTable } from '../rateBook'
 import type { Account, AccountChange, AccountGrant, AccountRole, AccountSearch, NewAccount } from './account'
 import type { AuditEntry, AuditSearch } from './audit'
 import type {
-  AddOnChange, AddOnTerms, FinancierChange, ManagedAddOn, ManagedFinancier, NewFinancier,
+  AddOnChange, AddOnTerms, FinancierChange, ListedRateTable, ManagedAddOn, ManagedFinancier, NewFinancier,
   RateTableChange, RateTableEnd, RateTableQuery, RateTableSearch, RateTableTerms, RateTableVersion,
 } from './catalogue'
 import type { CompanyChange, Logo, ManagedCompany, NewCompany } from './company'
@@ -65,12 +65,12 @@ export interface BackOfficeApi {
   removeAddOn: (id: string) => Promise<void>
 
   /** `GET /rate-tables?financierId=&productType=&period=`. The latest version of each, unpaged: overlaps and gaps need them all. */
-  listRateTables: (query: RateTableQuery) => Promise<RateTable[]>
+  listRateTables: (query: RateTableQuery) => Promise<ListedRateTable[]>
   /** `POST /rate-tables/search`. Ended tables too, which pile up, so it is paged. The latest first day first. */
   searchRateTables: (search: RateTableSearch) => Promise<Page<RateTable>>
-  /** `POST /rate-tables`. Ends the earlier tables whose bands it covers whole. One with the same identity gives `alreadyExists`. */
+  /** `POST /rate-tables`. Ends the earlier tables whose bands and remaining days it covers. One with the same identity gives `alreadyExists`. */
   createRateTable: (input: RateTableTerms) => Promise<RateTable>
-  /** `PUT /rate-tables/{id}`. Writes a new version. */
+  /** `PUT /rate-tables/{id}`. Writes a new version. The last days of the tables that it ends, or ended, follow. */
   updateRateTable: (id: string, change: RateTableChange) => Promise<RateTable>
   /** `POST /rate-tables/{id}/end`. Writes a new version. Withdrawing a table before it begins reopens those that it ended. */
   endRateTable: (id: string, end: RateTableEnd) => Promise<RateTable>

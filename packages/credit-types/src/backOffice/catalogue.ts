@@ -62,6 +62,12 @@ export const rateTableQuerySchema = rateTableFilterSchema.extend({
 })
 export type RateTableQuery = z.infer<typeof rateTableQuerySchema>
 
+export const listedRateTableSchema = rateTableSchema.extend({
+  /** Only where a later table cut it short: the last day that was asked for it. */
+  statedValidTo: daySchema.nullable().optional(),
+})
+export type ListedRateTable = z.infer<typeof listedRateTableSchema>
+
 export const rateTableVersionSchema = rateTableSchema.extend({
   /** Null when no administrator wrote it, as in the demo. */
   savedBy: z.string().nullable(),

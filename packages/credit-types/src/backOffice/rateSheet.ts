@@ -59,7 +59,7 @@ export type SheetOutcome = typeof SHEET_OUTCOMES[number]
 
 export const sheetEntrySchema = z.object({
   outcome: z.enum(SHEET_OUTCOMES),
-  /** Null for a table that is not in the sheet and is ended by it. */
+  /** Null for a table that is not in the sheet and is ended or reopened by it. */
   row: z.int().nullable(),
   /** The table as it stands after the import. */
   terms: sheetTermsSchema,
