@@ -16,14 +16,15 @@ beforeEach(async () => {
 
 const HEADER = 'Produto;Cliente;Prazo mínimo;Prazo máximo;Montante mínimo;Montante máximo;TAN;Comissão de abertura;Comissão mensal;Imposto do selo;Financiamento máximo;Valor residual máximo;Válido desde;Válido até'
 
-const row = ({ product = 'Crédito', terms = '12;120', amounts = '0;500.000', tan = '6', from = '01/01/2027', to = '' } = {}) =>
-  `${product};Todos;${terms};${amounts};${tan};0;0;0;100;0;${from};${to}`
+const row = ({ product = 'Crédito', customer = 'Todos', terms = '12;120', amounts = '0;500.000', tan = '6', from = '01/01/2027', to = '' } = {}) =>
+  `${product};${customer};${terms};${amounts};${tan};0;0;0;100;0;${from};${to}`
 
 const send = (action, content, fields = {}) =>
   admin.post(`/back-office/rate-sheets/${action}`).field(fields).attach('file', Buffer.from(content), 'taxas.csv')
 const sendRows = (action, rows, fields = {}) => send(action, [HEADER, ...rows].join('\r\n'), { financierId: financier.id, ...fields })
 const outcomesOf = async (action, rows) => (await sendRows(action, rows).expect(200)).body.entries.map(({ outcome }) => outcome)
 
+const store = (...tables) => publish(null, () => ({ rateTables: tables.map((terms) => tableFor(financier.id, { validFrom: '2026-01-01', ...terms })) }))
 const stored = async () => (await admin.get('/back-office/rate-tables').query({ financierId: financier.id, period: 'all' })).body
 const loans = async () => (await stored()).filter(({ productType }) => productType === 'loan')
 const periods = async () => (await loans()).map(({ minTermMonths, validFrom, validTo }) => `${minTermMonths} ${validFrom} ${validTo}`)
@@ -88,7 +89,6 @@ test('a table that follows a pause keeps them too, however many have ended since
 })
 
 describe('a new table over several that differ in a column that the sheet lacks', () => {
-  const store = (...tables) => publish(null, () => ({ rateTables: tables.map((terms) => tableFor(financier.id, { validFrom: '2026-01-01', ...terms })) }))
   const commissionsOf = async (rows) => (await sendRows('preview', rows).expect(200)).body.entries
     .filter(({ outcome }) => outcome === 'added').map(({ terms }) => terms.commissionPercent)
   const CAMPAIGN = { minTermMonths: 24, maxTermMonths: 36, commissionPercent: 3 }
@@ -122,6 +122,28 @@ describe('a new table over several that differ in a column that the sheet lacks'
   test.each([['runs on', null], ['ended later', '2026-06-30']])('follows a standing rate that %s, and not a campaign that is over', async (_, validTo) => {
     await store({ commissionPercent: 1, validTo }, { ...CAMPAIGN, validFrom: '2026-02-01', validTo: '2026-02-14' })
     expect(await commissionsOf([row({ terms: '12;84' })])).toEqual([1])
+  })
+})
+
+describe.each([
+  ['for another type of customer', { customer: 'Particular', terms: '12;48' }],
+  ['on a new band', { terms: '54;120' }],
+])('a new table %s, in a sheet with no column for the duty or the commission', (_, scope) => {
+  const OTHER = { maxTermMonths: 48, interestDutyPercent: 4, commissionPercent: 2 }
+
+  test.each([
+    ['in force', {}],
+    ['that ended last', { validTo: '2026-06-30' }],
+    ['yet to begin', { validFrom: '2090-01-01' }],
+  ])('takes them from the product\'s tables %s', async (__, period) => {
+    await store({ ...OTHER, ...period }, { ...OTHER, commissionPercent: 3, validFrom: '2025-01-01', validTo: '2025-12-31' })
+    const { body } = await sendRows('import', [row(scope)]).expect(200)
+    expect(body.entries).toMatchObject([{ outcome: 'added', terms: { interestDutyPercent: 4, commissionPercent: 2 } }])
+  })
+
+  test('is refused when those differ', async () => {
+    await store(OTHER, { ...OTHER, customerType: 'company', interestDutyPercent: undefined })
+    expect((await sendRows('preview', [row(scope)])).body).toMatchObject({ entries: [], problems: [{ cause: 'predecessorsDiffer', row: 2 }] })
   })
 })
 

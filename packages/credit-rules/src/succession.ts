@@ -151,6 +151,17 @@ export const followedAmong = (successors: SheetTerms[]) => {
   }
 }
 
+/** Those that last until the eve of that day, or else the last to have ended. */
+export const lastInForce = <Table extends SheetTerms>(tables: Table[], day: Day) => {
+  if (tables.length < 2) {
+    return tables
+  }
+  const eve = addDays(day, -1)
+  const lastSeen = ({ validTo }: Table) => validTo !== null && validTo < eve ? validTo : eve
+  const lastDay = tables.map(lastSeen).sort().at(-1)
+  return tables.filter((table) => lastSeen(table) === lastDay)
+}
+
 /**
  * Indexes stored tables. The result gives those that a new table follows: of the ones whose bands it overlaps, all that
  * are in force as it starts, or else the last to have been. One with its very bands is followed alone.
@@ -164,10 +175,7 @@ export const predecessorsAmong = <Stored extends SheetTerms>(stored: Stored[]) =
     if (overlapped.length < 2) {
       return overlapped
     }
-    const eve = addDays(table.validFrom, -1)
-    const lastSeen = ({ validTo }: Stored) => validTo !== null && validTo < eve ? validTo : eve
-    const lastDay = overlapped.map(lastSeen).sort().at(-1)
-    const last = overlapped.filter((earlier) => lastSeen(earlier) === lastDay)
+    const last = lastInForce(overlapped, table.validFrom)
     const twin = last.filter((earlier) => coversBands(reach, reachOf(earlier)) && coversBands(reachOf(earlier), reach)).at(-1)
     return twin ? [twin] : last
   }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import {
-  displacedAmong, endsLater, followedAmong, hasSameLineage, identityOf, isCutShort, isWithdrawn, lineageAfter, predecessorsAmong,
-  settleLastDays, type PlacedTable,
+  displacedAmong, endsLater, followedAmong, hasSameLineage, identityOf, isCutShort, isWithdrawn, lineageAfter, settleLastDays, type PlacedTable,
 } from '@credit/rules'
 import type { Day } from '@credit/types'
 import type { SheetEntry, SheetField, SheetTerms } from '@credit/types/back-office'
 import type { Fault } from './grid'
+import { INHERITED_FIELDS, sourcesAmong } from './inheritance'
 import type { SheetRow } from './readSheet'
 import { FIELDS } from './vocabulary'
 
@@ -48,9 +48,6 @@ const filledIn = (given: SheetRow['terms'], fields: readonly SheetField[], findS
   return { terms, unclear: absent.filter((field) => others.some((other) => (other[field] ?? 0) !== (terms[field] ?? 0))) }
 }
 
-/** A sheet with no column for the duty on interest does not say that the duty is gone. */
-export const INHERITED_FIELDS = ['interestDutyPercent', 'commissionPercent'] as const
-
 const compare = (table: PlacedTable, stored: PlacedTable | undefined, row: number | null): SheetEntry => {
   const terms = termsOf(table)
   if (!stored) {
@@ -88,11 +85,11 @@ const relistAmong = (storedTables: PlacedTable[], unlisted: PlacedTable[]) => {
  */
 export const planImport = (rows: SheetRow[], storedTables: PlacedTable[], today: Day): Plan => {
   const storedByIdentity = new Map(storedTables.map((table) => [identityOf(table), table]))
-  const predecessorsOf = predecessorsAmong(storedTables)
+  const sourcesOf = sourcesAmong(storedTables)
   const listed = rows.map(({ sheet, number, terms: given }) => {
     const stored = storedByIdentity.get(identityOf(given))
     const isNew = !stored || isWithdrawn(stored)
-    const { terms, unclear } = isNew ? filledIn(given, INHERITED_FIELDS, predecessorsOf) : filledIn(given, FIELDS, () => [stored])
+    const { terms, unclear } = isNew ? filledIn(given, INHERITED_FIELDS, sourcesOf) : filledIn(given, FIELDS, () => [stored])
     return { sheet, number, stored, isNew, terms, unclear }
   })
   const faults = listed.flatMap(({ sheet, number, unclear }) => unclear.map((field): Fault => ({ cause: 'predecessorsDiffer', field, sheet, row: number })))

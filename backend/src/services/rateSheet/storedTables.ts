@@ -4,7 +4,7 @@ import type { ClientSession } from 'mongoose'
 import { NEWEST_TABLES_FIRST } from '../../models/RateBookEntry'
 import { currentTables } from '../rateBook/catalogue'
 import { reachingDay, toPlacedTable } from '../rateBook/entries'
-import { INHERITED_FIELDS } from './planImport'
+import { INHERITED_FIELDS, lastOfEachKind } from './inheritance'
 import type { SheetRow } from './readSheet'
 
 const ENDED_AT_ONCE = 1000
@@ -30,12 +30,15 @@ const findEndedPredecessors = async (newTables: Terms[], reaching: PlacedTable[]
   if (waiting.length === 0) {
     return []
   }
-  const ended = currentTables({ ...ofFinanciers(newTables), ...beside(newTables), 'value.validTo': { $lt: endedBefore } }, session)
+  const ofProducts = { 'value.productType': { $in: distinct(newTables, 'productType') } }
+  const ended = currentTables({ ...ofFinanciers(newTables), ...ofProducts, 'value.validTo': { $lt: endedBefore } }, session)
     .sort({ 'value.validTo': -1 }).batchSize(ENDED_AT_ONCE)
   const found = new Set<PlacedTable>()
   while (waiting.length > 0 && await ended.hasNext()) {
     const batch = ended.readBufferedDocuments().map(toPlacedTable)
     const predecessorsOf = predecessorsAmong(batch)
+    // For a new table that turns out to follow none.
+    lastOfEachKind(batch).forEach((table) => found.add(table))
     for (const waiter of waiting) {
       for (const predecessor of predecessorsOf(waiter.table)) {
         found.add(predecessor)
