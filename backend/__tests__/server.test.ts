@@ -1,12 +1,18 @@
 import { once } from 'node:events'
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
-import { request } from 'node:http'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import http from 'node:http'
+import https from 'node:https'
+import net from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { json } from 'node:stream/consumers'
+import { setTimeout as sleep } from 'node:timers/promises'
+import tls from 'node:tls'
 import supertest from 'supertest'
 import { readSettings } from '../src/config/settings'
 import Markers from '../src/models/Marker'
 import { startServer } from '../src/server'
+import { writeCertificate } from './support/certificate'
 import { makeAccount, PASSWORD } from './support/factories'
 import { testEnvironment, testSettings } from './support/testServer'
 
@@ -58,15 +64,33 @@ test('a web build is served with its page for any address, and with its own scri
   rmSync(folder, { recursive: true })
 })
 
-test('stopping lets a request under way finish', async () => {
-  await start()
+test.each(['HTTP', 'HTTPS'])('stopping lets a request under way over %s finish, and waits for no connection that has sent none', async (protocol) => {
+  const isSecure = protocol === 'HTTPS'
+  const folder = mkdtempSync(join(tmpdir(), 'credit-test-'))
+  const { TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile } = writeCertificate(folder)
+  const ca = readFileSync(certFile)
+  await start(isSecure ? { tls: { certFile, keyFile } } : {})
+  rmSync(folder, { recursive: true })
+
+  const address = { host: '127.0.0.1', port: Number(new URL(server.url).port) }
+  await once(net.connect(address), 'connect')
+  if (isSecure) {
+    await once(tls.connect({ ...address, ca }), 'secureConnect')
+  }
   const { email } = await makeAccount('salesperson')
-  const slow = request(`${server.url}/auth/sign-in`, { method: 'POST', headers: { 'Content-Type': 'application/json', Expect: '100-continue' } })
+  const headers = { 'Content-Type': 'application/json', Expect: '100-continue' }
+  const slow = (isSecure ? https : http).request(`${server.url}/auth/sign-in`, { method: 'POST', headers, ca })
   await once(slow, 'continue')
+
+  // The deadline is never set, so the server cannot stop by running into it.
+  const deadline = jest.spyOn(global, 'setTimeout').mockReturnValue(undefined)
   const stopped = server.stop()
+  deadline.mockRestore()
+  // The body is held back while the server looks for connections to close.
+  await sleep(120)
   const [answer] = await once(slow.end(JSON.stringify({ email, password: PASSWORD })), 'response')
-  expect(answer.resume().statusCode).toBe(200)
-  await stopped
+  expect(await json(answer)).toMatchObject({ user: { email } })
+  await expect(stopped).resolves.toBeUndefined()
 })
 
 test('a production server refuses a database that holds the demo group', async () => {

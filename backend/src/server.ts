@@ -9,10 +9,7 @@ import type { Settings } from './config/settings'
 import { startJobs } from './jobs'
 import Markers from './models/Marker'
 import { SetupError } from './setup/SetupError'
-
-/** How long requests under way, uploads above all, are given to finish when the server stops. */
-const DRAIN_MS = 60_000
-const IDLE_SWEEP_MS = 50
+import { prepareDrain } from './utils/drain'
 
 /** Longer than a proxy's usual 60 s, so that it never sends a request down a connection that is closing. */
 const KEEP_ALIVE_MS = 65_000
@@ -50,27 +47,20 @@ const listen = async (settings: Settings) => {
   listener.keepAliveTimeout = KEEP_ALIVE_MS
   listener.timeout = STALL_MS
   listener.requestTimeout = 0
+  const drain = prepareDrain(listener)
   try {
     await once(listener.listen(settings.port, settings.host), 'listening')
   } catch (error) {
     const isTaken = (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
     throw isTaken ? portTaken(settings.port) : new SetupError(`Could not listen on HOST and PORT: ${(error as Error).message}`)
   }
-  return listener
-}
-
-const drain = async (listener: http.Server) => {
-  const sweep = setInterval(() => listener.closeIdleConnections(), IDLE_SWEEP_MS)
-  const deadline = setTimeout(() => listener.closeAllConnections(), DRAIN_MS)
-  await once(listener.close(), 'close')
-  clearInterval(sweep)
-  clearTimeout(deadline)
+  return { listener, drain }
 }
 
 /** Opens the database, listens and starts the periodic jobs. Signals are the caller's to handle. */
 export const startServer = async (settings: Settings): Promise<RunningServer> => {
   await openBackend(settings)
-  const listener = await listen(settings).catch(async (error: unknown) => {
+  const { listener, drain } = await listen(settings).catch(async (error: unknown) => {
     await closeBackend()
     throw error
   })
@@ -80,6 +70,6 @@ export const startServer = async (settings: Settings): Promise<RunningServer> =>
   let stopping: Promise<void> | undefined
   return {
     url: `${settings.tls ? 'https' : 'http'}://${host}:${(listener.address() as AddressInfo).port}`,
-    stop: () => stopping ??= Promise.all([drain(listener), stopJobs()]).then(closeBackend),
+    stop: () => stopping ??= Promise.all([drain(), stopJobs()]).then(closeBackend),
   }
 }
