@@ -184,6 +184,7 @@ describe('a refusal names the row, the column and the cause', () => {
     ['no header', csv(CLEAN_ROWS.slice(1)), { cause: 'noHeader' }],
     ['an empty file', '', { cause: 'noHeader' }],
     ['a PDF', '%PDF-1.7\n\u0000\u0001', { cause: 'noHeader' }],
+    ['text in ISO-2022-JP', 'a;\x1b$B$"\x1b(B\n'.repeat(3), { cause: 'unknownEncoding' }],
     ['an XLS file', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), { cause: 'oldExcelFormat' }],
     ['20,001 rows', csv([CLEAN_ROWS[0], ...Array(20_001).fill(CLEAN_ROWS[1])]), { cause: 'tooManyRows' }],
   ])('%s', async (_, content, fault) => {

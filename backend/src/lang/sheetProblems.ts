@@ -6,6 +6,7 @@ export const SHEET_PROBLEM_TEXTS: Record<Language, Record<SheetCause, string>> =
   en: {
     unreadableFile: 'The workbook is damaged or cut off. Save it again as XLSX or CSV.',
     oldExcelFormat: 'This is an XLS or ODS file, or one with a password. Save it as XLSX or CSV, without a password.',
+    unknownEncoding: 'The text is in an encoding that cannot be read. Save it as CSV UTF-8, or as XLSX.',
     tooManyRows: 'The sheet has more than 20,000 rows. Split it into smaller files.',
     noHeader: 'No row names the columns. The file must be a CSV or XLSX with the headers of an export.',
     noRows: 'There is no table under the header.',
@@ -36,6 +37,7 @@ export const SHEET_PROBLEM_TEXTS: Record<Language, Record<SheetCause, string>> =
   pt: {
     unreadableFile: 'O livro está danificado ou incompleto. Guarde-o de novo como XLSX ou CSV.',
     oldExcelFormat: 'O ficheiro é XLS ou ODS, ou tem palavra-passe. Guarde-o como XLSX ou CSV, sem palavra-passe.',
+    unknownEncoding: 'O texto tem uma codificação que não é possível ler. Guarde-o como CSV UTF-8 ou como XLSX.',
     tooManyRows: 'A folha tem mais de 20 000 linhas. Divida-a em ficheiros mais pequenos.',
     noHeader: 'Nenhuma linha tem os nomes das colunas. O ficheiro deve ser um CSV ou XLSX com os cabeçalhos de uma exportação.',
     noRows: 'Não há nenhuma tabela por baixo do cabeçalho.',

@@ -11,7 +11,11 @@ const findDelimiter = (text: string) => DELIMITERS.find((delimiter) =>
   Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS_ABOVE_HEADER + 1 }).data.some(isHeader))
 
 export const readCsvGrid = (bytes: Buffer): Grid => {
-  const text = iconv.decode(bytes, chardet.detect(bytes) as iconv.Encoding).replace(/\r\n?/g, '\n')
+  const encoding = chardet.detect(bytes)
+  if (!encoding || !iconv.encodingExists(encoding)) {
+    throw new SheetFault({ cause: 'unknownEncoding' })
+  }
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n')
   const delimiter = findDelimiter(text)
   if (!delimiter) {
     throw new SheetFault({ cause: 'noHeader' })

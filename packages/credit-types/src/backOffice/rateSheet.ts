@@ -16,6 +16,7 @@ export const SHEET_CAUSES = [
   // The file
   'unreadableFile',
   'oldExcelFormat',
+  'unknownEncoding',
   'tooManyRows',
   'noHeader',
   'noRows',
