@@ -103,6 +103,13 @@ describe('the same tables come from', () => {
     }))
   })
 
+  test('a workbook with a filter and a name over every cell that a worksheet can have', async () => {
+    const zip = await JSZip.loadAsync(await workbook(() => {}))
+    const names = ['_xlnm._FilterDatabase', 'Tudo'].map((name) => `<definedName name="${name}" localSheetId="0">Taxas!$A$1:$XFD$1048576</definedName>`)
+    const xml = (await zip.file('xl/workbook.xml').async('string')).replace('</sheets>', () => `</sheets><definedNames>${names.join('')}</definedNames>`)
+    await expectTables(await zip.file('xl/workbook.xml', xml).generateAsync({ type: 'nodebuffer' }))
+  })
+
   test('a workbook with its text inline', async () => {
     const cell = (text, address) => text && `<c r="${address}" t="inlineStr"><is><t>${text.replace('é', '&#233;')}</t></is></c>`
     const rows = CLEAN_ROWS.map((cells, row) =>
@@ -215,7 +222,9 @@ describe('a refusal names the row, the column and the cause', () => {
     ['stops halfway', `<worksheet><sheetData>${header}`, 'unreadableFile'],
     ['unpacks to 40 MB', Buffer.alloc(40 * 1024 * 1024, ' '), 'tooManyRows'],
     ['has 20,001 rows', `<sheetData>${header}${`<row>${'<c><v>1</v></c>'.repeat(17)}</row>`.repeat(20_001)}</sheetData>`, 'tooManyRows'],
-    ['is one merged cell', `<worksheet>${header}<mergeCell ref="A1:XFD1048576"/></worksheet>`, 'tooManyRows'],
+    ['is one merged cell', `<worksheet>${header}<mergeCell ref="A1:XFD1048576"/></worksheet>`, 'tooManyMerges'],
+    ['is one merged cell, spelt another way', `<worksheet>${header}<mergeCell  ref='$A$1:$XFD$1048576'/></worksheet>`, 'tooManyMerges'],
+    ['has 5,001 merged ranges', `<worksheet>${header}${'<mergeCell ref="A2:B2"/>'.repeat(5001)}</worksheet>`, 'tooManyMerges'],
   ])('a worksheet that %s', async (_, xml, cause) => {
     expect((await read(await withWorksheet(xml))).faults).toEqual([{ cause }])
   })

@@ -9,6 +9,9 @@ const MAX_UNPACKED_BYTES = 32 * 1024 * 1024
 /** More than the most rows allowed have cells. */
 const MAX_MERGED_CELLS = 1_000_000
 
+/** ExcelJS compares each merged range with every earlier one. */
+const MAX_MERGED_RANGES = 5000
+
 /** Fewer than any table has, and more than a title or a note. */
 const MIN_VALUES_IN_ROW = 10
 
@@ -30,12 +33,17 @@ const countFullRows = (xml: string) => xml.split('</row>').filter((row) => row.s
 
 const columnNumber = (letters: string) => [...letters].reduce((sum, letter) => sum * 26 + Number.parseInt(letter, 36) - 9, 0)
 
-const countMergedCells = (xml: string) => [...xml.matchAll(/<mergeCell ref="([A-Z]+)(\d+):([A-Z]+)(\d+)"/g)]
+const countMergedRanges = (xml: string) => xml.match(/<mergeCell\b/g)?.length ?? 0
+
+const countMergedCells = (xml: string) => [...xml.matchAll(/<mergeCell\b[^<>]*?["']\$?([A-Z]+)\$?(\d+):\$?([A-Z]+)\$?(\d+)/g)]
   .reduce((sum, [, left = '', top, right = '', bottom]) =>
     sum + (Math.abs(columnNumber(right) - columnNumber(left)) + 1) * (Math.abs(Number(bottom) - Number(top)) + 1), 0)
 
 /** ExcelJS takes a formula whose result is empty text for one with no result. A space is read, and then trimmed. */
 const keepEmptyResults = (xml: string) => xml.replace(/( t="str"[^<>]*><f[^<>]*(?:\/>|>[^<]*<\/f>))<v(?:\/>|><\/v>)/g, '$1<v> </v>')
+
+/** A filter or a named range often spans whole columns, which ExcelJS expands cell by cell. No saved value depends on one. */
+const dropDefinedNames = (xml: string) => xml.replace(/<definedName\b[^<]*<\/definedName>/g, '')
 
 /**
  * The workbook as ExcelJS is to load it. A small file can unpack to far more rows or merged cells than are allowed, and
@@ -43,18 +51,27 @@ const keepEmptyResults = (xml: string) => xml.replace(/( t="str"[^<>]*><f[^<>]*(
  */
 const checkedCopy = async (bytes: Buffer) => {
   const copy = new JSZip()
-  let [size, rows, mergedCells] = [0, 0, 0]
+  let [size, rows, mergedRanges, mergedCells] = [0, 0, 0, 0]
   for (const entry of Object.values((await JSZip.loadAsync(bytes)).files).filter(({ dir }) => !dir)) {
-    const content = await unpack(entry, MAX_UNPACKED_BYTES - size)
-    const xml = /xl\/worksheets\/[^/]+\.xml$/.test(entry.name) ? content.toString('latin1') : ''
+    let content = await unpack(entry, MAX_UNPACKED_BYTES - size)
     size += content.length
-    // One full row of each worksheet is its header.
-    rows += Math.max(0, countFullRows(xml) - 1)
-    mergedCells += countMergedCells(xml)
-    copy.file(entry.name, xml ? Buffer.from(keepEmptyResults(xml), 'latin1') : content)
+    if (/xl\/worksheets\/[^/]+\.xml/.test(entry.name)) {
+      const xml = content.toString('latin1')
+      // One full row of each worksheet is its header.
+      rows += Math.max(0, countFullRows(xml) - 1)
+      mergedRanges += countMergedRanges(xml)
+      mergedCells += countMergedCells(xml)
+      content = Buffer.from(keepEmptyResults(xml), 'latin1')
+    } else if (entry.name.endsWith('xl/workbook.xml')) {
+      content = Buffer.from(dropDefinedNames(content.toString('latin1')), 'latin1')
+    }
+    copy.file(entry.name, content)
   }
-  if (rows > MAX_SHEET_ROWS || mergedCells > MAX_MERGED_CELLS) {
+  if (rows > MAX_SHEET_ROWS) {
     throw new SheetFault({ cause: 'tooManyRows' })
+  }
+  if (mergedRanges > MAX_MERGED_RANGES || mergedCells > MAX_MERGED_CELLS) {
+    throw new SheetFault({ cause: 'tooManyMerges' })
   }
   return copy.generateAsync({ type: 'arraybuffer' })
 }
@@ -101,8 +118,8 @@ const readWorksheet = (worksheet: ExcelJS.Worksheet): Grid => {
 export const readWorkbookGrids = async (bytes: Buffer) => {
   const workbook = new ExcelJS.Workbook()
   try {
-    // Validations and conditional formats often span whole columns, which ExcelJS expands cell by cell.
-    await workbook.xlsx.load(await checkedCopy(bytes), { ignoreNodes: ['dataValidations', 'conditionalFormatting', 'drawing'] })
+    // Validations and formats often span whole columns or rows, which ExcelJS expands cell by cell.
+    await workbook.xlsx.load(await checkedCopy(bytes), { ignoreNodes: ['cols', 'dataValidations', 'conditionalFormatting', 'drawing'] })
   } catch (error) {
     throw error instanceof SheetFault ? error : new SheetFault({ cause: 'unreadableFile' })
   }

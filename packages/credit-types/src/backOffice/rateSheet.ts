@@ -18,6 +18,7 @@ export const SHEET_CAUSES = [
   'oldExcelFormat',
   'unknownEncoding',
   'tooManyRows',
+  'tooManyMerges',
   'noHeader',
   'noRows',
   // The header
