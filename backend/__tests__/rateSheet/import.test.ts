@@ -1,5 +1,6 @@
 import { MAX_SHEET_BYTES } from '@credit/types/back-office'
 import { publish } from '../../src/services/rateBook/publish'
+import { runSheetJob } from '../../src/services/rateSheet/thread/pool'
 import { makeAdmin, makeCompany, makeFinancier, makeSeller, makeSimulation, tableFor } from '../support/factories'
 import { serveForTests } from '../support/testServer'
 
@@ -218,6 +219,17 @@ test('an export holds only the product that was asked for', async () => {
   await sendRows('import', [row()]).expect(200)
   const { text } = await admin.get('/back-office/rate-sheets/export').query({ format: 'csv', financierId: financier.id, productType: 'leasing' }).expect(200)
   expect(text.trim().split('\r\n').map((line) => line.split(',')[1])).toEqual(['Product', 'Leasing'])
+})
+
+test('a job is given up after a minute, and the next in line is done', async () => {
+  const exportSheet = () => runSheetJob('export', { format: 'csv', financierId: financier.id })
+  jest.useFakeTimers({ doNotFake: ['nextTick'] })
+  const [overdue, next] = [exportSheet(), exportSheet()]
+  jest.advanceTimersByTime(60_000)
+  jest.useRealTimers()
+
+  await expect(overdue).rejects.toMatchObject({ code: 'unavailable' })
+  expect(String(await next)).toContain('Leasing')
 })
 
 test('5 MB is taken and a byte more is refused', async () => {

@@ -9,9 +9,18 @@ const execArgv = WORKER_FILE.endsWith('.ts') ? ['--require', 'tsx/cjs'] : []
 /** One thread, which starts with the first job, and again should it die. Jobs take turns, which bounds their memory. */
 const pool = workerpool.pool(WORKER_FILE, { workerType: 'thread', maxWorkers: 1, workerThreadOpts: { execArgv } })
 
+/** Many times what the largest sheet takes. It counts from a job's turn, and ends the thread. */
+const JOB_MS = 60_000
+
+const explainTimeout = (error: unknown) => {
+  throw error instanceof workerpool.Promise.TimeoutError
+    ? new ApiError('unavailable', 'The sheet took over a minute, and was given up. Try again, or split it.', { retryAfterSeconds: 2 })
+    : error
+}
+
 /** Does a sheet's whole job, its queries too, away from the thread that answers sellers. */
 export const runSheetJob = async <Job extends keyof Jobs>(job: Job, ...input: Parameters<Jobs[Job]>) => {
-  const outcome: Outcome = await pool.exec('work', [getSettings().mongodbUri, job, input])
+  const outcome: Outcome = await pool.exec('work', [getSettings().mongodbUri, job, input]).timeout(JOB_MS).catch(explainTimeout)
   if ('refusal' in outcome) {
     throw new ApiError(outcome.refusal.code, outcome.refusal.message, outcome.refusal)
   }
@@ -19,7 +28,7 @@ export const runSheetJob = async <Job extends keyof Jobs>(job: Job, ...input: Pa
   return Buffer.from(buffer, byteOffset, byteLength)
 }
 
-/** Lets the job under way finish, then ends the thread and its connections to the database. */
+/** Ends the thread and its connections to the database. Nobody awaits a job by then, and an import is all or nothing. */
 export const stopSheetThread = async () => {
-  await pool.terminate()
+  await pool.terminate(true)
 }
