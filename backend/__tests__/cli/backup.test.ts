@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto'
+import { once } from 'node:events'
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { connect, createServer, type AddressInfo } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
@@ -10,7 +12,7 @@ import { ENTRY, writeEntries } from '../../src/setup/backup/backupFile'
 import { restoreBackup } from '../../src/setup/backup/restoreBackup'
 import { writeBackup } from '../../src/setup/backup/writeBackup'
 import { checkDatabaseFormat } from '../../src/setup/databaseFormat'
-import { runCommand } from '../support/serverProcess'
+import { runCommand, spawnCommand } from '../support/serverProcess'
 import { newDatabaseUri } from '../support/testDatabase'
 
 let client, folder, source, target
@@ -125,6 +127,27 @@ test('keeps servers out of an interrupted restore, which can be run again', asyn
 
   await restoreBackup(target, file)
   expect(await contents(target)).toEqual(await contents(source))
+})
+
+test.each(['SIGINT', 'SIGTERM'] as const)('leaves no file when %s interrupts it', async (signal) => {
+  // The database is reached through a relay that falls silent once the backup has begun its file.
+  const uri = new URL(process.env.MONGODB_URI)
+  const databasePort = Number(uri.port)
+  const relay = createServer((socket) => {
+    const database = connect(databasePort, '127.0.0.1')
+    socket.on('data', (bytes) => readdirSync(folder).length > 0 ? relay.emit('silent') : database.write(bytes))
+    pipeline(database, socket).catch(() => {})
+  })
+  await once(relay.listen(0, '127.0.0.1'), 'listening')
+  Object.assign(uri, { port: (relay.address() as AddressInfo).port, pathname: source.databaseName })
+  await Promise.all(['first', 'second', 'third'].map((name) => source.collection(name).insertOne({ name: 'Ana' })))
+
+  const { child, ended } = spawnCommand(['backup', join(folder, 'credit.backup')], { MONGODB_URI: uri.href })
+  await once(relay, 'silent')
+  child.kill(signal)
+  expect(await ended).toEqual({ status: 1, output: 'The backup was interrupted.\n' })
+  expect(readdirSync(folder)).toEqual([])
+  relay.close()
 })
 
 test('writes no backup of a database that no server has used, or into a missing folder', async () => {

@@ -19,7 +19,7 @@ export type Env = Record<string, string | undefined>
 let built = false
 
 /** Starts the built `credit-sales` command with only the settings in `env`. It never outlives this process. */
-const spawnCommand = (args: string[], env: Env, disposableFolder?: string) => {
+export const spawnCommand = (args: string[], env: Env, disposableFolder?: string) => {
   if (!built) {
     execFileSync(process.execPath, [join(ROOT, 'scripts/build.mjs'), 'server'])
     built = true

@@ -3,7 +3,7 @@ import type { BackupSummary } from '../setup/backup/backupFile'
 import { restoreBackup } from '../setup/backup/restoreBackup'
 import { writeBackup } from '../setup/backup/writeBackup'
 import { SetupError } from '../setup/SetupError'
-import { print } from './terminal'
+import { print, stopRequested } from './terminal'
 
 /** Connects without the other settings, so that the machine that makes backups need not hold the keys. */
 const withDatabase = async <Result>(work: (db: mongo.Db) => Promise<Result>) => {
@@ -21,6 +21,11 @@ const describe = ({ records, collections, takenAt }: BackupSummary) =>
   `${records} records in ${collections} collections, as of ${takenAt.toISOString()}`
 
 export const backup = async (file: string) => {
+  // Dying of a signal would skip the clean-up that an exit runs.
+  void stopRequested().then(() => {
+    process.stderr.write('The backup was interrupted.\n')
+    process.exit(1)
+  })
   const summary = await withDatabase((db) => writeBackup(db, file))
   print(`Wrote ${describe(summary)}, to ${file}`, 'It does not hold ENCRYPTION_KEYS. Without them, its proposals and documents cannot be read.')
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import { rename, rm } from 'node:fs/promises'
+import { existsSync, rmSync } from 'node:fs'
+import { rename } from 'node:fs/promises'
 import { mongo } from 'mongoose'
 import { assertUsable, FORMAT_ID, formatCollection } from '../databaseFormat'
 import { SetupError } from '../SetupError'
@@ -47,12 +47,17 @@ export const writeBackup = async (db: mongo.Db, file: string): Promise<BackupSum
   }
   const summary = { takenAt: new Date(), collections: 0, records: 0 }
   const partial = `${file}.${randomUUID()}.partial`
+  // It holds personal data, so it goes even if the process ends first.
+  const removePartial = () => rmSync(partial, { force: true })
+  process.once('exit', removePartial)
   try {
     await db.client.withSession({ snapshot: true }, (session) => writeEntries(partial, snapshot(db, session, summary)))
     await rename(partial, file)
     return summary
   } catch (error) {
-    await rm(partial, { force: true })
+    removePartial()
     throw explain(error)
+  } finally {
+    process.off('exit', removePartial)
   }
 }
