@@ -43,7 +43,8 @@ services:
     healthcheck:
       test: [CMD, node, -e, "fetch('http://127.0.0.1:4000/health').then((answer) => process.exit(answer.ok ? 0 : 1))"]
       interval: 10s
-      start_period: 30s
+      # A first start after an upgrade builds indexes before it listens.
+      start_period: 10m
     depends_on:
       mongo: { condition: service_healthy }
     networks: [database, proxy]

@@ -4,7 +4,6 @@
 FROM node:22-slim AS build
 WORKDIR /source
 COPY . .
-ARG SENTRY_DSN
 RUN mkdir /package && npm pack --pack-destination /package
 
 FROM node:22-slim
