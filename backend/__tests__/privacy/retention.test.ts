@@ -78,6 +78,7 @@ test('the audit trail is kept until it has a period of its own, of a year or mor
   const retention = { ...FOR_EVER, auditEntries: 400 }
   await admin.post('/back-office/retention/preview').send(retention).expect(200, { drafts: 0, simulations: 0, closedProposals: 0, auditEntries: expired })
   expect((await saveSettings({ retention: { ...retention, auditEntries: 364 } })).status).toBe(400)
+  expect((await saveSettings({ retention: { ...FOR_EVER, auditEntrys: 400 } })).status).toBe(400)
   await saveSettings({ retention })
   expect((await saveSettings({ retention: FOR_EVER })).body.retention).toEqual(retention)
 
