@@ -221,11 +221,11 @@ test('an export holds only the product that was asked for', async () => {
   expect(text.trim().split('\r\n').map((line) => line.split(',')[1])).toEqual(['Product', 'Leasing'])
 })
 
-test('a job is given up after a minute, and the next in line is done', async () => {
+test('a job is given up after two minutes, and the next in line is done', async () => {
   const exportSheet = () => runSheetJob('export', { format: 'csv', financierId: financier.id })
   jest.useFakeTimers({ doNotFake: ['nextTick'] })
   const [overdue, next] = [exportSheet(), exportSheet()]
-  jest.advanceTimersByTime(60_000)
+  jest.advanceTimersByTime(120_000)
   jest.useRealTimers()
 
   await expect(overdue).rejects.toMatchObject({ code: 'unavailable' })

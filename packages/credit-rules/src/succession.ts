@@ -1,5 +1,5 @@
 import type { Day } from '@credit/types'
-import type { SheetTerms } from '@credit/types/back-office'
+import type { ListedRateTable, SheetTerms } from '@credit/types/back-office'
 import { addDays } from './calendar'
 
 type Scope = Pick<SheetTerms, 'financierId' | 'productType' | 'customerType' | 'minTermMonths' | 'maxTermMonths' | 'minAmount' | 'maxAmount' | 'validFrom'>
@@ -15,14 +15,7 @@ export const identityOf = (table: Scope) =>
 export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
 
 /** What a table's last day is worked out from, beside its terms. */
-export interface Lineage {
-  /** The last day that was asked for it. Absent, that is `validTo`. */
-  statedValidTo?: Day | null
-  /** The import that added it. */
-  sheetId?: string
-  /** The imports that added tables over its bands, and did not list it. */
-  leftOutOf?: string[]
-}
+export type Lineage = Pick<ListedRateTable, 'statedValidTo' | 'sheetId' | 'leftOutOf'>
 
 export type PlacedTable = SheetTerms & Lineage & { id: string }
 
@@ -62,16 +55,12 @@ const overlapsBands: Replaces = (later, earlier) =>
   rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
   && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
 
-/** One that stops sooner is a campaign on top. */
-const lastsAsLong: Replaces = (later, earlier) => !endsLater(earlier.statedEnd, later.statedEnd)
-
-/** A sheet's row ends the tables under it that the sheet left out. From their very first day, that corrects them. */
+/** A sheet's row ends the tables under it that the sheet left out. */
 const displaces: Replaces = (later, earlier) =>
-  later.sheetId !== undefined && earlier.leftOutOf !== undefined && overlapsBands(later, earlier)
-  && earlier.leftOutOf.includes(later.sheetId) && (later.validFrom > earlier.validFrom || lastsAsLong(later, earlier))
+  later.sheetId !== undefined && earlier.leftOutOf !== undefined && overlapsBands(later, earlier) && earlier.leftOutOf.includes(later.sheetId)
 
-const supersedes: Replaces = (later, earlier) =>
-  (coversBands(later, earlier) && later.validFrom > earlier.validFrom && lastsAsLong(later, earlier)) || displaces(later, earlier)
+/** However soon the later one stops: dates cannot tell a campaign from a month's rates, and old rates must not come back unasked. */
+const supersedes: Replaces = (later, earlier) => (coversBands(later, earlier) && later.validFrom > earlier.validFrom) || displaces(later, earlier)
 
 type Test = (other: Reach) => boolean
 
@@ -134,9 +123,13 @@ const lastDayAmong = (successors: PlacedTable[], replaces: Replaces) => {
   }
 }
 
-/** Indexes tables. The result says whether those that one import added would end a table that it left out. */
+/**
+ * Indexes tables. The result says whether those that one import added would end a table that it left out. From its very
+ * first day, only a row that lasts as long corrects it.
+ */
 export const displacedAmong = (successors: PlacedTable[]) => {
-  const lastDay = lastDayAmong(successors, displaces)
+  const lastDay = lastDayAmong(successors, (later, earlier) =>
+    displaces(later, earlier) && (later.validFrom > earlier.validFrom || !endsLater(earlier.statedEnd, later.statedEnd)))
   return (table: PlacedTable, sheetId: string) => lastDay({ ...table, leftOutOf: [sheetId] }) !== statedEndOf(table)
 }
 
@@ -190,23 +183,30 @@ export const settleLastDays = <Table extends PlacedTable>(written: Table[], stor
   const writtenIds = new Set(written.map(({ id }) => id))
   const tables = [...written, ...stored.filter(({ id }) => !writtenIds.has(id))]
   const lastDayBefore = lastDayAmong(stored, supersedes)
+  const lastDayAmongAdded = lastDayAmong(written.filter(({ id }) => !storedById.has(id)), supersedes)
   const yesterday = addDays(today, -1)
 
-  const movesTo = (table: Table, due: Day | null) => {
+  const lastDayOf = (table: Table, due: Day | null) => {
     const was = storedById.get(table.id)
-    if (!was || was.validTo !== table.validTo) {
-      return true
+    if (!was || due === table.validTo) {
+      return due
+    }
+    const dueBefore = lastDayBefore(was)
+    // Release 1.0.0 let an edit leave a table open under its successor. It is in use, so only a new table ends it.
+    if (due === dueBefore && endsLater(was.validTo, due)) {
+      const dueByAdded = lastDayAmongAdded(table)
+      return endsLater(table.validTo, dueByAdded) ? dueByAdded : table.validTo
     }
     // A last day that these tables do not explain is not theirs to undo, and rates that are over may be long out of date.
-    const dueBefore = lastDayBefore(was)
-    return endsLater(due, was.validTo) ? dueBefore === was.validTo && !endsLater(yesterday, was.validTo) : due !== dueBefore
+    const reopens = was.validTo === table.validTo && endsLater(due, was.validTo)
+    return reopens && (dueBefore !== was.validTo || endsLater(yesterday, was.validTo)) ? table.validTo : due
   }
 
   const settleAmong = (successors: Table[]): Table[] => {
     const lastDay = lastDayAmong(successors, supersedes)
     const settled = tables.map((table) => {
-      const due = lastDay(table)
-      return due !== table.validTo && movesTo(table, due) ? { ...table, statedValidTo: statedEndOf(table), validTo: due } : table
+      const validTo = lastDayOf(table, lastDay(table))
+      return validTo === table.validTo ? table : { ...table, statedValidTo: statedEndOf(table), validTo }
     })
     // A withdrawn table ends no other. Only a later import withdraws one, so this comes to rest.
     return settled.every((table, index) => isWithdrawn(table) === isWithdrawn(successors[index] as Table)) ? settled : settleAmong(settled)
@@ -221,8 +221,12 @@ export const lineageAfter = (stored: PlacedTable, validTo: Day | null): Lineage 
 /** What adding or editing one table by hand does. Gives it and the others that change, each with its new last day. */
 export const placeTable = <Table extends PlacedTable>(typed: Table, stored: Table[], today: Day) => {
   const was = stored.find((table) => table.id === typed.id && !isWithdrawn(table))
-  // Typing a later last day overrules the sheets that left the table out.
-  const lineage = was && { ...lineageAfter(was, typed.validTo), ...endsLater(typed.validTo, was.validTo) && { leftOutOf: undefined } }
+  const lineage = was && lineageAfter(was, typed.validTo)
+  // Typing a later last day overrules the sheet that ended the table, and not those that follow it.
+  if (was && lineage && endsLater(typed.validTo, was.validTo)) {
+    const lastDay = lastDayAmong(stored, displaces)
+    lineage.leftOutOf = was.leftOutOf?.filter((sheetId) => lastDay({ ...was, leftOutOf: [sheetId] }) !== was.validTo)
+  }
   const [table = typed, ...others] = settleLastDays<Table>([{ ...lineage, ...typed }], stored, today)
 
   const lastDays = new Map(stored.map(({ id, validTo }) => [id, validTo]))

@@ -19,16 +19,16 @@ const SaveOutlook = ({ draft, today }: SaveOutlookProps) => {
   const locale = useLocale()
   const { t } = locale
   const { data: saved = [] } = useRateTables({ financierId: draft.financierId, period: 'open' })
-  const { table, ended, problems } = outlookOf(draft, saved, today)
+  const { table, ended, reopened, problems } = outlookOf(draft, saved, today)
 
   return (
     <>
-      {ended.length > 0 && (
-        <Alert severity="info" role="status">
-          <AlertTitle>{t('TABLE_WILL_END', { count: ended.length })}</AlertTitle>
-          {ended.map((earlier) => <div key={earlier.id}>{describeTable(earlier, locale)}</div>)}
+      {([['TABLE_WILL_END', ended], ['TABLE_WILL_REOPEN', reopened]] as const).map(([title, others]) => others.length > 0 && (
+        <Alert key={title} severity="info" role="status">
+          <AlertTitle>{t(title, { count: others.length })}</AlertTitle>
+          {others.map((other) => <div key={other.id}>{describeTable(other, locale)}</div>)}
         </Alert>
-      )}
+      ))}
       {table.validTo && table.validTo !== draft.validTo && <Alert severity="info" role="status">{t('TABLE_CUT_SHORT', { day: formatDay(table.validTo) })}</Alert>}
       <CoverageAlert problems={problems} />
     </>

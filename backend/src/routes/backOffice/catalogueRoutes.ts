@@ -83,7 +83,7 @@ export default [
     method: 'post',
     path: '/back-office/rate-tables',
     access: 'admin',
-    summary: 'Create a table, and end the earlier ones whose bands and remaining days it covers',
+    summary: 'Create a table, and end the earlier ones whose bands it covers whole',
     body: rateTableTermsSchema,
     response: rateTableSchema,
     status: 201,

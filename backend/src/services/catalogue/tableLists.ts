@@ -4,15 +4,15 @@ import type { ListedRateTable, RateTableQuery, RateTableSearch } from '@credit/t
 import Entries, { NEWEST_TABLES_FIRST, type StoredEntry } from '../../models/RateBookEntry'
 import { rawCollection } from '../../utils/database'
 import { currentTables } from '../rateBook/catalogue'
-import { asOf, currentVersion, reachingDay, toRateTable } from '../rateBook/entries'
+import { asOf, currentVersion, reachingDay, toPlacedTable, toRateTable } from '../rateBook/entries'
 
 /** The part of a filter that leaves out the tables that ended before they began. */
 const NOT_WITHDRAWN = { $expr: { $gte: [{ $ifNull: ['$value.validTo', '$value.validFrom'] }, '$value.validFrom'] } }
 
 const BY_SHELF = ['financierId', 'productType', 'customerType', 'validFrom', 'minTermMonths', 'minAmount'].map((field) => `value.${field}`)
 
-/** The editor needs a table's own last day to say what saving another would do. */
-const toListedTable = (entry: StoredEntry<'rateTable'>): ListedRateTable => Object.assign(toRateTable(entry), { statedValidTo: entry.statedValidTo })
+/** The editor needs the lineage to say what saving a table would do. */
+const toListedTable = (entry: StoredEntry<'rateTable'>): ListedRateTable => Object.assign(toPlacedTable(entry), { version: entry.revision })
 
 /** All at once, from one version of the book: by financier, product and customer type, then by first day and bands. */
 export const listAllTables = async ({ financierId, productType, period }: RateTableQuery) => rawCollection(Entries)

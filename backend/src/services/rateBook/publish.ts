@@ -63,7 +63,7 @@ const retire = async (kind: EntryKind, keys: string[], version: number, session:
   return (await rawCollection(Entries).updateMany(filter, { $set: { until: version } }, { session })).modifiedCount
 }
 
-/** Writes the values that differ from the current ones, and says how many did. */
+/** Writes the values that differ from the current ones, and says how many did. A new lineage alone is no change to the book. */
 const revise = async (kind: EntryKind, values: EntryValues[EntryKind][], stamp: Stamp, session: ClientSession) => {
   if (values.length === 0) {
     return 0
@@ -101,7 +101,7 @@ const revise = async (kind: EntryKind, values: EntryValues[EntryKind][], stamp: 
   if (amended.length > 0) {
     await rawCollection(Entries).bulkWrite(amended.map((entry) => ({ replaceOne: { filter: { _id: entry._id }, replacement: entry } })), { session })
   }
-  return added.length + amended.length
+  return added.length
 }
 
 const assertFinanciersExist = async ({ financiers = [], addOns = [], rateTables = [], lineUps = [] }: CatalogueChanges, session: ClientSession) => {

@@ -71,14 +71,14 @@ export const importSheet = async (admin: Actor, bytes: Uint8Array, options: Shee
     const before = await currentVersion(session) - 1
     const planned = await plan(content, session)
     refuseAny(planned.faults, options.language)
-    const rateTables = planned.writes
-    if (rateTables.length > 0) {
+    const count = planned.entries.filter(({ outcome }) => outcome !== 'unchanged').length
+    if (count > 0) {
       if ((options.rateBookVersion ?? before) !== before) {
         throw staleRevision()
       }
-      await audit({ action: 'rateSheetImported', actor: admin, count: rateTables.length }, session)
+      await audit({ action: 'rateSheetImported', actor: admin, count }, session)
     }
-    return { rateTables, report: toReport(content, planned, before, options.language) }
+    return { rateTables: planned.writes, report: toReport(content, planned, before, options.language) }
   })
   return report
 }

@@ -65,6 +65,10 @@ export type RateTableQuery = z.infer<typeof rateTableQuerySchema>
 export const listedRateTableSchema = rateTableSchema.extend({
   /** Only where a later table cut it short: the last day that was asked for it. */
   statedValidTo: daySchema.nullable().optional(),
+  /** The import that added it. */
+  sheetId: z.string().optional(),
+  /** The imports that added tables over its bands, and did not list it. */
+  leftOutOf: z.array(z.string()).optional(),
 })
 export type ListedRateTable = z.infer<typeof listedRateTableSchema>
 

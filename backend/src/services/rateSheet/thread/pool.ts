@@ -9,12 +9,12 @@ const execArgv = WORKER_FILE.endsWith('.ts') ? ['--require', 'tsx/cjs'] : []
 /** One thread, which starts with the first job, and again should it die. Jobs take turns, which bounds their memory. */
 const pool = workerpool.pool(WORKER_FILE, { workerType: 'thread', maxWorkers: 1, workerThreadOpts: { execArgv } })
 
-/** Many times what the largest sheet takes. It counts from a job's turn, and ends the thread. */
-const JOB_MS = 60_000
+/** It counts from a job's turn, and ends the thread. A publication gives up well before, since a killed one would keep the book locked. */
+const JOB_MS = 120_000
 
 const explainTimeout = (error: unknown) => {
   throw error instanceof workerpool.Promise.TimeoutError
-    ? new ApiError('unavailable', 'The sheet took over a minute, and was given up. Try again, or split it.', { retryAfterSeconds: 2 })
+    ? new ApiError('unavailable', 'The sheet took over two minutes, and was given up. Try again, or split it.', { retryAfterSeconds: 2 })
     : error
 }
 
