@@ -1,59 +1,8 @@
 import type { Day } from '@credit/types'
-import type { ListedRateTable, SheetTerms } from '@credit/types/back-office'
+import type { SheetTerms } from '@credit/types/back-office'
 import { addDays } from './calendar'
-
-type Scope = Pick<SheetTerms, 'financierId' | 'productType' | 'customerType' | 'minTermMonths' | 'maxTermMonths' | 'minAmount' | 'maxAmount' | 'validFrom'>
-
-/** Tables can replace one another only within one of these. */
-const shelfOf = (table: Scope) => `${table.financierId} ${table.productType} ${table.customerType}`
-
-/** What makes two rows the same table. Next month's rates have another `validFrom`, and so are new tables. */
-export const identityOf = (table: Scope) =>
-  `${shelfOf(table)} ${table.minTermMonths} ${table.maxTermMonths} ${table.minAmount} ${table.maxAmount} ${table.validFrom}`
-
-/** Ended before it began, and so never in force. */
-export const isWithdrawn = ({ validFrom, validTo }: SheetTerms) => validTo !== null && validTo < validFrom
-
-/** What a table's last day is worked out from, beside its terms. */
-export type Lineage = Pick<ListedRateTable, 'statedValidTo' | 'sheetId' | 'leftOutOf'>
-
-export type PlacedTable = SheetTerms & Lineage & { id: string }
-
-type Ends = Lineage & { validTo?: Day | null }
-
-const statedEndOf = ({ validTo = null, statedValidTo = validTo }: Ends) => statedValidTo
-
-export const isCutShort = (table: SheetTerms & Lineage) => statedEndOf(table) !== table.validTo
-
-export const hasSameLineage = (table: PlacedTable, other: PlacedTable) =>
-  statedEndOf(table) === statedEndOf(other) && table.sheetId === other.sheetId && String(table.leftOutOf ?? '') === String(other.leftOutOf ?? '')
-
-/** Compares last days, of which null is the latest. */
-export const endsLater = (lastDay: Day | null, other: Day | null) => other !== null && (lastDay === null || lastDay > other)
-
-/** A large sheet compares many pairs, which is many times faster when both sides always have one shape. */
-const reachOf = <Table extends Scope & Ends>(table: Table) => {
-  const { minTermMonths, maxTermMonths, minAmount, maxAmount, validFrom, sheetId, leftOutOf } = table
-  return { minTermMonths, maxTermMonths, minAmount, maxAmount, validFrom, statedEnd: statedEndOf(table), sheetId, leftOutOf, table }
-}
-type Reach = ReturnType<typeof reachOf>
-
-/** Whether a later table of the same shelf takes an earlier one's place. It never does unless their amounts touch. */
-type Replaces = (later: Reach, earlier: Reach) => boolean
-
-const coversBands: Replaces = (later, earlier) =>
-  later.minTermMonths <= earlier.minTermMonths && later.maxTermMonths >= earlier.maxTermMonths
-  && later.minAmount <= earlier.minAmount && later.maxAmount >= earlier.maxAmount
-
-/** Neighbours such as 0–10,000 and 10,000–20,000 share only an edge, which does not count. */
-const rangesOverlap = (low: number, high: number, otherLow: number, otherHigh: number) => {
-  const shared = Math.min(high, otherHigh) - Math.max(low, otherLow)
-  return shared > 0 || (shared === 0 && (low === high || otherLow === otherHigh))
-}
-
-const overlapsBands: Replaces = (later, earlier) =>
-  rangesOverlap(later.minTermMonths, later.maxTermMonths, earlier.minTermMonths, earlier.maxTermMonths)
-  && rangesOverlap(later.minAmount, later.maxAmount, earlier.minAmount, earlier.maxAmount)
+import { coversBands, overlapsBands, reachOf, type Replaces, shelve } from './tableBands'
+import { endsLater, isWithdrawn, lineageAfter, type PlacedTable, type Scope, statedEndOf } from './tableLineage'
 
 /** A sheet's row ends the tables under it that the sheet left out. */
 const displaces: Replaces = (later, earlier) =>
@@ -61,55 +10,6 @@ const displaces: Replaces = (later, earlier) =>
 
 /** However soon the later one stops: dates cannot tell a campaign from a month's rates, and old rates must not come back unasked. */
 const supersedes: Replaces = (later, earlier) => (coversBands(later, earlier) && later.validFrom > earlier.validFrom) || displaces(later, earlier)
-
-type Test = (other: Reach) => boolean
-
-/** Searches of those tables that try only the ones whose amounts touch a given band's. */
-const byAmount = <Table extends SheetTerms>(tables: Table[]) => {
-  const reaches = tables.map(reachOf).sort((a, b) => a.minAmount - b.minAmount)
-  let highest = -Infinity
-  const highestSoFar = reaches.map(({ maxAmount }) => highest = Math.max(highest, maxAmount))
-
-  const filter = ({ minAmount, maxAmount }: Reach, passes: Test, limit = Infinity) => {
-    let start = 0
-    for (let end = reaches.length; start < end;) {
-      const middle = (start + end) >> 1
-      if ((highestSoFar[middle] as number) < minAmount) {
-        start = middle + 1
-      } else {
-        end = middle
-      }
-    }
-    const found: Table[] = []
-    for (let other = reaches[start]; other && other.minAmount <= maxAmount && found.length < limit; other = reaches[++start]) {
-      if (passes(other)) {
-        found.push(other.table)
-      }
-    }
-    return found
-  }
-  return { filter, some: (band: Reach, passes: Test) => filter(band, passes, 1).length > 0 }
-}
-
-const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string) => {
-  const groups = new Map<string, Item[]>()
-  for (const item of items) {
-    const key = keyOf(item)
-    const group = groups.get(key) ?? []
-    groups.set(key, group)
-    group.push(item)
-  }
-  return [...groups]
-}
-
-/** The tables of each shelf by their first day, earliest first, so that a search compares each day once. */
-const shelve = <Table extends SheetTerms>(tables: Table[]) => {
-  const byDay = (shelf: Table[]) => groupBy(shelf, (table) => table.validFrom)
-    .map(([day, starting]) => ({ day, ...byAmount(starting) }))
-    .sort((a, b) => a.day.localeCompare(b.day))
-  const shelves = new Map(groupBy(tables.filter((one) => !isWithdrawn(one)), shelfOf).map(([name, shelf]) => [name, byDay(shelf)]))
-  return (table: Scope) => shelves.get(shelfOf(table)) ?? []
-}
 
 /** Indexes the tables that may replace others. The result gives a table's last day: the eve of its first replacement. */
 const lastDayAmong = (successors: PlacedTable[], replaces: Replaces) => {
@@ -213,10 +113,6 @@ export const settleLastDays = <Table extends PlacedTable>(written: Table[], stor
   }
   return settleAmong(tables)
 }
-
-/** The lineage of a stored table that is written again. Repeating its last day says nothing new about its own. */
-export const lineageAfter = (stored: PlacedTable, validTo: Day | null): Lineage =>
-  ({ statedValidTo: validTo === stored.validTo ? statedEndOf(stored) : validTo, sheetId: stored.sheetId, leftOutOf: stored.leftOutOf })
 
 /** What adding or editing one table by hand does. Gives it and the others that change, each with its new last day. */
 export const placeTable = <Table extends PlacedTable>(typed: Table, stored: Table[], today: Day) => {
