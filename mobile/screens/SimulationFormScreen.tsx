@@ -1,3 +1,4 @@
+import type { Deal } from '@credit/types'
 import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { Keyboard } from 'react-native'
@@ -14,7 +15,7 @@ import { useCompany } from '@/hooks/useCompany'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useLocale } from '@/hooks/useLocale'
 import { useRateBook } from '@/hooks/useRateBook'
-import { changeQuote, closeQuote, isUnsaved, prefills, startQuote, useQuotes, type Prefill } from '@/services/simulation/quotes'
+import { changeQuote, closeQuote, isUnsaved, prefills, ratesShownFor, saveNotes, startQuote, useQuotes, type Prefill } from '@/services/simulation/quotes'
 import type { ScreenProps } from '@/utils/routes'
 import { ERROR_DELAY_MS, simulationResolver, toFormValues } from '@/utils/simulationForm'
 
@@ -60,9 +61,11 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
     if (quote && !isAnother) {
       changeQuote(id, typed)
     } else {
-      const { selectedFinancierId = null, sellerNotes = null } = quote?.input ?? prefill
-      const areNotesSaved = saved && saved.sellerNotes === quote?.simulation.sellerNotes
-      id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: areNotesSaved ? null : sellerNotes, ...typed }, owner, rates, editing)
+      if (quote) {
+        saveNotes(quote)
+      }
+      const { selectedFinancierId = null } = quote?.input ?? prefill
+      id = startQuote({ addOnIds, selectedFinancierId, sellerNotes: prefill.sellerNotes ?? null, ...typed }, owner, rates, editing)
       setQuoteId(id)
     }
     form.reset(toFormValues(typed, locale))
@@ -73,13 +76,18 @@ const SimulationFormScreen = ({ navigation, route }: ScreenProps<'SimulationForm
   if (!rates) {
     return <Screen title={title}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
   }
+  const ratesFor = (deal: Deal) => {
+    const quote = useQuotes.getState()[quoteId]
+    return ratesShownFor(deal, quote, quote?.saved ?? editing) ?? rates
+  }
+
   return (
     <Screen
       title={title}
       testID="simulation-form"
       footer={(
         <>
-          <OfferPreview control={form.control} rates={rates} addOnIds={addOnIds} />
+          <OfferPreview control={form.control} ratesFor={ratesFor} addOnIds={addOnIds} />
           <Button label={t('SIMULATION_FORM_COMPARE')} onPress={compare} />
         </>
       )}

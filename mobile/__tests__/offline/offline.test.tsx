@@ -192,6 +192,7 @@ test('a saved deal keeps its figures when a change is undone, and when rates arr
   raisePlainRate()
   await returnToForeground()
   await type('Customer name (optional)', 'Ana Reis')
+  expect(screen.getByText(/from €386.66/)).toBeOnTheScreen()
   await press('Compare offers')
   expect(plainPayment()).toHaveTextContent('€386.66')
 

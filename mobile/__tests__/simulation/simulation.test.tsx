@@ -89,7 +89,7 @@ test('going back to the form keeps the work, and leaving it unsaved asks first',
   expect(fakeBackend.simulations).toEqual([])
 })
 
-test('after a save, a missing name joins the same simulation, and another deal starts a second with the unsaved notes', async () => {
+test('after a save, a missing name joins the same simulation, and any other edit starts a second and leaves the notes on the first', async () => {
   const editAndSave = async (label, text) => {
     await goBack()
     await type(label, text)
@@ -107,5 +107,5 @@ test('after a save, a missing name joins the same simulation, and another deal s
   await editAndSave('Customer name (optional)', 'Rui Lopes')
 
   expect(fakeBackend.simulations.map(({ customerName, termMonths, sellerNotes }) => [customerName, termMonths, sellerNotes]))
-    .toEqual([['Ana Reis', 60, null], ['Ana Reis', 48, 'Trades in a Polo'], ['Rui Lopes', 48, null]])
+    .toEqual([['Ana Reis', 60, 'Trades in a Polo'], ['Ana Reis', 48, null], ['Rui Lopes', 48, null]])
 })

@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import { newId } from '../ids'
 import { onSessionEnd } from '../session/sessionEnd'
 import { priceSimulation, todaysRates, type QuoteInput, type Rates } from './pricing'
-import { changedFields, saveSimulation } from './simulations'
+import { changedFields, findSimulation, saveSimulation } from './simulations'
 
 export interface SavedQuote {
   simulation: Simulation
@@ -50,13 +50,15 @@ export const getQuote = (id: string) => {
 const tidy = (input: QuoteInput): QuoteInput =>
   ({ ...input, customerName: input.customerName?.trim() || null, sellerNotes: input.sellerNotes?.trim() || null })
 
-const isSavedDeal = (saved: SavedQuote | undefined, deal: Deal): saved is SavedQuote => saved !== undefined && !changesPricing(saved.simulation, dealOf(deal))
+/** The rates of the first of those states that has this very deal, if any has. */
+export const ratesShownFor = (deal: Deal, ...states: (SavedQuote | undefined)[]) =>
+  states.find((state) => state && !changesPricing(state.simulation, dealOf(deal)))?.rates
 
 /** Prices a deal that is within the limits, and gives the quote's id. */
 export const startQuote = (input: QuoteInput, owner: Pick<Simulation, 'ownerId' | 'companyId'>, today: Rates, saved?: SavedQuote) => {
   const id = saved?.simulation.id ?? newId()
   const createdAt = new Date().toISOString()
-  const rates = isSavedDeal(saved, input) ? saved.rates : today
+  const rates = ratesShownFor(input, saved) ?? today
   const simulation = priceSimulation({ revision: 0, createdAt, updatedAt: createdAt, ...saved?.simulation, ...tidy(input), ...owner, id }, rates)
   putQuote({ simulation, input, rates, saved })
   return id
@@ -71,15 +73,14 @@ export const changeQuote = (id: string, change: Partial<QuoteInput>, chosenRates
   const { simulation, saved } = quote
   const input = { ...quote.input, ...change }
   const isNewDeal = changesPricing(simulation, dealOf(input))
-  const dealRates = isSavedDeal(saved, input) ? saved.rates : todaysRates(simulation.companyId)
-  const rates = chosenRates ?? (isNewDeal ? dealRates : undefined) ?? quote.rates
+  const rates = chosenRates ?? ratesShownFor(input, quote, saved) ?? todaysRates(simulation.companyId) ?? quote.rates
   const keepsOffers = !isNewDeal && !chosenRates && change.addOnIds === undefined && change.selectedFinancierId === undefined
   const { customerName, sellerNotes, vehicleDescription } = tidy(input)
 
   putQuote({
     input,
     rates,
-    saved: isSavedDeal(saved, input) ? { ...saved, rates } : saved,
+    saved: saved && ratesShownFor(input, saved) ? { ...saved, rates } : saved,
     simulation: keepsOffers ? { ...simulation, customerName, sellerNotes, vehicleDescription } : priceSimulation({ ...simulation, ...tidy(input) }, rates),
   })
 }
@@ -100,6 +101,14 @@ export const saveQuote = async (id: string) => {
     putQuote({ ...quote, saved: { simulation: { ...simulation, revision: result.revision }, rates } })
   }
   return result
+}
+
+/** Puts notes that were typed since the last save on that saved simulation, and changes nothing else of it. A failure shows in the queue. */
+export const saveNotes = ({ saved, simulation: { id, sellerNotes } }: Quote) => {
+  const latest = findSimulation(id)
+  if (saved && latest && saved.simulation.sellerNotes !== sellerNotes) {
+    void Promise.allSettled([saveSimulation({ ...latest, sellerNotes }, saved.simulation)])
+  }
 }
 
 export const closeQuote = (id: string) => useQuotes.setState(({ [id]: _closed, ...others }) => others, true)
