@@ -90,6 +90,17 @@ describeEachApi(({ signIn }) => {
     await expectFailure(api.createProposal({ ...request, asShown: { ...shown, companyId: otherCompany.id } }), 'notFound')
   })
 
+  test('a company’s representative does not stay on a proposal that becomes a private one', async () => {
+    const forCompany = await simulate({ customerType: 'company', downPayment: 5000, termMonths: 48, selectedFinancierId: null })
+    const asShown = { ...forCompany, selectedFinancierId: forCompany.offers.find(({ eligible }) => eligible).financierId }
+    const draft = await api.createProposal({ simulationId: forCompany.id, asShown, customer: { ...CUSTOMER, representativeName: 'José Inventado' } })
+    const simulationId = (await simulate()).id
+    const copy = await api.createProposal({ simulationId, copyFromProposalId: draft.id, customer: { consent: true } })
+    const changed = await api.updateProposal(draft.id, edit(draft, { simulationId }))
+
+    expect([draft, copy, changed].map(({ customer }) => customer.representativeName)).toEqual(['José Inventado', '', ''])
+  })
+
   test('another seller can neither read nor delete a record', async () => {
     const draft = await propose(CUSTOMER)
     const { id } = await upload(draft, 'payslip')

@@ -5,7 +5,7 @@ import { newId } from '@/services/ids'
 import { openOutbox, sendUnsent, whenSimulationSent } from '@/services/offline/outbox'
 import { findUnsent, useOutbox } from '@/services/offline/outboxStore'
 import { saveDraft } from '@/services/proposals/autosave'
-import { editCustomer, giveConsent, startDraft } from '@/services/proposals/draftEdits'
+import { editCustomer, giveConsent, startDraft, startDuplicate } from '@/services/proposals/draftEdits'
 import { queryClient } from '@/services/queryClient'
 import { priceSimulation, todaysRates } from '@/services/simulation/pricing'
 import { changeQuote, saveQuote, startQuote } from '@/services/simulation/quotes'
@@ -147,6 +147,20 @@ test.each([
   await saveDraft(draftId)
 
   expect(fakeBackend.proposals).toMatchObject([{ offer: { financierId: 'plain', monthlyPayment: 386.66 }, customer: { address: 'Rua Inventada 1' } }])
+})
+
+test('a duplicate that waits offline is made even if its original is deleted meanwhile', async () => {
+  const simulation = await saveSimulation(quote({ selectedFinancierId: 'plain' }))
+  const original = await api.createProposal({ simulationId: simulation.id, customer: { consent: true, fullName: 'Ana Reis' } })
+  setConnected(false)
+  const draftId = startDuplicate(original, simulation)
+  giveConsent(draftId)
+  editCustomer(draftId, { address: 'Rua Inventada 1' })
+  await api.deleteProposal(original.id)
+  setConnected(true)
+  await saveDraft(draftId)
+
+  expect(fakeBackend.proposals).toMatchObject([{ id: draftId, customer: { fullName: 'Ana Reis', address: 'Rua Inventada 1' } }])
 })
 
 test('deleting works offline only for what the server cannot have', async () => {

@@ -30,6 +30,7 @@ test('an out-of-date quote, a rejection, and its cure by a duplicate', async () 
   expect(await screen.findByTestId('offer-difference')).toHaveTextContent(/€386\.66€396\.02/)
   await press('Use today’s rates')
   await waitFor(() => expect(stored()).toMatchObject({ status: 'draft', offer: { monthlyPayment: 396.02 } }))
+  expect(fakeBackend.simulations).toMatchObject([{ id: stored().simulationId, rateBookVersion: 1 }])
 
   raiseRates(8)
   await press('Confirm and submit')
@@ -94,6 +95,28 @@ test('changing the deal keeps the details and files, and Home leads back to unse
   await setOffline(false)
   await whenSaved()
   expect(stored().customer.representativeName).toBe('Rui Fictício')
+})
+
+test('a changed simulation takes over a customer’s draft only when the seller says so', async () => {
+  const proposeAgain = async (financier) => {
+    await whenSaved()
+    await press('Back')
+    await (financier && press(financier, 'radio'))
+    await press('Make proposal')
+  }
+  await toggleConsent()
+  await type('Full name', 'Alice Inventada')
+  await proposeAgain()
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Alice Inventada')
+
+  await proposeAgain('Shared Bank')
+  await screen.findByText('Alice Inventada · Renault Clio · €386.66/month')
+  await press('Put this offer on it')
+  await proposeAgain('Plain Credit')
+  await screen.findByText('This simulation already has a draft')
+  await press('Start another proposal')
+  await whenSaved()
+  expect(fakeBackend.proposals.map(({ customer, offer }) => [customer.fullName, offer.financierId])).toEqual([['Alice Inventada', 'shared'], ['', 'plain']])
 })
 
 test('the camera, its refusal, and a PDF with a password', async () => {

@@ -28,7 +28,7 @@ const ProposalButton = ({ save, disabled, style }: ProposalButtonProps) => {
   // Only once the save has been drawn: until then, the screens that this closes would ask about unsaved work.
   useEffect(() => {
     if (taking.data) {
-      take(taking.data)
+      void take(taking.data)
     }
   }, [taking.data, taking.submittedAt])
 

@@ -1,7 +1,9 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native'
 import type { Proposal, Simulation } from '@credit/types'
 import { useStartSimulation } from '@/hooks/simulation/useStartSimulation'
-import { changeOffer, startDraft, startDuplicate } from '@/services/proposals/draftEdits'
+import { useConfirm } from '@/hooks/useConfirm'
+import { useLocale } from '@/hooks/useLocale'
+import { changeOffer, resumeOrStartDraft, startDuplicate } from '@/services/proposals/draftEdits'
 import { currentProposal } from '@/services/proposals/draftStore'
 import type { RouteName } from '@/utils/routes'
 
@@ -13,7 +15,16 @@ const idOf = ({ params }: { params?: object }) => (params as { id?: string } | u
 export const useProposalNavigation = () => {
   const navigation = useNavigation()
   const startSimulation = useStartSimulation()
+  const confirm = useConfirm()
+  const { t, money } = useLocale()
   const routes = () => navigation.getState()?.routes ?? []
+
+  const askToUpdate = ({ customer, vehicleDescription, offer }: Proposal) => confirm({
+    title: t('PROPOSAL_BEGUN_TITLE'),
+    message: [customer.fullName, vehicleDescription, `${money(offer.monthlyPayment)}${t('OFFER_PER_MONTH')}`].filter(Boolean).join(' · '),
+    confirmLabel: t('PROPOSAL_BEGUN_UPDATE'),
+    cancelLabel: t('PROPOSAL_BEGUN_NEW'),
+  })
 
   /** A simulation opened over a draft's form changes that draft, and one opened over a detail duplicates it. */
   const findOrigin = () => {
@@ -29,13 +40,13 @@ export const useProposalNavigation = () => {
     chooseOffer: ({ deal, vehicleDescription, offer }: Proposal) =>
       startSimulation({ ...deal, vehicleDescription, addOnIds: offer.addOnIds, selectedFinancierId: offer.financierId }),
 
-    takeOffer: (simulation: Simulation) => {
+    takeOffer: async (simulation: Simulation) => {
       const origin = findOrigin()
       if (origin?.purpose === 'change') {
         changeOffer(origin.proposal.id, simulation)
         navigation.dispatch(StackActions.popTo('ProposalForm', { id: origin.proposal.id }))
       } else {
-        navigation.navigate('ProposalForm', { id: origin ? startDuplicate(origin.proposal, simulation) : startDraft(simulation) })
+        navigation.navigate('ProposalForm', { id: origin ? startDuplicate(origin.proposal, simulation) : await resumeOrStartDraft(simulation, askToUpdate) })
       }
     },
 

@@ -53,11 +53,16 @@ const sendFirstChange = async (id: string, simulation?: Simulation) => {
       confirm(change, answer)
     }
   } catch (error) {
-    if ((error as ApiError).code !== 'staleRevision') {
+    const { code } = error as ApiError
+    if (code === 'staleRevision') {
+      const theirs = await api.getProposal(id)
+      patchDraft(id, (current) => ({ theirs, error: undefined, changes: markFirst(current, false) }))
+    } else if (code === 'notFound' && draft.original && !isCreated(draft)) {
+      // The original has gone. The change holds its details, so only its files cannot follow.
+      patchDraft(id, () => ({ original: undefined }))
+    } else {
       throw error
     }
-    const theirs = await api.getProposal(id)
-    patchDraft(id, (current) => ({ theirs, error: undefined, changes: markFirst(current, false) }))
   }
 }
 

@@ -1,3 +1,4 @@
+import { diffOffers } from '@credit/engine'
 import { detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
 import type { CustomerChange, CustomerDetails, Proposal, Simulation } from '@credit/types'
 import { dropUploads } from '@/services/documents/uploadQueue'
@@ -62,17 +63,29 @@ export const changeOffer = (id: string, simulation: Simulation) => {
   void saveDraft(id)
 }
 
+const prefillOf = ({ customerName }: Simulation) => ({ fullName: customerName ?? '' })
+
+/** Gives the id of a new draft on the simulation's selected offer, at once and with or without a network. */
+export const startDraft = (simulation: Simulation) => openDraft(simulation, { prefill: prefillOf(simulation) })
+
+const isSameSale = ({ id, customer, vehicleDescription, offer }: Proposal, simulation: Simulation) =>
+  vehicleDescription === simulation.vehicleDescription
+  && [customer.fullName, draftOf(id)?.prefill?.fullName].includes(prefillOf(simulation).fullName)
+  && diffOffers([offer], [proposalQuoteOf(simulation).offer]).every(({ change }) => change === 'same')
+
 /**
- * Gives the id of a draft on the simulation's selected offer, at once and with or without a network.
- * A second tap, or a return to the same simulation, carries on the draft that it already began.
+ * As `startDraft`, but a second tap, or a return to the same simulation, carries on the draft that it began. A simulation
+ * that has changed may be another customer's by now, so `mayUpdate` is asked before a draft with personal data takes it.
  */
-export const startDraft = (simulation: Simulation) => {
+export const resumeOrStartDraft = async (simulation: Simulation, mayUpdate: (begun: Proposal) => Promise<boolean>) => {
   const begun = allDrafts()
     .map(({ base }) => currentProposal(base.id))
-    .find((proposal) => proposal?.status === 'draft' && proposal.simulationId === simulation.id)
-  if (!begun) {
-    return openDraft(simulation, { prefill: { fullName: simulation.customerName ?? '' } })
+    .findLast((proposal) => proposal?.status === 'draft' && proposal.simulationId === simulation.id)
+  const isBlank = begun && !begun.customer.consent && !draftOf(begun.id)?.original
+  if (!begun || !(isBlank || isSameSale(begun, simulation) || await mayUpdate(begun))) {
+    return startDraft(simulation)
   }
+  patchDraft(begun.id, ({ original, prefill }) => ({ prefill: original ? prefill : prefillOf(simulation) }))
   changeOffer(begun.id, simulation)
   return begun.id
 }

@@ -1,7 +1,6 @@
 import type { Proposal } from '@credit/types'
 import { api } from '@/services/api'
 import { dropUploads } from '@/services/documents/uploadQueue'
-import { newId } from '@/services/ids'
 import { queryClient, refreshLists } from '@/services/queryClient'
 import { queryKeys } from '@/services/queryKeys'
 import { priceSimulation, todaysRates } from '@/services/simulation/pricing'
@@ -32,12 +31,12 @@ export const submitProposal = async (id: string, keepOutOfDateQuote: boolean) =>
   return true
 }
 
-/** A new, unsaved simulation of the proposal's deal and choices on today's rates. */
-export const requoteProposal = ({ deal, offer, vehicleDescription, ownerId, companyId }: Proposal) => {
+/** The proposal's deal and choices on today's rates, for `changeOffer`. It keeps its simulation's id, and is never saved over that one. */
+export const requoteProposal = ({ deal, offer, vehicleDescription, ownerId, companyId, simulationId }: Proposal) => {
   const rates = todaysRates(companyId)
   const now = new Date().toISOString()
   const choices = { addOnIds: offer.addOnIds, selectedFinancierId: offer.financierId, customerName: null, sellerNotes: null }
-  return rates && priceSimulation({ ...deal, ...choices, vehicleDescription, ownerId, companyId, id: newId(), revision: 0, createdAt: now, updatedAt: now }, rates)
+  return rates && priceSimulation({ ...deal, ...choices, vehicleDescription, ownerId, companyId, id: simulationId, revision: 0, createdAt: now, updatedAt: now }, rates)
 }
 
 export const cancelProposal = (id: string) => closeWith(id, api.cancelProposal(id).then(cacheProposal))

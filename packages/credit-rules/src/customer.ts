@@ -1,4 +1,4 @@
-import { ApiError, type CustomerChange, type CustomerData, type CustomerDetails, type Instant } from '@credit/types'
+import { ApiError, type CustomerChange, type CustomerData, type CustomerDetails, type Deal, type Instant } from '@credit/types'
 import { isValidTaxId, normalizeTaxId } from './identity'
 
 const EMPTY_DETAILS: CustomerDetails = {
@@ -39,6 +39,10 @@ export const applyCustomerChange = (current: CustomerData, change: CustomerChang
   const customer: CustomerData = { ...consented, ...Object.fromEntries(details) }
   return isValidTaxId(customer.taxId) ? { ...customer, taxId: normalizeTaxId(customer.taxId) } : customer
 }
+
+/** A private customer's form does not show a representative, so one from an earlier deal must not stay on unseen. */
+export const customerOfType = (customer: CustomerData, { customerType }: Deal): CustomerData =>
+  customerType === 'company' ? customer : { ...customer, representativeName: '' }
 
 /** The details alone, without the consent that belongs to one proposal. */
 export const detailsOf = ({ consent, consentAt, noticeVersion, ...details }: CustomerData): CustomerDetails => details

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { applyCustomerChange, detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
+import { applyCustomerChange, customerOfType, detailsOf, EMPTY_CUSTOMER, proposalQuoteOf } from '@credit/rules'
 import type { CustomerChange, CustomerData, NewProposal, ProposalChange, ProposalQuery, ShownQuote } from '@credit/types'
 import type { ClientSession } from 'mongoose'
 import Proposals from '../../models/Proposal'
@@ -52,7 +52,7 @@ export const createProposal = (seller: Seller, input: NewProposal, now = new Dat
     status: 'draft',
     ...quote,
     quoteOutOfDate: false,
-    customer: await changeCustomer(EMPTY_CUSTOMER, { ...details, ...input.customer }, now, session),
+    customer: customerOfType(await changeCustomer(EMPTY_CUSTOMER, { ...details, ...input.customer }, now, session), quote.deal),
     documents,
     removedDocumentIds: [],
     statusHistory: [{ status: 'draft', at, note: '' }],
@@ -87,8 +87,8 @@ export const updateProposal = async (seller: Seller, id: string, change: Proposa
     if (!revised) {
       return draft
     }
-    const quote = change.simulationId ? await copyQuote(seller, change.simulationId, change.asShown, session) : {}
-    const customer = await changeCustomer(draft.customer, change.customer ?? {}, new Date(), session)
+    const quote = change.simulationId ? await copyQuote(seller, change.simulationId, change.asShown, session) : undefined
+    const customer = customerOfType(await changeCustomer(draft.customer, change.customer ?? {}, new Date(), session), (quote ?? draft).deal)
     return { ...keepDocuments(draft, () => customer.consent), ...quote, customer, ...revised }
   }))
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { isOfferCurrent } from '@credit/engine'
-import { applyCustomerChange, canMove, detailsOf, EMPTY_CUSTOMER, findObstacles, isSubmitted, proposalQuoteOf, type Mover } from '@credit/rules'
+import { applyCustomerChange, canMove, customerOfType, detailsOf, EMPTY_CUSTOMER, findObstacles, isSubmitted, proposalQuoteOf, type Mover } from '@credit/rules'
 import {
   ApiError, newProposalSchema, parseInput, proposalChangeSchema,
   type NewProposal, type Proposal, type ProposalChange, type ProposalStatus, type ShownQuote, type Submission, type User,
@@ -65,6 +65,7 @@ export const createProposal = (user: User, body: NewProposal) => {
     updatedAt: at,
     submittedAt: null,
   }
+  proposal.customer = customerOfType(proposal.customer, proposal.deal)
   fakeBackend.proposals.push(proposal)
   return proposal
 }
@@ -73,12 +74,12 @@ export const updateProposal = (user: User, id: string, body: ProposalChange) => 
   const change = parseInput(proposalChangeSchema, body)
   const draft = asDraft(getProposal(user, id))
   return revise(draft, change, () => {
-    const quote = change.simulationId ? copyQuote(user, change.simulationId, change.asShown) : {}
+    const quote = change.simulationId ? copyQuote(user, change.simulationId, change.asShown) : undefined
     const customer = applyCustomerChange(draft.customer, change.customer ?? {}, consentStamp())
     if (!customer.consent) {
       removeFiles(draft)
     }
-    return { ...quote, customer }
+    return { ...quote, customer: customerOfType(customer, (quote ?? draft).deal) }
   })
 }
 
