@@ -34,7 +34,11 @@ const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const { data, error, refetch } = useQuery(homeQuery(company.id))
   const rows = useRowsWithUnsent(data?.recent).slice(0, HOME_RECENT_COUNT)
   const refresh = useRefresh(() => Promise.all([refetch(), refetchRates()]))
-  useFocusEffect(useCallback(() => keepHistoryAtHand(company.id), [company.id]))
+  useFocusEffect(useCallback(() => {
+    // The desk moves proposals with no word to the phone.
+    void refetch({ cancelRefetch: false })
+    keepHistoryAtHand(company.id)
+  }, [company.id, refetch]))
 
   return (
     <Screen

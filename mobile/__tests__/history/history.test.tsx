@@ -176,3 +176,12 @@ test('a saved simulation is annotated without new figures, and edited, duplicate
   await waitFor(() => expect(screen.getAllByTestId('record')).toHaveLength(2))
   expect(fakeBackend.simulations.map((simulation) => simulation.id)).not.toContain(id)
 })
+
+test('Home shows what changed elsewhere when the seller returns to it', async () => {
+  const { id } = await api.createProposal({ simulationId: (await addSimulation()).id })
+  await renderApp()
+  await press('History')
+  await api.cancelProposal(id)
+  await press('Back')
+  expect(await screen.findByRole('button', { name: 'Cancelled: 1' })).toBeOnTheScreen()
+})
