@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   table: { gap: SPACE.xs },
   row: { flexDirection: 'row', gap: SPACE.xs },
   label: { flex: 1.2 },
-  figure: { flex: 1, minWidth: 84, textAlign: 'right' },
+  figure: { flex: 1, minWidth: 92, textAlign: 'right' },
 })
 
 export default OfferDifference

@@ -88,7 +88,7 @@ const ProposalForm = ({ proposal }: ProposalFormProps) => {
   const footer = (
     <>
       {attempted && !online && <Banner tone="danger" icon="cloud-off" title={t('PROPOSAL_SUBMIT_OFFLINE')} text={t('PROPOSAL_KEEP_OPEN_SHORT')} />}
-      {attempted && <ObstacleSummary proposal={proposal} obstacles={obstacles} />}
+      {attempted && online && <ObstacleSummary proposal={proposal} obstacles={obstacles} />}
       {!attempted && saving.isSuccess && hasChanges && !online && <Banner tone="warning" title={t('PROPOSAL_SAVE_FAILED')} text={t('ERROR_NETWORK')} />}
       <View style={styles.actions}>
         <Button variant="secondary" label={t('PROPOSAL_SAVE_DRAFT')} disabled={!consent && hasChanges} loading={saving.isPending} onPress={save} style={styles.action} />

@@ -8,7 +8,7 @@ const ONE_LINE = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   name: { flex: 1 },
   payment: { minWidth: 72, textAlign: 'right' },
-  total: { minWidth: 92, textAlign: 'right' },
+  total: { minWidth: 100, textAlign: 'right' },
 })
 
 const STACKED = StyleSheet.create({

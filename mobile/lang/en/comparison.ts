@@ -10,7 +10,7 @@ export default {
   COMPARISON_SELECTED: 'Selected',
   COMPARISON_NOT_ELIGIBLE: 'Not eligible',
   COMPARISON_NO_OFFER_TITLE: 'No offer for this deal',
-  COMPARISON_NO_OFFER_TEXT: 'See each finance company’s reason below, and change the term or the down payment.',
+  COMPARISON_NO_OFFER_TEXT: 'See each finance company’s reason below, and adjust the deal.',
   COMPARISON_NO_FINANCIER_TEXT: 'This company has no finance companies yet. Ask your administrator.',
   COMPARISON_SAVED: 'Saved',
   COMPARISON_NOTES: 'Seller’s notes',

@@ -12,7 +12,7 @@ export default {
   COMPARISON_SELECTED: 'Selecionada',
   COMPARISON_NOT_ELIGIBLE: 'Não elegíveis',
   COMPARISON_NO_OFFER_TITLE: 'Sem ofertas para estas condições',
-  COMPARISON_NO_OFFER_TEXT: 'Veja abaixo o motivo de cada financeira e altere o prazo ou a entrada inicial.',
+  COMPARISON_NO_OFFER_TEXT: 'Veja abaixo o motivo de cada financeira e ajuste as condições.',
   COMPARISON_NO_FINANCIER_TEXT: 'Esta empresa ainda não tem financeiras. Fale com o administrador.',
   COMPARISON_SAVED: 'Guardada',
   COMPARISON_NOTES: 'Notas do vendedor',

@@ -13,7 +13,8 @@ import type { ScreenProps } from '@/utils/routes'
 
 /** At the normal text size. */
 const TERM_WIDTH = 46
-const CELL_WIDTH = 80
+const MIN_CELL_WIDTH = 80
+const CHARACTER_WIDTH = 8.5
 
 /** The columns are paged, not scrolled sideways, so that the terms and the down payments both stay in view. */
 const TermGridScreen = ({ route }: ScreenProps<'TermGrid'>) => {
@@ -29,7 +30,9 @@ const TermGridScreen = ({ route }: ScreenProps<'TermGrid'>) => {
   const { deal, book, options, apply } = tool
   const { downPayments, rows } = buildTermGrid(deal, book, options)
   const termWidth = TERM_WIDTH * fontScale
-  const count = Math.max(1, Math.floor((Math.min(width - 2 * SPACE.md, COLUMN_WIDTH) - termWidth) / (CELL_WIDTH * fontScale)))
+  const largest = Math.max(...rows.flatMap(({ cells }) => cells.map(({ best }) => best?.monthlyPayment ?? 0)))
+  const cellWidth = Math.max(MIN_CELL_WIDTH, money(largest).length * CHARACTER_WIDTH) * fontScale
+  const count = Math.max(1, Math.floor((Math.min(width - 2 * SPACE.md, COLUMN_WIDTH) - termWidth) / cellWidth))
   const first = Math.max(0, Math.min(pagedTo ?? downPayments.indexOf(deal.downPayment) - Math.floor(count / 2), downPayments.length - count))
   const end = first + count
 

@@ -12,7 +12,7 @@ export default {
   TABLE_EDIT_INTRO: 'The new version applies as soon as it is saved. For rates that start later, copy the table instead.',
   TABLE_END: 'End table',
   TABLE_LAST_DAY: 'Last day in force',
-  TABLE_WITHDRAWAL_REOPENS: 'Withdrawing it reopens any table that it ended.',
+  TABLE_WITHDRAWAL_REOPENS: 'Withdrawing it reopens the tables that it alone ended. If another row of its sheet ends them too, its terms and amounts are left with no table.',
   TABLE_LAST_DAY_HINT: 'Sellers can use it until the end of that day. %{eve} withdraws it altogether.',
   TABLE_TASK: { edit: 'Edit as a new version', copy: 'Copy to a new table', versions: 'Versions', end: 'End' },
   TABLE_STATE: { inForce: 'In force', upcoming: 'Upcoming', ended: 'Ended' },

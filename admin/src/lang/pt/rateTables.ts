@@ -14,7 +14,7 @@ export default {
   TABLE_EDIT_INTRO: 'A nova versão aplica-se logo que for guardada. Para taxas que começam mais tarde, copie a tabela.',
   TABLE_END: 'Terminar tabela',
   TABLE_LAST_DAY: 'Último dia em vigor',
-  TABLE_WITHDRAWAL_REOPENS: 'Retirá-la reabre as tabelas que ela terminou.',
+  TABLE_WITHDRAWAL_REOPENS: 'Retirá-la reabre as tabelas que só ela terminou. Se outra linha da mesma folha também as terminar, os seus prazos e montantes ficam sem tabela.',
   TABLE_LAST_DAY_HINT: 'Os vendedores podem usá-la até ao fim desse dia. %{eve} retira-a por completo.',
   TABLE_TASK: { edit: 'Editar como nova versão', copy: 'Copiar para nova tabela', versions: 'Versões', end: 'Terminar' },
   TABLE_STATE: { inForce: 'Em vigor', upcoming: 'Futura', ended: 'Terminada' },
