@@ -68,7 +68,7 @@ export interface BackOfficeApi {
   listRateTables: (query: RateTableQuery) => Promise<ListedRateTable[]>
   /** `POST /rate-tables/search`. Ended tables too, which pile up, so it is paged. The latest first day first. */
   searchRateTables: (search: RateTableSearch) => Promise<Page<RateTable>>
-  /** `POST /rate-tables`. Ends the earlier tables whose bands and remaining days it covers. One with the same identity gives `alreadyExists`. */
+  /** `POST /rate-tables`. Ends the earlier tables whose bands it covers whole. One with the same identity gives `alreadyExists`. */
   createRateTable: (input: RateTableTerms) => Promise<RateTable>
   /** `PUT /rate-tables/{id}`. Writes a new version. The last days of the tables that it ends, or ended, follow. */
   updateRateTable: (id: string, change: RateTableChange) => Promise<RateTable>
